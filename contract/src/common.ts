@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, MAX_TITLE_LENGTH } from './limits';
+
+/** Lowercased, because iOS generates uppercase UUIDs and PostgreSQL returns lowercase ones. */
+export const idSchema = z.guid().toLowerCase();
+export const instantSchema = z.iso.datetime({ offset: true });
+export const dateSchema = z.iso.date();
+export const monthSchema = z.string().regex(/^[12]\d{3}-(0[1-9]|1[0-2])$/, 'Expected YYYY-MM');
+export const versionSchema = z.int32().positive();
+export const titleSchema = z.string().trim().max(MAX_TITLE_LENGTH);
+export const publicationStatusSchema = z.enum(['draft', 'published']);
+export const idParamsSchema = z.object({ id: idSchema });
+
+export type PublicationStatus = z.infer<typeof publicationStatusSchema>;
+
+export function createIdListSchema(maxLength: number): z.ZodArray<typeof idSchema> {
+  return z
+    .array(idSchema)
+    .max(maxLength)
+    .refine(ids => new Set(ids).size === ids.length, 'Expected unique ids');
+}
+
+export const pageQuerySchema = z.object({
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+  cursor: z.string().max(1000).optional(),
+});
+
+/** Staff narrow a list by `groupId`, guardians by `childId`. */
+export const scopeQuerySchema = z.object({
+  groupId: idSchema.optional(),
+  childId: idSchema.optional(),
+});
+
+export const scopedPageQuerySchema = pageQuerySchema.extend(scopeQuerySchema.shape);
+
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+export type ScopeQuery = z.infer<typeof scopeQuerySchema>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}

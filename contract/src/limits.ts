@@ -1,0 +1,17 @@
+export const MAX_ATTACHMENT_BYTES = 25 * 1024 * 1024;
+export const MAX_ATTACHMENT_COUNT = 20;
+export const MAX_IMAGE_PIXELS = 100_000_000;
+export const MAX_PHOTO_EDGE_PIXELS = 2048;
+export const MAX_JSON_BODY_BYTES = 1024 * 1024;
+export const MAX_RICH_TEXT_LENGTH = 50_000;
+export const MAX_RICH_TEXT_DEPTH = 10;
+export const MAX_TITLE_LENGTH = 120;
+export const MAX_CAPTION_LENGTH = 300;
+export const MAX_COMMENT_LENGTH = 2000;
+export const MAX_FILE_NAME_LENGTH = 255;
+export const MAX_CHILDREN_PER_RECORD = 200;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 200;
+export const DEFAULT_PAGE_SIZE = 20;
+export const MAX_PAGE_SIZE = 100;
+export const RESTORE_PERIOD_DAYS = 30;
