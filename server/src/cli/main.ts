@@ -1,0 +1,11 @@
+import { Command } from 'commander';
+
+import { runProgram } from '../runProgram';
+import { registerActivationCommands } from './activationCommands';
+import { registerRosterCommands } from './rosterCommands';
+
+const program = new Command('npm run cli --').description('Operator commands for Kvist');
+registerRosterCommands(program);
+registerActivationCommands(program);
+
+await runProgram(() => program.parseAsync());

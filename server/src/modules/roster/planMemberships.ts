@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Role } from '@kvist/contract/roles';
+import { groupBy, pull, uniqBy } from 'es-toolkit';
+
+import { createPeriod, diffPeriods, type PeriodColumns } from './periods';
+import type { RosterDates, TableChanges } from './types';
+import type { DatabaseContext } from '../../context';
+
+interface MembershipKey {
+  userId: string;
+  schoolId: string;
+  groupId: string | null;
+  role: Role;
+}
+
+export type RosterMembership = MembershipKey & RosterDates;
+export type MembershipRow = MembershipKey & PeriodColumns & { id: string };
+
+export interface MembershipPlan {
+  storedRows: MembershipRow[];
+  changes: TableChanges<MembershipRow>;
+}
+
+function getMembershipKey({ userId, schoolId, groupId, role }: MembershipKey): string {
+  return `${userId} ${groupId ?? schoolId} ${role}`;
+}
+
+/** A changed start date corrects a stored period, unless that period ended before the new start. */
+function isCorrectionOf(stored: MembershipRow, membership: RosterMembership, now: string): boolean {
+  return stored.endsAt === null || stored.endsAt > createPeriod(membership, now).startsAt;
+}
+
+/** Pairs the periods of one person, role and group with the stored ones. */
+function matchPeriods(
+  memberships: RosterMembership[],
+  storedRows: MembershipRow[],
+  now: string
+): MembershipRow[] {
+  const startDates = memberships.map(membership => membership.startDate ?? null);
+  const unmatchedRows = storedRows.filter(row => !startDates.includes(row.startDate));
+
+  return uniqBy(memberships, membership => membership.startDate).map(membership => {
+    const { userId, schoolId, groupId, role, startDate = null } = membership;
+    const stored =
+      storedRows.find(row => row.startDate === startDate) ??
+      unmatchedRows.find(row => isCorrectionOf(row, membership, now));
+    pull(unmatchedRows, [stored]);
+    const period = createPeriod(membership, stored?.startsAt ?? now);
+    return { id: stored?.id ?? randomUUID(), userId, schoolId, groupId, role, ...period };
+  });
+}
+
+export async function planMemberships(
+  { db, clock }: DatabaseContext,
+  schoolIds: string[],
+  memberships: RosterMembership[]
+): Promise<MembershipPlan> {
+  const now = clock.getCurrentTime().toISOString();
+  const storedRows = await db<MembershipRow>('memberships')
+    .whereIn('schoolId', schoolIds)
+    .where({ isInRoster: true });
+  const storedRowsByKey = groupBy(storedRows, getMembershipKey);
+  const importedRows = Object.entries(groupBy(memberships, getMembershipKey)).flatMap(
+    ([key, periods]) => matchPeriods(periods, storedRowsByKey[key] ?? [], now)
+  );
+  return { storedRows, changes: diffPeriods(storedRows, importedRows, now) };
+}
