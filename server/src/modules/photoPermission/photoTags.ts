@@ -1,0 +1,62 @@
+import { isStaffRole } from '@kvist/contract/roles';
+import { difference } from 'es-toolkit';
+import type { Knex } from 'knex';
+
+import { listTaggableChildIds } from '../../access/media';
+import type { RequestContext } from '../../context';
+import { queryRows } from '../../db/query';
+import { NotFoundError } from '../../http/errors';
+
+interface PhotoTag {
+  mediaId: string;
+  childId: string;
+}
+
+export async function insertPhotoTags(db: Knex, tags: PhotoTag[]): Promise<void> {
+  if (tags.length > 0) await db('photoTags').insert(tags).onConflict().ignore();
+}
+
+/** Replaces the tags of the principal's present children. Tags that they cannot see are kept. */
+export async function replacePhotoTags(
+  transaction: RequestContext,
+  photoTags: Record<string, string[]>
+): Promise<void> {
+  const { db, principal } = transaction;
+  const mediaIds = Object.keys(photoTags);
+  if (mediaIds.length === 0) return;
+
+  const taggableIds = await listTaggableChildIds(transaction);
+  const [unknownId] = difference(Object.values(photoTags).flat(), taggableIds);
+  if (unknownId) throw new NotFoundError('childId', unknownId);
+  if (!isStaffRole(principal.role)) return;
+
+  await db('photoTags')
+    .whereIn('mediaId', mediaIds)
+    .whereIn('childId', principal.childIds)
+    .delete();
+  await insertPhotoTags(
+    db,
+    mediaIds.flatMap(mediaId => photoTags[mediaId].map(childId => ({ mediaId, childId })))
+  );
+}
+
+/** Gives the media `copyId` the tags, pending reviews and publication history of `sourceId`. */
+export async function copyPhotoRestrictions(
+  db: Knex,
+  sourceId: string,
+  copyId: string
+): Promise<void> {
+  await queryRows(
+    db,
+    `with copied_tags as (
+       insert into photo_tags (media_id, child_id)
+       select :copyId, child_id from photo_tags where media_id = :sourceId
+     ), copied_reviews as (
+       insert into photo_reviews (media_id, child_id, group_id)
+       select :copyId, child_id, group_id from photo_reviews where media_id = :sourceId
+     )
+     insert into photo_publications (media_id, group_id, published_at)
+     select :copyId, group_id, published_at from photo_publications where media_id = :sourceId`,
+    { sourceId, copyId }
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReadReceipt } from '@kvist/contract/readReceipts';
+import type { Knex } from 'knex';
+
+import type { RequestContext } from '../../context';
+import { buildSql, queryRows } from '../../db/query';
+
+export interface Publication {
+  recordId: string;
+  groupIds: string[];
+  /** Null for a draft, which has no audience. */
+  publishedAt: string | null;
+}
+
+/** Selects `user_id` of the principal's children whom the record was published to. */
+function buildAudienceQuery({ db, principal }: RequestContext, publication: Publication): Knex.Raw {
+  return buildSql(
+    db,
+    `select distinct user_id from active_child_memberships(:publishedAt)
+     where group_id = any(:groupIds) and user_id = any(:childIds)`,
+    { ...publication, childIds: principal.childIds }
+  );
+}
+
+export async function markRecordRead(
+  context: RequestContext,
+  publication: Publication
+): Promise<void> {
+  await queryRows(
+    context.db,
+    `insert into read_receipts (record_id, child_id, user_id, read_at)
+     select :recordId, audience.user_id, :userId, :now from (:audienceQuery) audience
+     on conflict do nothing`,
+    {
+      recordId: publication.recordId,
+      userId: context.principal.userId,
+      now: context.clock.getCurrentTime(),
+      audienceQuery: buildAudienceQuery(context, publication),
+    }
+  );
+}
+
+/** Matches the records, identified by `idColumn`, that the principal has not read. */
+export function buildUnreadFilter({ db, principal }: RequestContext, idColumn: string): Knex.Raw {
+  return buildSql(
+    db,
+    `not exists (select from read_receipts
+       where read_receipts.record_id = ${idColumn} and read_receipts.user_id = :userId)`,
+    { userId: principal.userId }
+  );
+}
+
+/** For staff: the audience's children in their groups, with each guardian's read time. */
+export function listReadReceipts(
+  context: RequestContext,
+  publication: Publication
+): Promise<ReadReceipt[]> {
+  return queryRows<ReadReceipt>(
+    context.db,
+    `select child.id as child_id, child.display_name as child_name,
+       (select coalesce(json_agg(json_build_object(
+           'id', guardian.id, 'displayName', guardian.display_name, 'readAt', receipt.read_at
+         ) order by guardian.display_name), '[]')
+        from active_guardian_links(:now) link
+        join users guardian on guardian.id = link.guardian_user_id
+        left join read_receipts receipt on receipt.record_id = :recordId
+          and receipt.child_id = child.id and receipt.user_id = guardian.id
+        where link.child_user_id = child.id) as guardians
+     from users child where child.id in (:audienceQuery) order by child.display_name`,
+    {
+      recordId: publication.recordId,
+      now: context.clock.getCurrentTime(),
+      audienceQuery: buildAudienceQuery(context, publication),
+    }
+  );
+}
