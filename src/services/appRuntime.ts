@@ -1,0 +1,41 @@
+import type { i18n as I18n } from 'i18next';
+import type { StoreApi } from 'zustand';
+
+import { createI18n, selectLanguage } from '../i18n/createI18n';
+import { createAuthStore, type AuthState } from '../store/authStore';
+import { createSettingsStore, type SettingsState } from '../store/settingsStore';
+import { createToastStore, type ToastState } from '../store/toastStore';
+import { readKeystoreState } from './auth/keystoreEntries';
+import { withValueLimit } from './cache/valueLimit';
+import type { DeviceServices } from './device/deviceServices';
+
+/** The state that exists whether or not anyone is signed in. */
+export interface AppRuntime {
+  apiUrl: string;
+  services: DeviceServices;
+  i18n: I18n;
+  settingsStore: StoreApi<SettingsState>;
+  authStore: StoreApi<AuthState>;
+  toastStore: StoreApi<ToastState>;
+}
+
+export async function createAppRuntime(
+  apiUrl: string,
+  deviceServices: DeviceServices
+): Promise<AppRuntime> {
+  const services = { ...deviceServices, storage: withValueLimit(deviceServices.storage) };
+  const [settingsStore, keystoreState] = await Promise.all([
+    createSettingsStore(services.storage),
+    readKeystoreState(services.keystore),
+  ]);
+  const language =
+    settingsStore.getState().language ?? selectLanguage(services.system.listLanguageCodes());
+  return {
+    apiUrl,
+    services,
+    i18n: await createI18n(language),
+    settingsStore,
+    authStore: createAuthStore(keystoreState),
+    toastStore: createToastStore(),
+  };
+}

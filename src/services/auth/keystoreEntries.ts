@@ -1,0 +1,61 @@
+import type { AuthState, SavedSignIn, SharedAccount } from '../../store/authStore';
+import type { SecureStorage } from '../../types/storage';
+
+const SAVED_SIGN_IN_KEY = 'savedSignIn';
+const SHARED_USER_IDS_KEY = 'sharedUserIds';
+const ENDED_TOKENS_KEY = 'endedTokens';
+
+// One entry per account, because some iOS releases refuse keystore values over 2 KB.
+function getSharedAccountKey(userId: string): string {
+  return `sharedAccount.${userId}`;
+}
+
+/** An entry that the OS can no longer decrypt counts as missing, and the user signs in again. */
+async function readEntry<Value>(keystore: SecureStorage, key: string): Promise<Value | null> {
+  return JSON.parse((await keystore.getItem(key).catch(() => null)) ?? 'null');
+}
+
+function writeEntry(keystore: SecureStorage, key: string, value: object | null): Promise<void> {
+  const isEmpty = value === null || (Array.isArray(value) && value.length === 0);
+  return isEmpty ? keystore.removeItem(key) : keystore.setItem(key, JSON.stringify(value));
+}
+
+export async function readKeystoreState(
+  keystore: SecureStorage
+): Promise<Pick<AuthState, 'savedSignIn' | 'sharedAccounts'>> {
+  const userIds = (await readEntry<string[]>(keystore, SHARED_USER_IDS_KEY)) ?? [];
+  const accounts = await Promise.all(
+    userIds.map(userId => readEntry<SharedAccount>(keystore, getSharedAccountKey(userId)))
+  );
+  return {
+    savedSignIn: await readEntry<SavedSignIn>(keystore, SAVED_SIGN_IN_KEY),
+    sharedAccounts: accounts.filter(account => account !== null),
+  };
+}
+
+export function writeSavedSignIn(
+  keystore: SecureStorage,
+  savedSignIn: SavedSignIn | null
+): Promise<void> {
+  return writeEntry(keystore, SAVED_SIGN_IN_KEY, savedSignIn);
+}
+
+export async function writeSharedAccount(
+  keystore: SecureStorage,
+  userId: string,
+  account: SharedAccount | null
+): Promise<void> {
+  const userIds = (await readEntry<string[]>(keystore, SHARED_USER_IDS_KEY)) ?? [];
+  const otherIds = userIds.filter(id => id !== userId);
+  await writeEntry(keystore, getSharedAccountKey(userId), account);
+  await writeEntry(keystore, SHARED_USER_IDS_KEY, account ? [...otherIds, userId] : otherIds);
+}
+
+/** Tokens whose session ended while the server was unreachable. */
+export async function readEndedTokens(keystore: SecureStorage): Promise<string[]> {
+  return (await readEntry<string[]>(keystore, ENDED_TOKENS_KEY)) ?? [];
+}
+
+export function writeEndedTokens(keystore: SecureStorage, tokens: string[]): Promise<void> {
+  return writeEntry(keystore, ENDED_TOKENS_KEY, tokens);
+}

@@ -1,0 +1,106 @@
+import {
+  experimental_createQueryPersister,
+  type PersistedQuery,
+} from '@tanstack/query-persist-client-core';
+import { QueryCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
+
+import { createCacheStorage } from './cacheStorage';
+import { clearMediaCaches } from './userCache';
+import { getUserKeyPrefix } from '../../store/storageKeys';
+import { getErrorCode, isAccessError, isTransientError } from '../../utils/errors';
+import type { DeviceServices } from '../device/deviceServices';
+
+/** Increment when a response schema changes, so that no screen reads data in the old shape. */
+const CACHE_FORMAT_VERSION = '1';
+const MAX_AGE_MS = 30 * 24 * 60 * 60_000;
+const STALE_TIME_MS = 30_000;
+const MAX_PERSISTED_PAGE_COUNT = 3;
+const KEY_PREFIX = 'query';
+
+export interface UserQueryCache {
+  queryClient: QueryClient;
+  /** Refetches the queries whose path starts with one of `paths`, or all of them. */
+  invalidatePaths(paths?: string[]): Promise<void>;
+  /** Deletes the stored records and media, after the user has lost access to some of them. */
+  purge(): Promise<void>;
+  close(): void;
+}
+
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+function serializeQuery(query: PersistedQuery): string {
+  const { data } = query.state;
+  if (!isInfiniteData(data)) return JSON.stringify(query);
+  const firstPages = {
+    pages: data.pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
+  };
+  return JSON.stringify({ ...query, state: { ...query.state, data: firstPages } });
+}
+
+/** Retries once. A timeout is not retried: the user has already waited 15 s. */
+function shouldRetry(failureCount: number, error: Error): boolean {
+  return failureCount < 1 && isTransientError(error) && getErrorCode(error) !== 'timeout';
+}
+
+export async function createUserQueryCache(
+  services: DeviceServices,
+  userId: string
+): Promise<UserQueryCache> {
+  const storage = await createCacheStorage(services.storage, getUserKeyPrefix(userId, 'cache'));
+  const { persisterFn } = experimental_createQueryPersister({
+    storage,
+    prefix: KEY_PREFIX,
+    buster: CACHE_FORMAT_VERSION,
+    maxAge: MAX_AGE_MS,
+    serialize: serializeQuery,
+    refetchOnRestore: 'always',
+  });
+
+  const queryCache = new QueryCache({
+    onError(error, query) {
+      const isRepeatedError = query.state.data === undefined && query.state.errorUpdateCount > 1;
+      if (!isAccessError(error) || isRepeatedError) return;
+      query.setState({ data: undefined });
+      void storage.removeItem(`${KEY_PREFIX}-${query.queryHash}`);
+      void clearMediaCaches(services);
+      // The cause can be a lost membership or guardian link, which other queries depend on.
+      void queryClient.invalidateQueries({
+        predicate: other => other.queryHash !== query.queryHash,
+      });
+    },
+  });
+  const queryClient = new QueryClient({
+    queryCache,
+    defaultOptions: {
+      queries: {
+        persister: persisterFn,
+        networkMode: 'offlineFirst',
+        staleTime: STALE_TIME_MS,
+        retry: shouldRetry,
+      },
+      // A mutation fails at once when offline. Writes that must wait go through the sync queue.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+
+  return {
+    queryClient,
+    invalidatePaths: paths =>
+      queryClient.invalidateQueries({
+        predicate: ({ queryKey }) =>
+          !paths || paths.some(path => String(queryKey[0]).startsWith(path)),
+      }),
+    async purge() {
+      queryClient.removeQueries({ type: 'inactive' });
+      await Promise.all([storage.clear(), clearMediaCaches(services)]);
+      await queryClient.invalidateQueries();
+    },
+    close() {
+      storage.close();
+      queryClient.clear();
+    },
+  };
+}

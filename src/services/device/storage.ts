@@ -1,0 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { KeyValueStorage } from '../../types/storage';
+
+export const asyncStorage: KeyValueStorage = {
+  getItem: key => AsyncStorage.getItem(key),
+  setItem: (key, value) => AsyncStorage.setItem(key, value),
+  removeItem: key => AsyncStorage.removeItem(key),
+  listKeys: async prefix => (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(prefix)),
+};

@@ -1,0 +1,68 @@
+import type { Session } from '@kvist/contract/auth';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import type { StoreApi } from 'zustand';
+
+import { createCollectionStore } from '../store/collectionStore';
+import { createPreferencesStore, type PreferencesState } from '../store/preferencesStore';
+import { getUserKeyPrefix } from '../store/storageKeys';
+import type { Draft, QueueItem } from '../types/sync';
+import { createApiClient, type ApiClient } from './api/client';
+import type { AppRuntime } from './appRuntime';
+import { signOut } from './auth/signOut';
+import { createUserQueryCache, type UserQueryCache } from './cache/queryCache';
+import { deleteSubmittedDrafts } from './sync/drafts';
+import { createQueueRunner, type QueueRunner } from './sync/queueRunner';
+import type { SyncContext } from './sync/syncContext';
+
+/** Everything that holds one signed-in user's data. */
+export interface UserRuntime {
+  session: Session;
+  api: ApiClient;
+  cache: UserQueryCache;
+  preferencesStore: StoreApi<PreferencesState>;
+  sync: SyncContext;
+  queueRunner: QueueRunner;
+  dispose(): void;
+}
+
+export async function createUserRuntime(app: AppRuntime, session: Session): Promise<UserRuntime> {
+  const { apiUrl, services, authStore, toastStore, i18n } = app;
+  const userId = session.user.id;
+  const api = createApiClient({
+    apiUrl,
+    token: session.token,
+    onUnauthorized() {
+      // A late 401 must not sign out whoever has signed in since.
+      if (authStore.getState().session === session) void signOut(app, { reason: 'sessionExpired' });
+    },
+  });
+  const [cache, preferencesStore, drafts, queue] = await Promise.all([
+    createUserQueryCache(services, userId),
+    createPreferencesStore(services.storage, userId),
+    createCollectionStore<Draft>(services.storage, getUserKeyPrefix(userId, 'draft')),
+    createCollectionStore<QueueItem>(services.storage, getUserKeyPrefix(userId, 'queue')),
+  ]);
+  const sync = { api, files: services.files, drafts, queue };
+  await deleteSubmittedDrafts(sync);
+
+  const queueRunner = createQueueRunner(sync, {
+    isOnline: () => onlineManager.isOnline(),
+    onAcknowledged: () => cache.invalidatePaths(),
+    onRejected: () =>
+      toastStore.setState({ toast: { kind: 'error', message: i18n.t('drafts.rejectedToast') } }),
+  });
+  const unsubscribeFromNetwork = onlineManager.subscribe(queueRunner.flush);
+  const unsubscribeFromFocus = focusManager.subscribe(queueRunner.flush);
+  void queueRunner.flush();
+
+  function dispose(): void {
+    unsubscribeFromNetwork();
+    unsubscribeFromFocus();
+    queueRunner.stop();
+    cache.close();
+    // A toast's action, such as Undo, would run with this user's token.
+    toastStore.setState({ toast: null });
+  }
+
+  return { session, api, cache, preferencesStore, sync, queueRunner, dispose };
+}

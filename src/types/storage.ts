@@ -1,0 +1,9 @@
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface KeyValueStorage extends SecureStorage {
+  listKeys(prefix: string): Promise<string[]>;
+}

@@ -1,0 +1,25 @@
+import type { AttachmentDetails, Media } from '@kvist/contract/media';
+import { xor } from 'es-toolkit/array';
+
+import type { Attachment } from '../types/sync';
+
+export function isImage(item: { kind: Media['kind'] }): boolean {
+  return item.kind === 'image';
+}
+
+export function toAttachment(media: Media): Attachment {
+  const { id, kind, fileName, bytes, caption = '', taggedChildIds = [] } = media;
+  return { id, kind, fileName, bytes, caption, taggedChildIds, media };
+}
+
+/** Sends only the tags that were edited, so that a colleague's newer tags are not overwritten. */
+export function toAttachmentDetails(attachments: Attachment[]): AttachmentDetails {
+  const retagged = attachments.filter(
+    ({ taggedChildIds, media }) =>
+      !media || xor(taggedChildIds, media.taggedChildIds ?? []).length > 0
+  );
+  return {
+    photoTags: Object.fromEntries(retagged.map(({ id, taggedChildIds }) => [id, taggedChildIds])),
+    captions: Object.fromEntries(attachments.map(({ id, caption }) => [id, caption])),
+  };
+}
