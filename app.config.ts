@@ -1,0 +1,97 @@
+import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
+
+const APP_ID = 'se.kvist.app';
+const CAMERA_PERMISSION =
+  'Kvist använder kameran när du tar bilder till inlägg, lärloggar och inlämningar.';
+const PHOTOS_PERMISSION = 'Kvist använder bildbiblioteket när du väljer bilder att bifoga.';
+
+/** Android's default of 6 MB would let the query cache crowd out drafts. */
+function withAsyncStorageSize(config: ExpoConfig): ExpoConfig {
+  return withGradleProperties(config, gradleConfig => {
+    gradleConfig.modResults.push({
+      type: 'property',
+      key: 'AsyncStorage_db_size_in_MB',
+      value: '200',
+    });
+    return gradleConfig;
+  });
+}
+
+export default withAsyncStorageSize({
+  name: 'Kvist',
+  slug: 'kvist',
+  version: '0.1.0',
+  scheme: APP_ID,
+  platforms: ['ios', 'android'],
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: {
+    sv: {
+      ios: {
+        NSCameraUsageDescription: CAMERA_PERMISSION,
+        NSPhotoLibraryUsageDescription: PHOTOS_PERMISSION,
+      },
+    },
+    en: {
+      ios: {
+        NSCameraUsageDescription:
+          'Kvist uses the camera when you take photos for posts, learning logs and hand-ins.',
+        NSPhotoLibraryUsageDescription:
+          'Kvist uses the photo library when you choose photos to attach.',
+      },
+    },
+  },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: { CFBundleDevelopmentRegion: 'sv', CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon-foreground.png',
+      monochromeImage: './assets/adaptive-icon-foreground.png',
+      backgroundImage: './assets/adaptive-icon-background.png',
+    },
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: PHOTOS_PERMISSION,
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/logo.png',
+        imageWidth: 120,
+        backgroundColor: '#F0F1F5',
+        dark: { backgroundColor: '#1A202C' },
+      },
+    ],
+    'expo-font',
+    'expo-localization',
+  ],
+  extra: { apiUrl: process.env.PUBLIC_URL },
+});

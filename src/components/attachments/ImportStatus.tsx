@@ -1,0 +1,54 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import type { AttachmentPicker } from '../../hooks/attachmentPicker';
+import { translateErrorCode } from '../../i18n/translateErrorCode';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+
+/** The files that are still being prepared, and those that could not be added. */
+export function ImportStatus({ picker }: { picker: AttachmentPicker }): ReactElement {
+  const { t } = useTranslation();
+  const preparingCount = useStore(picker.editor.store, state => state.preparingCount);
+  const failureLines = picker.failures.map(
+    ({ file, errorCode }) => `${file.fileName}: ${translateErrorCode(t, errorCode)}`
+  );
+
+  return (
+    <>
+      {preparingCount > 0 && (
+        <Notice
+          tone="primary"
+          icon={Hourglass}
+          message={t('attachments.preparing', { count: preparingCount })}
+        >
+          <Button
+            variant="outline"
+            size="small"
+            label={t('common.cancel')}
+            onPress={picker.cancelRemaining}
+          />
+        </Notice>
+      )}
+      {failureLines.length > 0 && (
+        <Notice tone="danger" icon={CircleAlert} message={failureLines.join('\n')}>
+          <Button
+            variant="outline"
+            size="small"
+            label={t('common.retry')}
+            onPress={picker.retryFailures}
+          />
+          <Button
+            variant="outline"
+            size="small"
+            label={t('attachments.skip')}
+            onPress={picker.dismissFailures}
+          />
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { HeaderBar, type HeaderBarProps } from './HeaderBar';
+import { SettingsButton } from './SettingsButton';
+import { getTabNames } from '../../config/tabs';
+import { useIsTablet } from '../../hooks/layout';
+import { useScope } from '../../hooks/scope';
+import { ScopeSwitcher } from '../scope/ScopeSwitcher';
+import { AppText } from '../ui/AppText';
+
+/** A tab gets the large title with the scope switcher; any other screen gets a back button. */
+export function ScreenHeader({
+  title,
+  subtitle,
+  children,
+}: Omit<HeaderBarProps, 'onBack'>): ReactElement {
+  const navigation = useNavigation();
+  const route = useRoute();
+  const { school, role } = useScope();
+  const isTablet = useIsTablet();
+
+  if (!getTabNames(school.kind, role).some(name => name === route.name)) {
+    return (
+      <HeaderBar title={title} subtitle={subtitle} onBack={navigation.goBack}>
+        {children}
+      </HeaderBar>
+    );
+  }
+  return (
+    <View className="w-full max-w-[820px] flex-row items-end gap-3 self-center px-4 pb-3">
+      <View className="flex-1 items-start">
+        <ScopeSwitcher />
+        <AppText role="heading" variant="display" maxFontSizeMultiplier={1.5}>
+          {title}
+        </AppText>
+      </View>
+      {children}
+      {!isTablet && <SettingsButton />}
+    </View>
+  );
+}

@@ -1,0 +1,107 @@
+import { isEqual } from 'es-toolkit/predicate';
+import { use, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useController, type FieldValues, type Path } from 'react-hook-form';
+import { useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import type { RichTextEditorHandle, RichTextEditorProps, TextFormat } from './editorBridge';
+import { LinkSheet } from './LinkSheet';
+import RichTextEditor from './RichTextEditor.dom';
+import { RichTextToolbar } from './RichTextToolbar';
+import type { DraftEditor } from '../../hooks/draftEditor';
+import { useThemeColors } from '../../hooks/layout';
+import { ScrollToViewContext } from '../layout/ScrollContent';
+import { FieldError } from '../ui/FieldError';
+
+// A WebView that is reloading never answers, and has no undelivered text either.
+const FLUSH_TIMEOUT_MS = 1500;
+// With the field scrolled to the top, this share of the window stays above the keyboard.
+const MAX_HEIGHT_SHARE = 0.3;
+
+const WEB_VIEW_PROPS: RichTextEditorProps['dom'] = {
+  useExpoDOMWebView: false,
+  matchContents: true,
+  containerStyle: { width: '100%', minHeight: 96, flex: 0 },
+  scrollEnabled: false,
+  hideKeyboardAccessoryView: true,
+  keyboardDisplayRequiresUserAction: false,
+  contentInsetAdjustmentBehavior: 'never',
+};
+
+interface RichTextFieldProps<Values extends FieldValues> {
+  editor: DraftEditor<Values>;
+  name: Path<Values>;
+  label: string;
+  placeholder: string;
+}
+
+/** Edits one rich text value of a draft. Place it in a `Card`. */
+export function RichTextField<Values extends FieldValues>({
+  editor: { form, fieldFlushers },
+  name,
+  label,
+  placeholder,
+}: RichTextFieldProps<Values>): ReactElement {
+  const colors = useThemeColors();
+  const { height } = useWindowDimensions();
+  const { field, fieldState } = useController({ control: form.control, name });
+  const scrollToView = use(ScrollToViewContext);
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const containerRef = useRef<View>(null);
+  const handleRef = useRef<RichTextEditorHandle>(null);
+  const resolveFlush = useRef<() => void>(undefined);
+  const [activeFormats, setActiveFormats] = useState<TextFormat[]>([]);
+  const [isFocused, setIsFocused] = useState(false);
+  const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
+
+  useEffect(() => {
+    function flushField(): Promise<void> {
+      // The handle has no methods until the WebView has loaded.
+      const flush = handleRef.current?.flush;
+      if (!flush) return Promise.resolve();
+      return new Promise(resolve => {
+        resolveFlush.current = resolve;
+        setTimeout(resolve, FLUSH_TIMEOUT_MS);
+        flush();
+      });
+    }
+    fieldFlushers.add(flushField);
+    return () => void fieldFlushers.delete(flushField);
+  }, [fieldFlushers]);
+
+  useEffect(() => {
+    if (isFocused && isKeyboardVisible && containerRef.current) scrollToView(containerRef.current);
+  }, [isFocused, isKeyboardVisible, scrollToView]);
+
+  function toggleFormat(format: TextFormat): void {
+    if (format === 'link' && !activeFormats.includes(format)) setIsLinkSheetOpen(true);
+    else handleRef.current?.toggleFormat?.(format);
+  }
+
+  return (
+    <View ref={containerRef} collapsable={false}>
+      <RichTextEditor
+        ref={handleRef}
+        dom={WEB_VIEW_PROPS}
+        label={label}
+        placeholder={placeholder}
+        colors={colors}
+        maxHeight={Math.round(height * MAX_HEIGHT_SHARE)}
+        loadDocument={async () => form.getValues(name)}
+        onChange={async document => field.onChange(document)}
+        onFormatsChange={async formats =>
+          setActiveFormats(previous => (isEqual(previous, formats) ? previous : formats))
+        }
+        onFocusChange={async hasFocus => setIsFocused(hasFocus)}
+        onFlush={async () => resolveFlush.current?.()}
+      />
+      <FieldError message={fieldState.error?.message} />
+      <RichTextToolbar activeFormats={activeFormats} onToggle={toggleFormat} />
+      <LinkSheet
+        isOpen={isLinkSheetOpen}
+        onClose={() => setIsLinkSheetOpen(false)}
+        onSubmit={href => handleRef.current?.setLink?.(href)}
+      />
+    </View>
+  );
+}

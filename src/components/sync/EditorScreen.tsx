@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import type { DraftEditorBase } from '../../hooks/draftEditor';
+import { useFeedback } from '../../hooks/feedback';
+import { useAndroidBack } from '../../hooks/navigation';
+import { useUserRuntime } from '../../hooks/runtime';
+import { ScrollContent } from '../layout/ScrollContent';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+
+interface EditorScreenProps {
+  editor: DraftEditorBase;
+  title: string;
+  headerAction?: ReactNode;
+  /** The buttons that stay above the keyboard. */
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every full-screen editor. Closing it keeps the draft. */
+export function EditorScreen({
+  editor,
+  title,
+  headerAction,
+  footer,
+  children,
+}: EditorScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { preferencesStore } = useUserRuntime();
+  const { showSuccess, confirm } = useFeedback();
+  const { bottom } = useSafeAreaInsets();
+  const saveStatus = useStore(editor.store, state => state.saveStatus);
+  const { recordId } = editor;
+
+  // Cleared on navigation only, so that the editor reopens after a crash, a lock or a sign-in.
+  useEffect(() => {
+    preferencesStore.setState({ openDraftId: recordId });
+    return navigation.addListener('beforeRemove', () =>
+      preferencesStore.setState({ openDraftId: null })
+    );
+  }, [navigation, preferencesStore, recordId]);
+
+  async function closeEditor(): Promise<void> {
+    await editor.flushFields();
+    if (saveStatus === 'saved') showSuccess(t('drafts.keptToast'));
+    const canClose =
+      saveStatus !== 'failed' ||
+      (await confirm({
+        title: t('drafts.closeUnsavedQuestion'),
+        message: t('drafts.closeUnsavedWarning'),
+        confirmLabel: t('common.close'),
+        isDestructive: true,
+      }));
+    if (canClose) navigation.goBack();
+  }
+  useAndroidBack(closeEditor);
+
+  return (
+    <View className="flex-1">
+      <View className="min-h-16 w-full max-w-[820px] flex-row items-center gap-2 self-center px-3 py-2">
+        <View className="min-w-16 items-start">
+          <Button variant="text" label={t('common.close')} onPress={closeEditor} />
+        </View>
+        <View className="flex-1 items-center">
+          <AppText role="heading" variant="strong" className="text-center">
+            {title}
+          </AppText>
+          {saveStatus !== 'unchanged' && (
+            <AppText variant="caption" color={saveStatus === 'failed' ? 'danger' : 'muted'}>
+              {t(`drafts.saveStatus.${saveStatus}`)}
+            </AppText>
+          )}
+        </View>
+        <View className="min-w-16 items-end">{headerAction}</View>
+      </View>
+      <ScrollContent>{children}</ScrollContent>
+      <KeyboardStickyView offset={{ opened: bottom }}>
+        <View className="border-t border-border bg-surface" style={{ paddingBottom: bottom }}>
+          <View className="w-full max-w-[820px] flex-row flex-wrap gap-3 self-center px-4 py-3">
+            {footer}
+          </View>
+        </View>
+      </KeyboardStickyView>
+    </View>
+  );
+}

@@ -1,0 +1,77 @@
+import { MAX_ATTACHMENT_COUNT } from '@kvist/contract/limits';
+import type { MediaSource } from '@kvist/contract/media';
+import { useEffect, useRef, useState } from 'react';
+
+import type { DraftEditorBase } from './draftEditor';
+import { useServices } from './runtime';
+import type { PickedFile } from '../services/device/files';
+import { createLocalAttachment } from '../services/sync/localFiles';
+import { AppError, getErrorCode } from '../utils/errors';
+
+interface ImportTask {
+  file: PickedFile;
+  source: MediaSource;
+}
+
+interface ImportFailure extends ImportTask {
+  errorCode: string;
+}
+
+export interface AttachmentImport {
+  failures: ImportFailure[];
+  /** Adds the files to the draft one at a time, in order. A failed file does not stop the rest. */
+  importFiles(files: PickedFile[], source: MediaSource): void;
+  cancelRemaining(): void;
+  retryFailures(): void;
+  dismissFailures(): void;
+}
+
+export function useAttachmentImport(editor: DraftEditorBase): AttachmentImport {
+  const services = useServices();
+  const [failures, setFailures] = useState<ImportFailure[]>([]);
+  const waitingTasks = useRef<ImportTask[]>([]);
+  const lastImport = useRef(Promise.resolve());
+  const { store, fieldFlushers } = editor;
+
+  useEffect(() => {
+    const waitForImports = (): Promise<void> => lastImport.current;
+    fieldFlushers.add(waitForImports);
+    return () => void fieldFlushers.delete(waitForImports);
+  }, [fieldFlushers]);
+
+  async function importNextFile(): Promise<void> {
+    const task = waitingTasks.current.shift();
+    if (!task) return;
+    try {
+      if (store.getState().attachments.length >= MAX_ATTACHMENT_COUNT) {
+        throw new AppError('too_many_attachments', `Exceeds ${MAX_ATTACHMENT_COUNT} attachments`);
+      }
+      const attachment = await createLocalAttachment(services, task.file, task.source);
+      editor.updateAttachments(attachments => [...attachments, attachment]);
+    } catch (error) {
+      setFailures(previous => [...previous, { ...task, errorCode: getErrorCode(error) }]);
+    }
+    store.setState({ preparingCount: waitingTasks.current.length });
+  }
+
+  function enqueueTasks(tasks: ImportTask[]): void {
+    store.setState(({ preparingCount }) => ({ preparingCount: preparingCount + tasks.length }));
+    for (const task of tasks) {
+      waitingTasks.current.push(task);
+      lastImport.current = lastImport.current.then(importNextFile);
+    }
+  }
+
+  return {
+    failures,
+    importFiles: (files, source) => enqueueTasks(files.map(file => ({ file, source }))),
+    cancelRemaining() {
+      waitingTasks.current = [];
+    },
+    retryFailures() {
+      setFailures([]);
+      enqueueTasks(failures);
+    },
+    dismissFailures: () => setFailures([]),
+  };
+}

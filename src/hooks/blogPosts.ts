@@ -1,0 +1,77 @@
+import {
+  blogPostPageSchema,
+  blogPostSchema,
+  type BlogPost,
+  type BlogPostQuery,
+} from '@kvist/contract/blog';
+import { useTranslation } from 'react-i18next';
+
+import {
+  useApiListQuery,
+  useApiMutation,
+  useListedRecordQuery,
+  type ApiMutation,
+  type ListQueryResult,
+  type RecordQueryResult,
+} from './api';
+import { useFeedQuery } from './feed';
+import { useFeedback } from './feedback';
+import { useScope } from './scope';
+
+export const BLOG_POSTS_PATH = '/blog-posts';
+const INVALIDATED_PATHS = [BLOG_POSTS_PATH, '/feed'];
+
+export type BlogPostFilter = Pick<BlogPostQuery, 'month' | 'status'>;
+
+export function useBlogPostsQuery(filter: BlogPostFilter): ListQueryResult<BlogPost> {
+  const { listParams } = useScope();
+  return useApiListQuery({
+    path: BLOG_POSTS_PATH,
+    params: { ...listParams, ...filter },
+    schema: blogPostPageSchema,
+  });
+}
+
+export function useBlogPostQuery(id: string, enabled: boolean = true): RecordQueryResult<BlogPost> {
+  const otherItems = useFeedQuery().data?.blogPosts;
+  return useListedRecordQuery({
+    collectionPath: BLOG_POSTS_PATH,
+    id,
+    schema: blogPostSchema,
+    enabled,
+    otherItems,
+  });
+}
+
+export function useMarkBlogPostReadMutation(): ApiMutation<string> {
+  return useApiMutation({
+    buildRequest: id => ({ method: 'post', path: `${BLOG_POSTS_PATH}/${id}/read` }),
+    invalidatedPaths: INVALIDATED_PATHS,
+    showsErrorToast: false,
+  });
+}
+
+export function useRestoreBlogPostMutation(): ApiMutation<string> {
+  const { t } = useTranslation();
+  const { showSuccess } = useFeedback();
+  return useApiMutation({
+    buildRequest: id => ({ method: 'post', path: `${BLOG_POSTS_PATH}/${id}/restore` }),
+    invalidatedPaths: INVALIDATED_PATHS,
+    onSuccess: () => showSuccess(t('blog.restored')),
+  });
+}
+
+export function useDeleteBlogPostMutation(): ApiMutation<string> {
+  const { t } = useTranslation();
+  const { showSuccess } = useFeedback();
+  const restoreMutation = useRestoreBlogPostMutation();
+  return useApiMutation({
+    buildRequest: id => ({ method: 'delete', path: `${BLOG_POSTS_PATH}/${id}` }),
+    invalidatedPaths: INVALIDATED_PATHS,
+    onSuccess: (_, id) =>
+      showSuccess(t('blog.deleted'), {
+        label: t('common.undo'),
+        onPress: () => restoreMutation.mutate(id),
+      }),
+  });
+}

@@ -1,0 +1,212 @@
+import type { Media } from '@kvist/contract/media';
+import { isEqual } from 'es-toolkit/predicate';
+import { use, useEffect, useEffectEvent, useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+import { createStore, useStore, type StoreApi } from 'zustand';
+
+import { useFeedback } from './feedback';
+import { useSchemaForm } from './form';
+import { useUserRuntime } from './runtime';
+import { RequestScopeContext } from './scope';
+import { deleteDraft, findEditableDraft, saveDraft, submitDraft } from '../services/sync/drafts';
+import type { ScreenRoute } from '../types/navigation';
+import type { Attachment, Draft, DraftKind, SyncRequest } from '../types/sync';
+import { toAttachment } from '../utils/attachments';
+
+interface DraftEditorOptions<Values> {
+  recordId: string;
+  kind: DraftKind;
+  editorRoute: ScreenRoute;
+  schema: z.ZodType<Values>;
+  /** The server's record, or the defaults of a new one. Local content takes precedence. */
+  initial: { values: NoInfer<Values>; media?: Media[]; version?: number };
+  getSummary: (values: Values) => string;
+}
+
+interface DraftEditorState {
+  attachments: Attachment[];
+  /** The number of picked files that are still being resized or copied. */
+  preparingCount: number;
+  saveStatus: 'unchanged' | 'saved' | 'failed';
+  /** False once the draft has been submitted or discarded. */
+  isOpen: boolean;
+}
+
+interface EditorSubmitOptions<Values> extends Partial<Pick<Draft, 'kind' | 'isDequeuedForEdit'>> {
+  buildRequest: (draft: Draft<Values>) => SyncRequest;
+  orderingKey?: string;
+  /** Runs after validation. Returning false leaves the draft open. */
+  confirmSubmit?: (draft: Draft<Values>) => Promise<boolean> | boolean;
+}
+
+/** The part of an editor that does not depend on the type of its values. */
+export interface DraftEditorBase {
+  recordId: string;
+  store: StoreApi<DraftEditorState>;
+  /** Awaited before submitting, by fields whose value arrives asynchronously. */
+  fieldFlushers: Set<() => Promise<void>>;
+  flushFields(): Promise<void>;
+  updateAttachments(update: (attachments: Attachment[]) => Attachment[]): void;
+  /** Stores the draft even if it is unchanged. */
+  persist(): Promise<void>;
+  discard(): Promise<void>;
+}
+
+export interface DraftEditor<Values extends FieldValues> extends DraftEditorBase {
+  form: UseFormReturn<Values>;
+  /** Validates and queues the draft. Resolves to false, with the reason shown, when it does not. */
+  submit(options: EditorSubmitOptions<Values>): Promise<boolean>;
+}
+
+/**
+ * A form and attachments that are saved on the device on every change, and sent through the sync
+ * queue. The component must remount, by `key`, to edit another record.
+ */
+export function useDraftEditor<Values extends FieldValues>({
+  recordId,
+  kind,
+  editorRoute,
+  schema,
+  initial,
+  getSummary,
+}: DraftEditorOptions<Values>): DraftEditor<Values> {
+  const { sync, queueRunner } = useUserRuntime();
+  const scope = use(RequestScopeContext)!;
+  const { showError } = useFeedback();
+
+  const [{ content, hadStoredDraft, store, fieldFlushers }] = useState(() => {
+    const localDraft = findEditableDraft(sync, recordId) as Draft<Values> | undefined;
+    const media = initial.media ?? [];
+    const initialContent = localDraft ?? {
+      values: initial.values,
+      attachments: media.map(toAttachment),
+      baseVersion: initial.version ?? null,
+      baseMediaIds: media.map(({ id }) => id),
+    };
+    const isStored = sync.drafts.findItem(recordId) !== undefined;
+    return {
+      content: initialContent,
+      hadStoredDraft: isStored,
+      fieldFlushers: new Set<() => Promise<void>>(),
+      store: createStore<DraftEditorState>(() => ({
+        attachments: initialContent.attachments,
+        preparingCount: 0,
+        saveStatus: isStored ? 'saved' : 'unchanged',
+        isOpen: true,
+      })),
+    };
+  });
+  const form = useSchemaForm(schema, content.values);
+
+  function createDraft(values: Values): Draft<Values> {
+    return {
+      formatVersion: 1,
+      baseVersion: content.baseVersion,
+      baseMediaIds: content.baseMediaIds,
+      id: recordId,
+      kind,
+      scope,
+      editorRoute,
+      summary: getSummary(values).slice(0, 120),
+      values,
+      attachments: store.getState().attachments,
+      updatedAt: new Date().toISOString(),
+    };
+  }
+
+  function isUnchanged(): boolean {
+    const { attachments } = store.getState();
+    return (
+      !hadStoredDraft &&
+      isEqual(form.getValues(), content.values) &&
+      isEqual(attachments, content.attachments)
+    );
+  }
+
+  async function persist(): Promise<void> {
+    if (!store.getState().isOpen) return;
+    try {
+      await saveDraft(sync, createDraft(form.getValues()));
+      store.setState({ saveStatus: isUnchanged() ? 'unchanged' : 'saved' });
+    } catch {
+      store.setState({ saveStatus: 'failed' });
+    }
+  }
+
+  const handleChange = useEffectEvent(persist);
+  const handleUnmount = useEffectEvent(() => {
+    if (isUnchanged()) void deleteDraft(sync, recordId);
+  });
+  useEffect(() => {
+    // A stored draft keeps a queued item's files alive if the item is sent during the edit.
+    if (content.attachments.some(attachment => attachment.localFile)) void handleChange();
+    const unsubscribe = form.subscribe({
+      formState: { values: true },
+      callback: () => handleChange(),
+    });
+    return () => {
+      unsubscribe();
+      handleUnmount();
+    };
+  }, [form, content]);
+
+  function validateValues(): Promise<Values | undefined> {
+    return new Promise(resolve => void form.handleSubmit(resolve, () => resolve(undefined))());
+  }
+
+  async function flushFields(): Promise<void> {
+    await Promise.all([...fieldFlushers].map(flushField => flushField()));
+  }
+
+  async function submit({
+    buildRequest,
+    orderingKey,
+    confirmSubmit,
+    ...draftOverrides
+  }: EditorSubmitOptions<Values>): Promise<boolean> {
+    await flushFields();
+    const values = await validateValues();
+    if (!values) return false;
+    const draft = { ...createDraft(values), ...draftOverrides };
+    if (confirmSubmit && !(await confirmSubmit(draft))) return false;
+    // A second tap on the submit button ends here.
+    if (!store.getState().isOpen) return false;
+    store.setState({ isOpen: false });
+    try {
+      await saveDraft(sync, draft);
+      await submitDraft(sync, draft, {
+        orderingKey,
+        buildRequest: baseVersion => buildRequest({ ...draft, baseVersion }),
+      });
+    } catch (error) {
+      store.setState({ isOpen: true });
+      showError(error);
+      return false;
+    }
+    void queueRunner.flush();
+    return true;
+  }
+
+  return {
+    recordId,
+    form,
+    store,
+    fieldFlushers,
+    flushFields,
+    persist,
+    submit,
+    updateAttachments(update) {
+      store.setState(({ attachments }) => ({ attachments: update(attachments) }));
+      void persist();
+    },
+    async discard() {
+      store.setState({ isOpen: false });
+      await deleteDraft(sync, recordId);
+    },
+  };
+}
+
+export function useEditorAttachments(editor: DraftEditorBase): Attachment[] {
+  return useStore(editor.store, state => state.attachments);
+}

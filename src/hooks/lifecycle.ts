@@ -1,0 +1,34 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useAppRuntime } from './runtime';
+import { lockSharedTablet } from '../services/auth/signOut';
+import { revokeEndedTokens } from '../services/auth/tokenRevocation';
+
+const SHARED_TABLET_LOCK_DELAY_MS = 5 * 60_000;
+
+/** Connects the device's network and foreground state to queries, the sync queue and the lock. */
+export function useDeviceLifecycle(): void {
+  const runtime = useAppRuntime();
+
+  useEffect(
+    () =>
+      runtime.services.network.subscribe(isOnline => {
+        onlineManager.setOnline(isOnline);
+        if (isOnline) void revokeEndedTokens(runtime);
+      }),
+    [runtime]
+  );
+
+  useEffect(() => {
+    let backgroundedAt: number | null = null;
+    return runtime.services.system.subscribeToForeground(isForeground => {
+      const backgroundMs = backgroundedAt === null ? 0 : Date.now() - backgroundedAt;
+      backgroundedAt = isForeground ? null : (backgroundedAt ?? Date.now());
+      const { isSharedTablet } = runtime.settingsStore.getState();
+      if (isSharedTablet && backgroundMs >= SHARED_TABLET_LOCK_DELAY_MS)
+        void lockSharedTablet(runtime);
+      focusManager.setFocused(isForeground);
+    });
+  }, [runtime]);
+}

@@ -1,0 +1,65 @@
+import { CommonActions, useFocusEffect, useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback, useEffect, useRef } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { useScope } from './scope';
+import { getTabNames } from '../config/tabs';
+import type { ScreenName, ScreenParams } from '../types/navigation';
+
+export type OpenScreen = <Name extends ScreenName>(name: Name, params?: ScreenParams[Name]) => void;
+
+/** Opens a screen as a tab if the role has that tab, and on the root stack otherwise. */
+export function useOpenScreen(): OpenScreen {
+  const navigation = useNavigation();
+  const { school, role } = useScope();
+  return useCallback(
+    (name, params) => {
+      const isTab = getTabNames(school.kind, role).includes(name);
+      navigation.dispatch(
+        isTab
+          ? CommonActions.navigate('Tabs', { screen: name, params }, { pop: true })
+          : CommonActions.navigate(name, params ?? {})
+      );
+    },
+    [navigation, school.kind, role]
+  );
+}
+
+/** Returns a function that sets the `selectedId` param of the current list screen. */
+export function useSelectId(): (selectedId: string | undefined) => void {
+  const navigation = useNavigation();
+  return useCallback(
+    selectedId => navigation.dispatch(CommonActions.setParams({ selectedId })),
+    [navigation]
+  );
+}
+
+/** Closes the detail when the user switches group or child, so it never shows under another one. */
+export function useClearSelectionOnScopeChange(): void {
+  const { groupId, childId } = useScope().listParams;
+  const { params } = useRoute();
+  const selectId = useSelectId();
+  const previous = useRef({ groupId, childId, params });
+
+  useEffect(() => {
+    const hasScopeChanged =
+      previous.current.groupId !== groupId || previous.current.childId !== childId;
+    // A link sets the scope and the selection together, and keeps its selection.
+    if (hasScopeChanged && previous.current.params === params) selectId(undefined);
+    previous.current = { groupId, childId, params };
+  }, [groupId, childId, params, selectId]);
+}
+
+/** While `onBack` is set and the screen is focused, Android's back button calls it. */
+export function useAndroidBack(onBack: (() => void) | undefined): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (!onBack || Platform.OS !== 'android') return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack])
+  );
+}

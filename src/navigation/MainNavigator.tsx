@@ -1,0 +1,82 @@
+import { NavigationContainer, type InitialState } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getScreenComponent, SCREEN_NAMES, SCREENS } from './screenRegistry';
+import { TabNavigator } from './TabNavigator';
+import { useNavigationTheme } from './useNavigationTheme';
+import { getTabNames } from '../config/tabs';
+import { useUserRuntime } from '../hooks/runtime';
+import { useScope, type Scope } from '../hooks/scope';
+import { findEditableDraft } from '../services/sync/drafts';
+import type { UserRuntime } from '../services/userRuntime';
+
+const Stack = createNativeStackNavigator();
+
+/** Reopens the editor that was open when the app was closed, locked or signed out. */
+function getInitialState(
+  { preferencesStore, sync }: UserRuntime,
+  { school, role }: Scope
+): InitialState | undefined {
+  const { openDraftId } = preferencesStore.getState();
+  const draft = openDraftId ? findEditableDraft(sync, openDraftId) : undefined;
+  if (draft?.scope.schoolId !== school.id || draft.scope.role !== role || draft.scope.childId)
+    return undefined;
+  const { editorRoute } = draft;
+  const isTab = getTabNames(school.kind, role).includes(editorRoute.name);
+  return {
+    routes: isTab
+      ? [{ name: 'Tabs', state: { routes: [editorRoute] } }]
+      : [{ name: 'Tabs' }, editorRoute],
+  };
+}
+
+export function MainNavigator(): ReactElement {
+  const runtime = useUserRuntime();
+  const scope = useScope();
+  const theme = useNavigationTheme();
+  const { bottom } = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const [initialState] = useState(() => getInitialState(runtime, scope));
+  const tabNames = getTabNames(scope.school.kind, scope.role);
+
+  // Screens stay mounted, so navigating is what refreshes the data that has gone stale on them.
+  function refetchStaleQueries(): void {
+    void runtime.cache.queryClient.refetchQueries(
+      { type: 'active', stale: true },
+      { cancelRefetch: false }
+    );
+  }
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      initialState={initialState}
+      onStateChange={refetchStaleQueries}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {SCREEN_NAMES.filter(name => !tabNames.includes(name)).map(name => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={getScreenComponent(name)}
+            options={
+              SCREENS[name].isEditor
+                ? {
+                    animation: isMotionReduced ? 'none' : 'slide_from_bottom',
+                    gestureEnabled: false,
+                  }
+                : { contentStyle: { paddingBottom: bottom } }
+            }
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,8 @@
+import Users from 'lucide-react-native/icons/users';
+
+import { AdminGroupsScreen } from '../../screens/admin/AdminGroupsScreen';
+import type { ScreenDefinitions } from '../screenDefinition';
+
+export const ADMIN_SCREENS = {
+  AdminGroups: { component: AdminGroupsScreen, tab: { labelKey: 'people.groups', icon: Users } },
+} satisfies Partial<ScreenDefinitions>;

@@ -1,0 +1,117 @@
+import type { BlogPost } from '@kvist/contract/blog';
+import { isRichTextEmpty } from '@kvist/contract/richText';
+import Eye from 'lucide-react-native/icons/eye';
+import Lock from 'lucide-react-native/icons/lock';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BlogPostMenu } from '../../components/blog/BlogPostMenu';
+import { CommentSection } from '../../components/comments/CommentSection';
+import { DetailHeader } from '../../components/layout/DetailHeader';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { MediaGallery } from '../../components/media/MediaGallery';
+import { ReadReceiptsSheet } from '../../components/people/ReadReceiptsSheet';
+import { RichTextView } from '../../components/richText/RichTextView';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { IconTile } from '../../components/ui/IconTile';
+import { ListRow } from '../../components/ui/ListRow';
+import { Notice } from '../../components/ui/Notice';
+import { QueryFallback } from '../../components/ui/QueryFallback';
+import {
+  BLOG_POSTS_PATH,
+  useBlogPostQuery,
+  useMarkBlogPostReadMutation,
+} from '../../hooks/blogPosts';
+import { useBlogPostText } from '../../hooks/blogPostText';
+import { useOpenScreen, useSelectId } from '../../hooks/navigation';
+import { useIsOnline } from '../../hooks/network';
+import { useUserRuntime } from '../../hooks/runtime';
+
+function ReadReceiptsRow({ post }: { post: BlogPost }): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <Card>
+      <ListRow
+        title={t('readReceipts.summary', {
+          readCount: post.readChildCount,
+          count: post.audienceChildCount,
+        })}
+        leading={<IconTile icon={Eye} tone="secondary" />}
+        onPress={() => setIsOpen(true)}
+      />
+      <ReadReceiptsSheet
+        recordPath={`${BLOG_POSTS_PATH}/${post.id}`}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
+    </Card>
+  );
+}
+
+function LoadedBlogPost({ post }: { post: BlogPost }): ReactElement {
+  const { t } = useTranslation();
+  const { cache } = useUserRuntime();
+  const { title, authorName, details } = useBlogPostText(post);
+  const { mutate: markRead } = useMarkBlogPostReadMutation();
+  const isOnline = useIsOnline();
+  const selectId = useSelectId();
+  const openScreen = useOpenScreen();
+  const { id, isUnread } = post;
+
+  useEffect(() => {
+    if (isUnread && isOnline) markRead(id);
+  }, [id, isUnread, isOnline, markRead]);
+
+  return (
+    <>
+      <DetailHeader title={title} subtitle={`${authorName} · ${details}`}>
+        {post.canEdit && (
+          <BlogPostMenu post={post} variant="surface" onDeleted={() => selectId(undefined)} />
+        )}
+      </DetailHeader>
+      <ScrollContent onRefresh={cache.invalidatePaths}>
+        {post.status === 'draft' && (
+          <Notice tone="primary" icon={Lock} message={t('blog.draftNotice')}>
+            {post.canEdit && (
+              <Button
+                variant="outline"
+                size="small"
+                label={t('blog.continueDraft')}
+                onPress={() => openScreen('BlogPostEditor', { recordId: id })}
+              />
+            )}
+          </Notice>
+        )}
+        {!isRichTextEmpty(post.body) && (
+          <Card className="p-4">
+            <RichTextView document={post.body} />
+          </Card>
+        )}
+        <MediaGallery media={post.media} />
+        {post.audienceChildCount ? <ReadReceiptsRow post={post} /> : null}
+        {post.status === 'published' && (
+          <CommentSection
+            parent={{ parentType: 'blog', parentId: id }}
+            parentRoute={{ name: 'Blog', params: { selectedId: id } }}
+          />
+        )}
+      </ScrollContent>
+    </>
+  );
+}
+
+export function BlogPostDetail({ postId }: { postId: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useBlogPostQuery(postId);
+  if (query.data) return <LoadedBlogPost post={query.data} />;
+  return (
+    <>
+      <DetailHeader title={t('draftKinds.blogPost')} />
+      <ScrollContent>
+        <QueryFallback query={query} skeletonShape="photoCards" />
+      </ScrollContent>
+    </>
+  );
+}

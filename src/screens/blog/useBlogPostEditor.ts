@@ -1,0 +1,123 @@
+import { blogPostFormSchema, type BlogPost, type BlogPostForm } from '@kvist/contract/blog';
+import type { PublicationStatus } from '@kvist/contract/common';
+import { hasContent } from '@kvist/contract/documentation';
+import { createRichText, extractPlainText } from '@kvist/contract/richText';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { BLOG_POSTS_PATH } from '../../hooks/blogPosts';
+import { useDraftEditor, type DraftEditor } from '../../hooks/draftEditor';
+import { useFeedback } from '../../hooks/feedback';
+import { UNASSIGNED_MEDIA_PATH } from '../../hooks/media';
+import { useOpenScreen } from '../../hooks/navigation';
+import { useIsOnline } from '../../hooks/network';
+import { usePhotoPermissionCheck, type PhotoAudienceGroups } from '../../hooks/photoPermissions';
+import { useScope } from '../../hooks/scope';
+import { buildRecordRequest } from '../../services/sync/drafts';
+import type { Draft, SyncRequest } from '../../types/sync';
+import { toAttachmentDetails } from '../../utils/attachments';
+import { AppError } from '../../utils/errors';
+
+export interface BlogPostEditorActions {
+  editor: DraftEditor<BlogPostForm>;
+  submitPost(status: PublicationStatus): Promise<void>;
+  /** Sends only the photos, to the group's unassigned media. */
+  submitAsUnassignedMedia(): Promise<void>;
+}
+
+export function useBlogPostEditor(
+  recordId: string,
+  post: BlogPost | undefined
+): BlogPostEditorActions {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openScreen = useOpenScreen();
+  const isOnline = useIsOnline();
+  const { group, groups } = useScope();
+  const { showSuccess, showError } = useFeedback();
+  const { confirmUntaggedPhotos, getKnownRestrictedChildIds } = usePhotoPermissionCheck();
+  const editor = useDraftEditor({
+    recordId,
+    kind: 'blogPost',
+    editorRoute: { name: 'BlogPostEditor', params: { recordId } },
+    schema: blogPostFormSchema,
+    getSummary: ({ title, body }) => title || extractPlainText(body).trim(),
+    initial: {
+      version: post?.version,
+      media: post?.media,
+      values: {
+        groupId: post?.groupId ?? group?.id ?? '',
+        audience: post?.audience ?? 'group',
+        title: post?.title ?? '',
+        body: post?.body ?? createRichText(''),
+        childIds: post?.childIds ?? [],
+      },
+    },
+  });
+
+  function getAudience({ groupId, audience }: BlogPostForm): PhotoAudienceGroups {
+    const department =
+      audience === 'department' && groups.find(({ id }) => id === groupId)?.department;
+    return {
+      groups: groups.filter(
+        other => other.id === groupId || (department && other.department === department)
+      ),
+      includesDepartment: Boolean(department),
+    };
+  }
+
+  function buildRequest(
+    { id, values, attachments, baseVersion }: Draft<BlogPostForm>,
+    status: PublicationStatus
+  ): SyncRequest {
+    const fields = {
+      ...values,
+      ...toAttachmentDetails(attachments),
+      id,
+      mediaIds: attachments.map(attachment => attachment.id),
+      knownRestrictedChildIds: getKnownRestrictedChildIds(getAudience(values)),
+      // An edit never asks for status draft: a colleague may have published the post meanwhile.
+      status: baseVersion !== null && status === 'draft' ? undefined : status,
+    };
+    return buildRecordRequest(BLOG_POSTS_PATH, fields, baseVersion);
+  }
+
+  async function submitPost(status: PublicationStatus): Promise<void> {
+    const isQueued = await editor.submit({
+      buildRequest: draft => buildRequest(draft, status),
+      confirmSubmit({ values, attachments }) {
+        if (hasContent({ ...values, attachmentCount: attachments.length })) {
+          return status === 'draft' || confirmUntaggedPhotos(attachments, getAudience(values));
+        }
+        showError(new AppError('empty_content', 'The post has no title, text or attachments'));
+        return false;
+      },
+    });
+    if (!isQueued) return;
+    showSuccess(isOnline ? t(`blog.queued.${status}`) : t('drafts.queuedOfflineToast'));
+    if (post) navigation.goBack();
+    else openScreen('Blog', {});
+  }
+
+  async function submitAsUnassignedMedia(): Promise<void> {
+    const isQueued = await editor.submit({
+      kind: 'unassignedMedia',
+      isDequeuedForEdit: true,
+      buildRequest: ({ id, values, attachments }) => ({
+        method: 'post',
+        path: UNASSIGNED_MEDIA_PATH,
+        body: {
+          id,
+          groupId: values.groupId,
+          mediaIds: attachments.map(photo => photo.id),
+          ...toAttachmentDetails(attachments),
+        },
+      }),
+    });
+    if (!isQueued) return;
+    showSuccess(t('unassignedMedia.saved'));
+    navigation.goBack();
+  }
+
+  return { editor, submitPost, submitAsUnassignedMedia };
+}

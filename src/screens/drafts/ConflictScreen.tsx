@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { VersionCard } from './VersionCard';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
+import { QueryFallback } from '../../components/ui/QueryFallback';
+import { useApiQuery } from '../../hooks/api';
+import { useDraftActions } from '../../hooks/draftActions';
+import { useFeedback } from '../../hooks/feedback';
+import { useIsTablet } from '../../hooks/layout';
+import { useUserRuntime } from '../../hooks/runtime';
+import { RequestScopeContext } from '../../hooks/scope';
+import {
+  getConflictTexts,
+  keepLocalVersion,
+  keepRemoteVersion,
+  mergeVersions,
+  remoteRecordSchema,
+} from '../../services/sync/conflicts';
+import { listRecordItems } from '../../services/sync/syncContext';
+import type { ScreenProps } from '../../types/navigation';
+import type { QueueItem } from '../../types/sync';
+
+function ConflictChoice({ item }: { item: QueueItem }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { sync, queueRunner } = useUserRuntime();
+  const { showSuccess } = useFeedback();
+  const { openEditor } = useDraftActions(item.draft);
+  const isTablet = useIsTablet();
+  const query = useApiQuery({ path: item.path, schema: remoteRecordSchema, isCached: false });
+  if (!query.data) return <QueryFallback query={query} />;
+
+  const conflict = { item, remote: query.data };
+  const texts = getConflictTexts(conflict);
+
+  async function chooseVersion(keepVersion: typeof keepLocalVersion): Promise<void> {
+    await keepVersion(sync, conflict);
+    void queueRunner.flush();
+    showSuccess(t('conflict.resolved'));
+    navigation.goBack();
+  }
+
+  async function mergeAndEdit(): Promise<void> {
+    await mergeVersions(sync, conflict);
+    navigation.goBack();
+    await openEditor();
+  }
+
+  return (
+    <>
+      <Notice tone="primary" icon={Info} message={t('conflict.explanation')} />
+      <View className={isTablet ? 'flex-row gap-3' : 'gap-3'}>
+        <VersionCard
+          title={t('conflict.remote')}
+          texts={texts.remote}
+          attachments={query.data.media}
+          actionLabel={t('conflict.keepRemote')}
+          onChoose={() => chooseVersion(keepRemoteVersion)}
+        />
+        <VersionCard
+          title={t('conflict.local')}
+          texts={texts.local}
+          attachments={item.draft.attachments}
+          actionLabel={t('conflict.keepLocal')}
+          onChoose={() => chooseVersion(keepLocalVersion)}
+        />
+      </View>
+      <Button label={t('conflict.merge')} onPress={mergeAndEdit} />
+    </>
+  );
+}
+
+export function ConflictScreen({ route }: ScreenProps<'Conflict'>): ReactElement {
+  const { t } = useTranslation();
+  const { sync } = useUserRuntime();
+  const [item] = useState(() => listRecordItems(sync, route.params.recordId).pop());
+  return (
+    <>
+      <ScreenHeader title={t('conflict.title')} />
+      <ScrollContent>
+        {item && (
+          <RequestScopeContext value={item.draft.scope}>
+            <ConflictChoice item={item} />
+          </RequestScopeContext>
+        )}
+      </ScrollContent>
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+
+import { HOME_SOURCES, useHomeContext } from './homeSources';
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
+import { IconTile } from '../../components/ui/IconTile';
+import { useIsTablet } from '../../hooks/layout';
+
+export function HomeShortcuts(): ReactElement | null {
+  const context = useHomeContext();
+  const maxColumnCount = useIsTablet() ? 8 : 4;
+  const shortcuts = HOME_SOURCES.flatMap(source => source.listShortcuts?.(context) ?? []);
+  if (shortcuts.length === 0) return null;
+  const rowCount = Math.ceil(shortcuts.length / maxColumnCount);
+  const columnCount = Math.ceil(shortcuts.length / rowCount);
+
+  return (
+    <Card className="flex-row flex-wrap px-1 py-1.5">
+      {shortcuts.map(({ title, icon, tone, route }) => (
+        <Pressable
+          key={title}
+          role="button"
+          onPress={() => context.openScreen(route.name, route.params)}
+          className="items-center gap-2 py-2 active:opacity-60"
+          style={{ minWidth: `${Math.floor(100 / columnCount)}%` }}
+        >
+          <IconTile icon={icon} tone={tone} />
+          <AppText variant="caption" className="text-center">
+            {title}
+          </AppText>
+        </Pressable>
+      ))}
+    </Card>
+  );
+}

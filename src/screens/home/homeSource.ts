@@ -1,0 +1,40 @@
+import type { Feed } from '@kvist/contract/feed';
+import type { TFunction } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+
+import type { Formatters } from '../../hooks/format';
+import type { OpenScreen } from '../../hooks/navigation';
+import type { Scope } from '../../hooks/scope';
+import type { Tone } from '../../theme/tokens';
+import type { ScreenRoute } from '../../types/navigation';
+
+/** A shortcut, or a row of something that needs the user's action. */
+export interface HomeLink {
+  title: string;
+  subtitle?: string;
+  icon: LucideIcon;
+  tone: Tone;
+  route: ScreenRoute;
+}
+
+export interface HomeNewsItem {
+  /** An ISO instant; the newest item is shown first. */
+  sortAt: string;
+  /** Has a `key`. */
+  element: ReactElement;
+}
+
+export interface HomeContext {
+  scope: Scope;
+  t: TFunction;
+  formatters: Formatters;
+  openScreen: OpenScreen;
+}
+
+/** What one feature adds to Home. */
+export interface HomeSource {
+  listShortcuts?(context: HomeContext): HomeLink[];
+  listActions?(context: HomeContext, feed: Feed): HomeLink[];
+  listNews?(context: HomeContext, feed: Feed): HomeNewsItem[];
+}
