@@ -1,0 +1,32 @@
+import { browserDialogs } from './dialogs';
+import type { SystemService } from '../../src/services/device/system';
+
+const darkModeQuery = window.matchMedia('(prefers-color-scheme: dark)');
+
+export const browserSystem: SystemService = {
+  // The demo content is Swedish. Settings switches the app to English.
+  listLanguageCodes: () => ['sv'],
+  async openSettings() {
+    await browserDialogs.confirm({
+      title: 'På en telefon öppnas enhetens inställningar.',
+      confirmLabel: 'OK',
+      cancelLabel: 'Avbryt',
+    });
+  },
+  openUrl: async url => window.open(url, '_blank', 'noopener'),
+  async playHaptic() {},
+  setColorScheme(preference) {
+    function applyColorScheme(): void {
+      const isDark = preference === 'system' ? darkModeQuery.matches : preference === 'dark';
+      document.documentElement.classList.toggle('dark', isDark);
+      document.documentElement.style.colorScheme = isDark ? 'dark' : 'light';
+    }
+    darkModeQuery.onchange = applyColorScheme;
+    applyColorScheme();
+  },
+  subscribeToForeground(listener) {
+    const controller = new AbortController();
+    document.addEventListener('visibilitychange', () => listener(!document.hidden), controller);
+    return () => controller.abort();
+  },
+};

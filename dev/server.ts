@@ -1,0 +1,40 @@
+import { parseServerConfig } from '@kvist/server/config';
+import type { Dependencies } from '@kvist/server/context';
+import { migrateDatabase } from '@kvist/server/db/migrate';
+import { createDependencies } from '@kvist/server/dependencies';
+import { startJobRunner } from '@kvist/server/jobs/runner';
+import { startHttpServer } from '@kvist/server/server';
+
+import { createDatabaseIfMissing, getDatabaseUrl } from './database';
+import { seedDemoOnce } from './demo/seedDemo';
+
+export interface DevServer {
+  dependencies: Dependencies;
+  stop(): Promise<void>;
+}
+
+/** Creates, migrates and seeds the database, then starts the API and the job runner. */
+export async function startDevServer(environment: NodeJS.Dict<string>): Promise<DevServer> {
+  const config = parseServerConfig({
+    APP_SECRET: 'development-secret-that-protects-nothing',
+    PUBLIC_URL: `http://localhost:${environment.PORT ?? 4000}`,
+    MEDIA_DIRECTORY: '.data/dev-media',
+    LOG_LEVEL: 'warn',
+    DATABASE_URL: getDatabaseUrl(),
+    ...environment,
+  });
+  await createDatabaseIfMissing(config.DATABASE_URL);
+  await migrateDatabase(config.DATABASE_URL);
+
+  const dependencies = createDependencies(config);
+  await seedDemoOnce(dependencies);
+  const jobRunner = await startJobRunner(dependencies);
+  const httpServer = await startHttpServer(dependencies);
+
+  async function stop(): Promise<void> {
+    await Promise.all([httpServer.stop(), jobRunner.stop()]);
+    await dependencies.db.destroy();
+  }
+
+  return { dependencies, stop };
+}
