@@ -1,0 +1,43 @@
+// These packages ship untranspiled or as ES modules only.
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@?expo.*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'nativewind',
+  'standard-navigation',
+];
+
+function createProject(platform, testDirectories) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/tests'],
+    testMatch: testDirectories.map(directory => `<rootDir>/${directory}/**/*.test.{ts,tsx}`),
+    setupFilesAfterEnv: ['<rootDir>/tests/support/app/setup.ts'],
+    transform: {
+      '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+      '\\.mjs$': 'babel-jest',
+    },
+    transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+    moduleNameMapper: {
+      '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+      '\\.css$': '<rootDir>/tests/support/app/mocks/stylesheet.ts',
+      '/(\\w+)\\.dom$': '<rootDir>/tests/support/app/mocks/$1.tsx',
+    },
+  };
+}
+
+module.exports = {
+  globalSetup: '<rootDir>/tests/support/app/globalSetup.ts',
+  globalTeardown: '<rootDir>/tests/support/app/globalTeardown.ts',
+  testTimeout: 120_000,
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    createProject('ios', ['tests/app']),
+    createProject('android', ['tests/app/acceptance', 'tests/app/device']),
+  ],
+};

@@ -1,0 +1,30 @@
+import { defineConfig } from '@playwright/test';
+
+import { getLaunchOptions, VIEWPORTS } from './dev/automation/browser';
+import { PREVIEW_URL } from './dev/previewAddresses';
+
+export default defineConfig({
+  testDir: 'tests/e2e',
+  outputDir: '.output/e2e',
+  reporter: 'list',
+  // The journeys share one demo database.
+  workers: 1,
+  timeout: 90_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: PREVIEW_URL,
+    locale: 'sv-SE',
+    launchOptions: getLaunchOptions(),
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'phone', use: { viewport: VIEWPORTS.phone } },
+    { name: 'tablet', use: { viewport: VIEWPORTS.tablet } },
+  ],
+  webServer: {
+    command: 'tsx dev/servePreview.ts',
+    url: PREVIEW_URL,
+    timeout: 900_000,
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
+  },
+});

@@ -1,0 +1,278 @@
+import { MAX_ATTACHMENT_BYTES } from '@kvist/contract/limits';
+import { createRichText, extractPlainText } from '@kvist/contract/richText';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+
+import { getBody } from '../support/actors';
+import { createFixture } from '../support/app/appServer';
+import {
+  addGalleryPhotos,
+  capturePhotos,
+  startPost,
+  waitForPosts,
+} from '../support/app/blogActions';
+import {
+  fillField,
+  openTab,
+  pressControl,
+  renderSignedInApp,
+  restartApp,
+  setWindowSize,
+  submitSignInForm,
+} from '../support/app/renderApp';
+import { insertBlogPost } from '../support/factories/blog';
+import { answerPhotoPermission, PDF_CONTENT } from '../support/factories/media';
+
+test('publishes three photos in six taps from Home', async () => {
+  const { teacher, guardian, child } = await createFixture({
+    coGuardian: null,
+    otherGuardian: null,
+    otherChild: null,
+  });
+  await answerPhotoPermission(guardian, child, 'group');
+  const device = await renderSignedInApp(teacher);
+
+  for (const name of [/Document now/, 'Capture', 'Capture', 'Capture', 'Done', 'Publish'])
+    await pressControl(name);
+
+  expect((await waitForPosts(guardian, 1))[0].media).toHaveLength(3);
+  expect(device.dialogs.confirm).not.toHaveBeenCalled();
+});
+
+test('offers photos saved for later as a source in the editor', async () => {
+  const { teacher } = await createFixture();
+  await renderSignedInApp(teacher);
+  await pressControl(/Document now/);
+  await capturePhotos(2);
+  await pressControl('Save and write later');
+
+  await startPost('Senare');
+  await pressControl('Add');
+  await pressControl('Unsorted photos');
+  await pressControl('Photo 2', 'checkbox');
+  await pressControl('Add (1)');
+  await pressControl('Publish');
+
+  expect((await waitForPosts(teacher, 1))[0].media).toHaveLength(1);
+});
+
+describe('a new post', () => {
+  let fixture, device;
+
+  beforeEach(async () => {
+    fixture = await createFixture();
+    device = await renderSignedInApp(fixture.teacher);
+    await startPost('Utflykt');
+  });
+
+  test('sends reordered and captioned photos', async () => {
+    device.pickers.pickPhotos.mockResolvedValue([
+      await device.createPickedFile({ fileName: 'å.jpg' }),
+      await device.createPickedFile({ fileName: 'ö.jpg' }),
+    ]);
+    await addGalleryPhotos();
+
+    await pressControl('Edit photo 2');
+    await pressControl('Move earlier');
+    await fillField('Caption', 'Först');
+    await pressControl('Done');
+    await pressControl('Publish');
+
+    expect((await waitForPosts(fixture.guardian, 1))[0].media).toMatchObject([
+      { fileName: 'ö.jpg', caption: 'Först' },
+      { fileName: 'å.jpg' },
+    ]);
+  });
+
+  test('keeps the tags of a rotated photo', async () => {
+    await addGalleryPhotos();
+    await pressControl('Edit photo 1');
+    await pressControl(/Nora Ek/, 'checkbox');
+
+    await pressControl('Rotate');
+    await pressControl('Done');
+    await pressControl('Publish');
+
+    expect(device.images.convertImage).toHaveBeenLastCalledWith(expect.any(String), {
+      format: 'jpeg',
+      rotationDegrees: 90,
+    });
+    expect((await waitForPosts(fixture.teacher, 1))[0].media).toMatchObject([
+      { taggedChildIds: [fixture.otherChild.id] },
+    ]);
+  });
+
+  test('hides a restricted photo in the preview', async () => {
+    await addGalleryPhotos();
+    await pressControl('Edit photo 1');
+    await pressControl(/Nora Ek/, 'checkbox');
+    await pressControl('Done');
+
+    await pressControl('Preview');
+
+    expect(await screen.findByText(/1 photo is hidden here/)).toBeOnTheScreen();
+  });
+
+  test('stays open when a restricted child appears in an untagged photo', async () => {
+    await addGalleryPhotos();
+    device.dialogs.confirm.mockResolvedValue(false);
+
+    await pressControl('Publish');
+
+    await waitFor(() =>
+      expect(device.dialogs.confirm.mock.lastCall[0].message).toContain('Elsa and Nora')
+    );
+    expect(screen.getByLabelText('Title')).toBeOnTheScreen();
+  });
+
+  test('names a file over 25 MB and keeps the others', async () => {
+    const mime = 'application/pdf';
+    device.pickers.pickDocuments.mockResolvedValue([
+      await device.createPickedFile({
+        fileName: 'stor.pdf',
+        mime,
+        content: Buffer.alloc(MAX_ATTACHMENT_BYTES + 1),
+      }),
+      await device.createPickedFile({ fileName: 'liten.pdf', mime, content: PDF_CONTENT }),
+    ]);
+
+    await pressControl('Add');
+    await pressControl('Choose a file');
+
+    expect(await screen.findByText('stor.pdf: The file is larger than 25 MB.')).toBeOnTheScreen();
+    expect(await screen.findByText('liten.pdf')).toBeOnTheScreen();
+  });
+
+  test('refuses a title over 120 characters inline', async () => {
+    await fillField('Title', 'a'.repeat(121));
+
+    await pressControl('Publish');
+
+    expect(await screen.findByText('At most 120 characters.')).toBeOnTheScreen();
+  });
+
+  test('re-renders no photo on a keystroke', async () => {
+    await addGalleryPhotos();
+    const renderSpy = jest.spyOn(Image.prototype, 'render');
+
+    await fillField('Title', 'Utflykt i dag');
+    await fillField('Text', 'Hej');
+
+    expect(renderSpy).not.toHaveBeenCalled();
+    renderSpy.mockRestore();
+  });
+
+  test('keeps typed text through rotation', async () => {
+    await fillField('Text', 'Vi gick till sjön');
+
+    setWindowSize('tablet');
+
+    expect(await screen.findByLabelText('Text')).toHaveDisplayValue('Vi gick till sjön');
+  });
+
+  test('reopens with the picked photo after the app was killed in the picker', async () => {
+    device.pickers.pickPhotos.mockReturnValue(new Promise(() => {}));
+    await pressControl('Add');
+    await pressControl('Choose from the gallery');
+
+    device.pickers.listPendingPhotos.mockResolvedValue([await device.createPickedFile()]);
+    restartApp(device);
+    await submitSignInForm(fixture.teacher);
+
+    expect(await screen.findByLabelText('Edit photo 1')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Utflykt');
+  });
+
+  test('finds its photos after the document directory has changed', async () => {
+    await addGalleryPhotos();
+
+    device.files.documentDirectory = 'file:///documents-2/';
+    restartApp(device);
+    await submitSignInForm(fixture.teacher);
+
+    const photo = (await screen.findByLabelText('Edit photo 1')).findByType(Image);
+    expect(photo.props.source.uri).toContain('documents-2');
+  });
+
+  test('is not published on reconnect when it was only saved', async () => {
+    device.setOnline(false);
+    await pressControl('Save draft');
+    await startPost('Publicerad');
+    await pressControl('Publish');
+
+    device.setOnline(true);
+
+    await waitForPosts(fixture.colleague, 2);
+    expect(await waitForPosts(fixture.guardian, 1)).toMatchObject([{ title: 'Publicerad' }]);
+  });
+
+  test('is sent once, with its latest text, when edited in the queue', async () => {
+    device.setOnline(false);
+    await pressControl('Publish');
+    await pressControl('Actions for Utflykt');
+    await pressControl('Edit');
+    await fillField('Title', 'Rättad');
+    await pressControl('Publish');
+
+    device.setOnline(true);
+
+    expect(await waitForPosts(fixture.guardian, 1)).toMatchObject([
+      { title: 'Rättad', version: 1 },
+    ]);
+  });
+
+  test('deletes its files when discarded from Drafts', async () => {
+    await addGalleryPhotos();
+    await pressControl('Close');
+    await openTab('Home');
+    await pressControl(/1 draft has not been sent/);
+
+    await pressControl('Discard');
+
+    await waitFor(() => expect(device.files.contents.size).toBe(0));
+  });
+});
+
+describe('an edit that conflicts with a colleague’s', () => {
+  let getServerText;
+
+  beforeEach(async () => {
+    const fixture = await createFixture();
+    const path = `/blog-posts/${(await insertBlogPost(fixture, { title: 'Utflykt' })).id}`;
+    getServerText = async () => extractPlainText((await getBody(fixture.teacher.get(path))).body);
+    await renderSignedInApp(fixture.teacher);
+    await openTab('Blog');
+    await pressControl('Actions for Utflykt');
+    await pressControl('Edit');
+    await fillField('Text', 'Saras text');
+    await getBody(
+      fixture.colleague.patch(path, { version: 1, body: createRichText('Omars text') })
+    );
+    await pressControl('Save changes');
+    await pressControl('Compare the versions');
+  });
+
+  test.each([
+    ['Use mine', 'Saras text', 'Omars text'],
+    ['Keep the saved one', 'Omars text', 'Saras text'],
+  ])(
+    'keeps the other text as a draft after "%s"',
+    async (choice, expectedServerText, expectedDraftText) => {
+      await pressControl(choice);
+      await waitFor(async () => expect(await getServerText()).toBe(expectedServerText));
+
+      await openTab('Home');
+      await pressControl(/1 draft has not been sent/);
+      await pressControl('Edit');
+
+      expect(await screen.findByLabelText('Text')).toHaveDisplayValue(expectedDraftText);
+    }
+  );
+
+  test('publishes both texts when they are combined', async () => {
+    await pressControl('Combine and edit');
+    await pressControl('Save changes');
+
+    await waitFor(async () => expect(await getServerText()).toBe('Omars text\nSaras text'));
+  });
+});
