@@ -7,6 +7,7 @@ import { startHttpServer } from '@kvist/server/server';
 
 import { createDatabaseIfMissing, getDatabaseUrl } from './database';
 import { seedDemoOnce } from './demo/seedDemo';
+import { withFakeIntegrations } from './fakes/integrations';
 
 export interface DevServer {
   dependencies: Dependencies;
@@ -26,7 +27,7 @@ export async function startDevServer(environment: NodeJS.Dict<string>): Promise<
   await createDatabaseIfMissing(config.DATABASE_URL);
   await migrateDatabase(config.DATABASE_URL);
 
-  const dependencies = createDependencies(config);
+  const dependencies = withFakeIntegrations(createDependencies(config));
   await seedDemoOnce(dependencies);
   const jobRunner = await startJobRunner(dependencies);
   const httpServer = await startHttpServer(dependencies);

@@ -10,7 +10,7 @@ import {
 import { MAX_COMMENT_LENGTH } from './limits';
 
 const commentParentSchema = z.object({
-  parentType: z.enum(['blog']),
+  parentType: z.enum(['blog', 'log', 'submission']),
   parentId: idSchema,
 });
 

@@ -8,3 +8,5 @@ export const serverConfigSchema = z.object({
   push: z.boolean(),
   drives: z.array(z.enum(['google', 'microsoft'])),
 });
+
+export type IntegrationStatus = z.infer<typeof serverConfigSchema>;

@@ -1,3 +1,4 @@
+import { createBrowserAuthSession } from './authSession';
 import { fakeCamera } from './camera';
 import { browserDateTimePicker } from './dateTimePicker';
 import { browserDialogs } from './dialogs';
@@ -6,6 +7,7 @@ import { createBrowserFiles } from './files';
 import { browserImages } from './images';
 import { browserPickers } from './pickers';
 import { browserPrinter } from './printer';
+import { createBrowserPush } from './push';
 import { browserSystem } from './system';
 import type { DeviceServices } from '../../src/services/device/deviceServices';
 import type { NetworkService } from '../../src/services/device/network';
@@ -41,6 +43,8 @@ export async function createBrowserServices(): Promise<DeviceServices> {
     network: browserNetwork,
     pickers: browserPickers,
     printer: browserPrinter,
+    push: createBrowserPush(),
+    authSession: createBrowserAuthSession(),
     storage: asyncStorage,
     system: browserSystem,
   };

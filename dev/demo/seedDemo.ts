@@ -8,8 +8,16 @@ import { readRosterFile } from '@kvist/server/modules/roster/rosterFile';
 
 import { withPastClock } from './demoContext';
 import { DEMO_PASSWORD } from './logins';
+import { seedAssessments } from './seedAssessments';
+import { seedAssignments } from './seedAssignments';
+import { seedAttendance } from './seedAttendance';
 import { seedBlog } from './seedBlog';
+import { seedDevelopmentTalks } from './seedDevelopmentTalks';
+import { seedHomework } from './seedHomework';
+import { seedLearningLog } from './seedLearningLog';
+import { seedMessages } from './seedMessages';
 import { seedPhotoPermissions } from './seedPhotoPermissions';
+import { seedWeeklyLetters } from './seedWeeklyLetters';
 
 const ROSTER_AGE_DAYS = 200;
 
@@ -21,7 +29,19 @@ async function seedRoster(dependencies: Dependencies): Promise<void> {
 }
 
 /** In order: a seed can use what the earlier ones created. */
-const SEEDS = [seedRoster, seedPhotoPermissions, seedBlog];
+const SEEDS = [
+  seedRoster,
+  seedPhotoPermissions,
+  seedBlog,
+  seedMessages,
+  seedAttendance,
+  seedLearningLog,
+  seedAssessments,
+  seedAssignments,
+  seedHomework,
+  seedWeeklyLetters,
+  seedDevelopmentTalks,
+];
 
 /** Seeds only a database without people, so that real accounts never get the demo password. */
 export async function seedDemoOnce(dependencies: Dependencies): Promise<void> {

@@ -2,13 +2,18 @@ import { existsSync } from 'node:fs';
 
 import { z } from 'zod';
 
+import { driveConfigSchema } from './integrations/drives/config';
+import { eidConfigSchema } from './integrations/eid/config';
+import { pushConfigSchema } from './integrations/push/config';
+import { storageConfigSchema } from './integrations/storage/config';
+
 const databaseConfigSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
 });
 
 const cliConfigSchema = databaseConfigSchema.extend({
   APP_SECRET: z.string().min(32),
-  MEDIA_DIRECTORY: z.string().default('.data/media'),
+  ...storageConfigSchema.shape,
 });
 
 const serverConfigSchema = cliConfigSchema.extend({
@@ -16,6 +21,9 @@ const serverConfigSchema = cliConfigSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  ...driveConfigSchema.shape,
+  ...eidConfigSchema.shape,
+  ...pushConfigSchema.shape,
 });
 
 export type CliConfig = z.infer<typeof cliConfigSchema>;

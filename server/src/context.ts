@@ -3,6 +3,9 @@ import type { Knex } from 'knex';
 import type { Logger } from 'pino';
 
 import type { CliConfig, ServerConfig } from './config';
+import type { DriveProviders } from './integrations/drives/driveProvider';
+import type { EidProvider } from './integrations/eid/eidProvider';
+import type { PushSender } from './integrations/push/pushSender';
 import type { MediaStorage } from './integrations/storage/mediaStorage';
 
 export interface Clock {
@@ -23,6 +26,9 @@ export interface Dependencies extends DatabaseContext {
   config: ServerConfig;
   logger: Logger;
   mediaStorage: MediaStorage;
+  driveProviders: DriveProviders;
+  eidProvider: EidProvider | null;
+  pushSender: PushSender | null;
 }
 
 export interface AuthenticatedSession {

@@ -3,7 +3,10 @@ import { pino } from 'pino';
 import type { ServerConfig } from './config';
 import type { Dependencies } from './context';
 import { createDatabase } from './db/connection';
-import { createLocalMediaStorage } from './integrations/storage/localMediaStorage';
+import { createDriveProviders } from './integrations/drives/createDriveProviders';
+import { createEidProvider } from './integrations/eid/createEidProvider';
+import { createPushSender } from './integrations/push/createPushSender';
+import { createMediaStorage } from './integrations/storage/createMediaStorage';
 import { systemClock } from './systemClock';
 
 /** Omits the message: database and parser errors quote the values that caused them. */
@@ -18,6 +21,9 @@ export function createDependencies(config: ServerConfig): Dependencies {
     clock: systemClock,
     db: createDatabase(config.DATABASE_URL),
     logger: pino({ level: config.LOG_LEVEL, serializers: { error: serializeError } }),
-    mediaStorage: createLocalMediaStorage(config.MEDIA_DIRECTORY),
+    mediaStorage: createMediaStorage(config),
+    driveProviders: createDriveProviders(config),
+    eidProvider: createEidProvider(config),
+    pushSender: createPushSender(config),
   };
 }

@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 
 import { createApp } from './app';
 import type { Dependencies } from './context';
+import { getIntegrationStatus } from './modules/system/integrations';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 // A 25 MB upload at 128 kbit/s takes 27 minutes; Node's default is 5.
@@ -19,7 +20,10 @@ export async function startHttpServer(dependencies: Dependencies): Promise<HttpS
   const server = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, createApp(dependencies));
   await once(server.listen(dependencies.config.PORT), 'listening');
   const { port } = server.address() as AddressInfo;
-  dependencies.logger.info({ port }, 'Server listening');
+  dependencies.logger.info(
+    { port, integrations: getIntegrationStatus(dependencies) },
+    'Server listening'
+  );
 
   async function stop(): Promise<void> {
     const timeout = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);

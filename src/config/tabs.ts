@@ -4,15 +4,15 @@ import type { ScreenName } from '../types/navigation';
 
 const TAB_NAMES: Record<SchoolKind, Partial<Record<Role, ScreenName[]>>> = {
   preschool: {
-    preschoolTeacher: ['Home', 'Blog'],
-    parent: ['Home', 'Blog'],
-    admin: ['AdminGroups'],
+    preschoolTeacher: ['Home', 'Blog', 'LearningLog', 'Messages'],
+    parent: ['Home', 'Blog', 'LearningLog', 'Messages'],
+    admin: ['AdminGroups', 'AdminPeople', 'AuditLog'],
   },
   school: {
-    teacher: ['Home'],
-    student: ['Home'],
-    parent: ['Home'],
-    admin: ['AdminGroups'],
+    teacher: ['Home', 'Assignments', 'Students', 'Messages'],
+    student: ['Home', 'Assignments', 'LearningLog', 'Progress', 'Messages'],
+    parent: ['Home', 'HomeworkAndLetters', 'Progress', 'Messages'],
+    admin: ['AdminGroups', 'AdminPeople', 'AuditLog'],
   },
 };
 

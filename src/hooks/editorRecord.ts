@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useUserRuntime } from './runtime';
 import { findEditableDraft } from '../services/sync/drafts';
-import type { EditorParams } from '../types/navigation';
+import type { EditorParams } from '../types/screenParams/common';
 
 interface EditorRecord {
   recordId: string;

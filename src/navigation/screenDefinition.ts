@@ -12,6 +12,8 @@ interface ScreenDefinition<Name extends ScreenName> {
   tab?: { labelKey: ParseKeys; icon: LucideIcon; getBadgeCount?: (feed: Feed) => number };
   /** An editor slides up over the tabs and handles the bottom safe area itself. */
   isEditor?: boolean;
+  /** A notification of one of these kinds opens the screen, with its id as `selectedId`. */
+  notificationKinds?: string[];
   /** Lists the screen under the side rail's plus button for `roles`. */
   create?: { labelKey: ParseKeys; icon: LucideIcon; roles: readonly Role[] };
 }

@@ -1,30 +1,32 @@
-import type { Media } from '@kvist/contract/media';
 import type { RouteProp } from '@react-navigation/native';
 
-/** A list's selected item. It is a route param at every width, so rotation keeps it. */
-export type ListParams = { selectedId?: string } | undefined;
+import type { AdminScreenParams } from './screenParams/admin';
+import type { AssessmentScreenParams } from './screenParams/assessments';
+import type { AssignmentScreenParams } from './screenParams/assignments';
+import type { AttendanceScreenParams } from './screenParams/attendance';
+import type { BlogScreenParams } from './screenParams/blog';
+import type { CoreScreenParams } from './screenParams/core';
+import type { DevelopmentTalkScreenParams } from './screenParams/developmentTalks';
+import type { DocumentScreenParams } from './screenParams/documents';
+import type { HomeworkScreenParams } from './screenParams/homework';
+import type { LearningLogScreenParams } from './screenParams/learningLog';
+import type { MessageScreenParams } from './screenParams/messages';
+import type { NotificationScreenParams } from './screenParams/notifications';
+import type { WeeklyLetterScreenParams } from './screenParams/weeklyLetters';
 
-/** Without `recordId` an editor creates a record. With it, it continues a draft or edits a record. */
-export interface EditorParams {
-  recordId?: string;
-}
-
-export type ScreenParams = {
-  Home: undefined;
-  Settings: undefined;
-  PasswordChange: undefined;
-  Drafts: undefined;
-  Conflict: { recordId: string };
-  GroupMembers: ListParams;
-  AdminGroups: ListParams;
-
-  Blog: ListParams;
-  BlogPostEditor: EditorParams & { startsWithCamera?: boolean; initialMedia?: Media[] };
-  UnassignedPhotos: undefined;
-  ChildProfile: undefined;
-  PhotoPermissions: ListParams;
-  PhotoReview: { childId: string; childName: string };
-};
+export type ScreenParams = CoreScreenParams &
+  AdminScreenParams &
+  BlogScreenParams &
+  MessageScreenParams &
+  AttendanceScreenParams &
+  AssignmentScreenParams &
+  HomeworkScreenParams &
+  WeeklyLetterScreenParams &
+  DevelopmentTalkScreenParams &
+  AssessmentScreenParams &
+  LearningLogScreenParams &
+  NotificationScreenParams &
+  DocumentScreenParams;
 
 export type ScreenName = keyof ScreenParams;
 

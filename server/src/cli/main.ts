@@ -2,10 +2,12 @@ import { Command } from 'commander';
 
 import { runProgram } from '../runProgram';
 import { registerActivationCommands } from './activationCommands';
+import { registerGoalCommands } from './goalCommands';
 import { registerRosterCommands } from './rosterCommands';
 
 const program = new Command('npm run cli --').description('Operator commands for Kvist');
 registerRosterCommands(program);
 registerActivationCommands(program);
+registerGoalCommands(program);
 
 await runProgram(() => program.parseAsync());

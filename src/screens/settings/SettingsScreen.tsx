@@ -5,6 +5,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppearanceSettings } from './AppearanceSettings';
+import { DeviceSessionSettings } from './DeviceSessionSettings';
+import { DriveSettings } from './DriveSettings';
+import { NotificationSettings } from './NotificationSettings';
 import { SignInSettings } from './SignInSettings';
 import { SignOutForm } from './SignOutForm';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -57,7 +60,10 @@ export function SettingsScreen(): ReactElement {
           />
         )}
         <AppearanceSettings />
+        <NotificationSettings />
+        <DriveSettings />
         <SignInSettings />
+        <DeviceSessionSettings />
         <Button
           variant="danger"
           icon={LogOut}

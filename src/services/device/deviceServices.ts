@@ -1,3 +1,4 @@
+import { expoAuthSession, type AuthSessionService } from './authSession';
 import { expoCamera, type CameraService } from './camera';
 import { nativeDateTimePicker, type DateTimePickerService } from './dateTimePicker';
 import { nativeDialogs, type DialogService } from './dialogs';
@@ -8,6 +9,7 @@ import { expoKeystore } from './keystore';
 import { createNetInfoNetwork, type NetworkService } from './network';
 import { expoPickers, type PickerService } from './pickers';
 import { expoPrinter, type PrinterService } from './printer';
+import { expoPush, type PushService } from './push';
 import { asyncStorage } from './storage';
 import { expoSystem, type SystemService } from './system';
 import type { KeyValueStorage, SecureStorage } from '../../types/storage';
@@ -23,6 +25,8 @@ export interface DeviceServices {
   network: NetworkService;
   pickers: PickerService;
   printer: PrinterService;
+  push: PushService;
+  authSession: AuthSessionService;
   storage: KeyValueStorage;
   system: SystemService;
 }
@@ -39,6 +43,8 @@ export function createExpoDeviceServices(apiUrl: string): DeviceServices {
     network: createNetInfoNetwork(apiUrl),
     pickers: expoPickers,
     printer: expoPrinter,
+    push: expoPush,
+    authSession: expoAuthSession,
     storage: asyncStorage,
     system: expoSystem,
   };

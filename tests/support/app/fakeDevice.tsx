@@ -5,6 +5,8 @@ import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { TextInput } from 'react-native';
 import { createStore } from 'zustand';
 
+import { createFakeAuthSession } from './fakeAuthSession';
+import { createFakePush } from './fakePush';
 import { createImage } from '../factories/media';
 
 export function createFakeStorage() {
@@ -95,6 +97,8 @@ export function createFakeDevice() {
       pickDocuments: jest.fn(async () => []),
     },
     printer: { printHtml: jest.fn(), sharePdf: jest.fn() },
+    push: createFakePush(),
+    authSession: createFakeAuthSession(),
     storage: createFakeStorage(),
     system: {
       listLanguageCodes: () => ['en'],

@@ -8,6 +8,7 @@ const COMMANDS = {
   importFixture: (changes, prefix) => importFixture(server, changes, prefix),
   setTime: instant => server.clock.setTime(instant),
   runJobs: server.runJobs,
+  callDependency: (name, method, ...args) => server[name][method](...args),
 };
 
 process.on('message', async ({ command, args }) =>

@@ -9,6 +9,7 @@ import { runOnce } from 'graphile-worker';
 
 import { getTestDirectory } from './databases';
 import { createDatabaseIfMissing, getDatabaseUrl } from '../../../dev/database';
+import { withFakeIntegrations } from '../../../dev/fakes/integrations';
 
 /** Runs in real time from wherever it was set. Two readings are never equal, which keeps order. */
 function createTestClock() {
@@ -47,7 +48,7 @@ export async function createTestServer(templateName, dependencyOverrides = {}) {
   const config = parseServerConfig(environment);
   const productionDependencies = createDependencies(config);
   const dependencies = {
-    ...productionDependencies,
+    ...withFakeIntegrations(productionDependencies),
     // Test data is not personal, so failures are logged with their messages.
     logger: productionDependencies.logger.child(
       {},

@@ -1,6 +1,7 @@
 import { healthSchema, serverConfigSchema } from '@kvist/contract/system';
 import { once } from 'es-toolkit';
 
+import { getIntegrationStatus } from './integrations';
 import { generateOpenApiDocument } from '../../http/openApi';
 import { registerRoute, type ApiRouter } from '../../http/router';
 
@@ -26,7 +27,7 @@ export function registerSystemRoutes(router: ApiRouter): void {
       permission: 'public',
       schemas: { response: serverConfigSchema },
     },
-    async () => ({ eid: false, push: false, drives: [] })
+    async dependencies => getIntegrationStatus(dependencies)
   );
 
   registerRoute(

@@ -1,0 +1,5 @@
+import type { AuthSessionService } from '../../src/services/device/authSession';
+
+export function createBrowserAuthSession(): AuthSessionService {
+  return {};
+}

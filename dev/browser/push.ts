@@ -1,0 +1,5 @@
+import type { PushService } from '../../src/services/device/push';
+
+export function createBrowserPush(): PushService {
+  return {};
+}

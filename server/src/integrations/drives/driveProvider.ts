@@ -1,0 +1,1 @@
+export type DriveProviders = Partial<Record<'google' | 'microsoft', object>>;

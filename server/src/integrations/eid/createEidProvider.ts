@@ -1,0 +1,6 @@
+import type { EidProvider } from './eidProvider';
+import type { ServerConfig } from '../../config';
+
+export function createEidProvider(_config: ServerConfig): EidProvider | null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { ApiRouter } from '../../http/router';
+
+export function registerAdminRoutes(_router: ApiRouter): void {}

@@ -1,0 +1,3 @@
+export async function getAssessmentFeed(): Promise<object> {
+  return {};
+}

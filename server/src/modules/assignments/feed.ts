@@ -1,0 +1,3 @@
+export async function getAssignmentFeed(): Promise<object> {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { ApiRouter } from '../../http/router';
+
+export function registerAssignmentRoutes(_router: ApiRouter): void {}

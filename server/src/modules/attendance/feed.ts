@@ -1,0 +1,3 @@
+export async function getAttendanceFeed(): Promise<object> {
+  return {};
+}

@@ -1,0 +1,3 @@
+export async function getDevelopmentTalkFeed(): Promise<object> {
+  return {};
+}

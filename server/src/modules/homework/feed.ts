@@ -1,0 +1,3 @@
+export async function getHomeworkFeed(): Promise<object> {
+  return {};
+}

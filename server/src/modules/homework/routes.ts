@@ -1,0 +1,3 @@
+import type { ApiRouter } from '../../http/router';
+
+export function registerHomeworkRoutes(_router: ApiRouter): void {}

@@ -1,0 +1,3 @@
+export async function getMessageFeed(): Promise<object> {
+  return {};
+}

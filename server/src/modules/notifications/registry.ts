@@ -1,0 +1,22 @@
+import type { NotificationType } from './notificationType';
+import { ASSESSMENT_NOTIFICATIONS } from '../assessments/notifications';
+import { ASSIGNMENT_NOTIFICATIONS } from '../assignments/notifications';
+import { ATTENDANCE_NOTIFICATIONS } from '../attendance/notifications';
+import { BLOG_NOTIFICATIONS } from '../blog/notifications';
+import { DEVELOPMENT_TALK_NOTIFICATIONS } from '../developmentTalks/notifications';
+import { HOMEWORK_NOTIFICATIONS } from '../homework/notifications';
+import { LEARNING_LOG_NOTIFICATIONS } from '../learningLog/notifications';
+import { MESSAGE_NOTIFICATIONS } from '../messages/notifications';
+import { WEEKLY_LETTER_NOTIFICATIONS } from '../weeklyLetters/notifications';
+
+export const NOTIFICATION_TYPES: NotificationType[] = [
+  ...BLOG_NOTIFICATIONS,
+  ...MESSAGE_NOTIFICATIONS,
+  ...ATTENDANCE_NOTIFICATIONS,
+  ...ASSIGNMENT_NOTIFICATIONS,
+  ...HOMEWORK_NOTIFICATIONS,
+  ...WEEKLY_LETTER_NOTIFICATIONS,
+  ...DEVELOPMENT_TALK_NOTIFICATIONS,
+  ...ASSESSMENT_NOTIFICATIONS,
+  ...LEARNING_LOG_NOTIFICATIONS,
+];

@@ -1,0 +1,3 @@
+import { defineTranslations } from '../defineTranslations';
+
+export const drives = defineTranslations({ sv: {}, en: {} });

@@ -1,0 +1,3 @@
+import type { ScreenDefinitions } from '../screenDefinition';
+
+export const ATTENDANCE_SCREENS = {} satisfies Partial<ScreenDefinitions>;

@@ -1,0 +1,3 @@
+export function DeviceSessionSettings(): null {
+  return null;
+}

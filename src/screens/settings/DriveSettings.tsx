@@ -1,0 +1,3 @@
+export function DriveSettings(): null {
+  return null;
+}

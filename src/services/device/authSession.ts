@@ -1,0 +1,3 @@
+export type AuthSessionService = object;
+
+export const expoAuthSession: AuthSessionService = {};

@@ -1,0 +1,3 @@
+export type PushService = object;
+
+export const expoPush: PushService = {};

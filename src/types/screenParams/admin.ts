@@ -1,0 +1,7 @@
+import type { ListParams } from './common';
+
+export type AdminScreenParams = {
+  AdminGroups: ListParams;
+  AdminPeople: ListParams;
+  AuditLog: ListParams;
+};

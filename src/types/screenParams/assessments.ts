@@ -1,0 +1,6 @@
+import type { ListParams } from './common';
+
+export type AssessmentScreenParams = {
+  Progress: ListParams;
+  Students: ListParams;
+};

@@ -1,0 +1,1 @@
+export type AttendanceScreenParams = Record<never, never>;

@@ -1,0 +1,7 @@
+/** A list's selected item. It is a route param at every width, so rotation keeps it. */
+export type ListParams = { selectedId?: string } | undefined;
+
+/** Without `recordId` an editor creates a record. With it, it continues a draft or edits a record. */
+export interface EditorParams {
+  recordId?: string;
+}

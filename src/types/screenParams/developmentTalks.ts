@@ -1,0 +1,1 @@
+export type DevelopmentTalkScreenParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type DocumentScreenParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type HomeworkScreenParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type NotificationScreenParams = Record<never, never>;
