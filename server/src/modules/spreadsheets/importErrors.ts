@@ -5,11 +5,14 @@ export interface ImportIssue {
   message: string;
 }
 
-export function throwIfIssues(issues: ImportIssue[]): void {
+export function throwIfIssues(
+  issues: ImportIssue[],
+  columnLabel: 'column' | 'field' = 'column'
+): void {
   if (issues.length === 0) return;
   const collator = new Intl.Collator('en', { numeric: true });
   const lines = issues
     .toSorted((left, right) => collator.compare(left.location, right.location))
-    .map(({ location, column, message }) => `  ${location}, column ${column}: ${message}`);
+    .map(({ location, column, message }) => `  ${location}, ${columnLabel} ${column}: ${message}`);
   throw new Error([`Nothing was imported. Errors: ${issues.length}`, ...lines].join('\n'));
 }
