@@ -35,6 +35,9 @@ export function createDatabase(databaseUrl: string): Knex {
     connection: () => ({
       connectionString: databaseUrl,
       types: createTypeParsers(),
+      // Detects a database host that disappears without closing its connections.
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
       // Index scans suit SSD storage, and JIT compilation costs more than these queries do.
       options: '-c random_page_cost=1.1 -c jit=off -c timezone=UTC',
     }),

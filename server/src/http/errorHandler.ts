@@ -4,6 +4,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 import { HttpError, ThrottledError } from './errors';
+import { isUnavailabilityError } from './unavailability';
 
 // PostgreSQL's error class for values that it cannot represent, such as the year 0000.
 const DATA_EXCEPTION_CLASS = '22';
@@ -15,6 +16,9 @@ function toHttpError(error: unknown): HttpError {
   }
   if (error instanceof pg.DatabaseError && error.code?.startsWith(DATA_EXCEPTION_CLASS)) {
     return new HttpError(400, 'invalid_input', `A value is out of range (SQLSTATE ${error.code})`);
+  }
+  if (isUnavailabilityError(error)) {
+    return new HttpError(503, 'service_unavailable', 'The database or media store is unavailable');
   }
   return new HttpError(500, 'internal_error', 'Internal server error');
 }
