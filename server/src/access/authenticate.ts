@@ -1,15 +1,17 @@
 import type { IncomingHttpHeaders } from 'node:http';
 
 import { idSchema } from '@kvist/contract/common';
+import { deviceNameSchema } from '@kvist/contract/deviceSessions';
 import { roleSchema, type Role } from '@kvist/contract/roles';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { z } from 'zod';
 
-import type { Dependencies, RequestContext, SessionContext } from '../context';
+import type { Dependencies, Principal, RequestContext, SessionContext } from '../context';
 import { resolvePrincipal } from './principal';
 import { findSessionRow, type SessionRow, type SessionScope } from './sessionQuery';
 import { ForbiddenError, UnauthorizedError } from '../http/errors';
 import { parseInput } from '../http/input';
+import { recordRefusal } from '../modules/audit/refusals';
 
 const LAST_USED_RESOLUTION_MINUTES = 10;
 
@@ -18,6 +20,22 @@ export const scopeHeadersSchema = z.object({
   'x-role': roleSchema.optional(),
   'x-child-id': idSchema.optional(),
 });
+
+/** Writes at most once per LAST_USED_RESOLUTION_MINUTES, and once to store the device's name. */
+async function recordSessionUse(
+  { db, clock }: Dependencies,
+  row: SessionRow,
+  headers: IncomingHttpHeaders
+): Promise<void> {
+  const now = clock.getCurrentTime();
+  const isNameNew = row.deviceName === null && 'x-device-name' in headers;
+  const deviceName = isNameNew
+    ? deviceNameSchema.safeParse(headers['x-device-name']).data
+    : undefined;
+  if (deviceName || differenceInMinutes(now, row.lastUsedAt) >= LAST_USED_RESOLUTION_MINUTES) {
+    await db('sessions').where({ id: row.id }).update({ lastUsedAt: now, deviceName });
+  }
+}
 
 async function requireSessionRow(
   dependencies: Dependencies,
@@ -29,10 +47,7 @@ async function requireSessionRow(
   if (!row) {
     throw new UnauthorizedError('unauthenticated', 'Bearer token is missing, revoked or expired');
   }
-  const now = dependencies.clock.getCurrentTime();
-  if (differenceInMinutes(now, row.lastUsedAt) >= LAST_USED_RESOLUTION_MINUTES) {
-    await dependencies.db('sessions').where({ id: row.id }).update({ lastUsedAt: now });
-  }
+  await recordSessionUse(dependencies, row, headers);
   return row;
 }
 
@@ -59,13 +74,20 @@ export async function authenticatePrincipal(
     childId: validHeaders?.['x-child-id'],
   });
   const scopeHeaders = validHeaders ?? parseInput(scopeHeadersSchema, headers);
-  const principal = resolvePrincipal(row, {
-    schoolId: scopeHeaders['x-school-id'],
-    role: scopeHeaders['x-role'],
-    childId: scopeHeaders['x-child-id'],
-  });
-  if (!allowedRoles.includes(principal.role)) {
-    throw new ForbiddenError('forbidden', `role (${principal.role}) may not use this route`);
+  const session = { id: row.id, userId: row.userId };
+  let principal: Principal | undefined;
+  try {
+    principal = resolvePrincipal(row, {
+      schoolId: scopeHeaders['x-school-id'],
+      role: scopeHeaders['x-role'],
+      childId: scopeHeaders['x-child-id'],
+    });
+    if (!allowedRoles.includes(principal.role)) {
+      throw new ForbiddenError('forbidden', `role (${principal.role}) may not use this route`);
+    }
+    return { ...dependencies, session, principal };
+  } catch (error) {
+    await recordRefusal({ ...dependencies, session, principal }, error);
+    throw error;
   }
-  return { ...dependencies, session: { id: row.id, userId: row.userId }, principal };
 }

@@ -16,12 +16,18 @@ export interface SessionRow {
   id: string;
   userId: string;
   lastUsedAt: string;
+  deviceName: string | null;
   schoolKind: SchoolKind | null;
   /** The user's own active memberships in the school. `childIds` is filled for staff only. */
   memberships: { role: Role; groupId: string | null; childIds: string[] }[];
   linkedChildIds: string[];
   /** Periods in the school of the user, their linked children and `SessionScope.childId`. */
   membershipPeriods: MembershipPeriod[];
+}
+
+/** A session that was last used at or before the returned instant has expired. */
+export function getSessionIdleCutoff(now: Date): Date {
+  return subHours(now, SESSION_IDLE_TIMEOUT_HOURS);
 }
 
 /** Loads the session and everything that its principal depends on, in one query. */
@@ -33,7 +39,7 @@ export async function findSessionRow(
   const now = clock.getCurrentTime();
   const [row] = await queryRows<SessionRow>(
     db,
-    `select sessions.id, sessions.user_id, sessions.last_used_at,
+    `select sessions.id, sessions.user_id, sessions.last_used_at, sessions.device_name,
        to_json(linked.child_ids) as linked_child_ids,
        (select kind from schools where id = :schoolId) as school_kind,
        (select coalesce(json_agg(json_build_object(
@@ -60,7 +66,7 @@ export async function findSessionRow(
     {
       now,
       tokenHash: hashSha256(token),
-      idleCutoff: subHours(now, SESSION_IDLE_TIMEOUT_HOURS),
+      idleCutoff: getSessionIdleCutoff(now),
       schoolId: schoolId ?? null,
       childId: childId ?? null,
     }

@@ -30,7 +30,10 @@ export class ForbiddenError extends HttpError {
 
 /** Thrown for missing and for out-of-scope records alike. */
 export class NotFoundError extends HttpError {
-  constructor(parameterName: string, value: string) {
+  constructor(
+    parameterName: string,
+    readonly value: string
+  ) {
     super(404, 'not_found', `${parameterName} (${value}) was not found`);
   }
 }

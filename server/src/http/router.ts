@@ -5,6 +5,7 @@ import type { z } from 'zod';
 import { authenticatePrincipal, authenticateSession } from '../access/authenticate';
 import type { Dependencies, RequestContext, SessionContext } from '../context';
 import { parseInput } from './input';
+import { recordRefusal } from '../modules/audit/refusals';
 
 /** `signedIn` needs a token but no school. A role list also needs one of those roles. */
 export type Permission = 'public' | 'signedIn' | readonly Role[];
@@ -92,12 +93,18 @@ export function registerRoute<RoutePermission extends Permission, Schemas extend
       request,
       response,
     };
-    const result = await handler(
-      context as HandlerContext<RoutePermission>,
-      input as HandlerInput<Schemas>
-    );
-    if (schemas.response) response.json(schemas.response.parse(result));
-    else if (!response.headersSent) response.status(204).end();
+    try {
+      const result = await handler(
+        context as HandlerContext<RoutePermission>,
+        input as HandlerInput<Schemas>
+      );
+      if (schemas.response) response.json(schemas.response.parse(result));
+      else if (!response.headersSent) response.status(204).end();
+    } catch (error) {
+      // Recorded here, because the handler's own transaction has been rolled back.
+      await recordRefusal(context, error, path);
+      throw error;
+    }
   });
 }
 

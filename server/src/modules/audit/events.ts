@@ -1,28 +1,40 @@
 import type { AuthenticatedSession, DatabaseContext, Principal } from '../../context';
-import { queryRows } from '../../db/query';
+import { buildSql, queryRows } from '../../db/query';
 
-interface AuditContext extends DatabaseContext {
+export interface AuditContext extends DatabaseContext {
   session?: AuthenticatedSession;
   principal?: Pick<Principal, 'schoolId'> & Partial<Pick<Principal, 'role'>>;
 }
 
-/** Records who did what to which id. An event without a session comes from the CLI or a job. */
+const ACCOUNT_SCHOOL_IDS = `(
+  select coalesce(array_agg(distinct school_id), '{null}') from school_people(:now)
+  where user_id = :userId and not has_left)`;
+
+/**
+ * Records who did what to which id. `action` is `<recordType>.<verb>`. An event without a session
+ * comes from the CLI, a job or a signed-out caller. An event without a principal, such as a
+ * sign-in, concerns an account and is recorded once in each of that person's schools.
+ */
 export async function recordAuditEvent(
   { db, clock, session, principal }: AuditContext,
   action: string,
   targetId: string | null
 ): Promise<void> {
+  const now = clock.getCurrentTime();
+  const schoolIds = principal
+    ? buildSql(db, 'array[:schoolId::uuid]', { schoolId: principal.schoolId })
+    : buildSql(db, ACCOUNT_SCHOOL_IDS, { userId: session?.userId ?? targetId, now });
   await queryRows(
     db,
     `insert into audit_events (school_id, actor_user_id, actor_role, action, target_id, created_at)
-     values (:schoolId, :actorUserId, :actorRole, :action, :targetId, :now)`,
+     select unnest(:schoolIds), :actorUserId, :actorRole, :action, :targetId, :now`,
     {
-      schoolId: principal?.schoolId ?? null,
+      schoolIds,
       actorUserId: session?.userId ?? null,
       actorRole: principal?.role ?? null,
       action,
       targetId,
-      now: clock.getCurrentTime(),
+      now,
     }
   );
 }
