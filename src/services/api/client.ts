@@ -2,6 +2,7 @@ import { errorResponseSchema } from '@kvist/contract/errors';
 import { create as createAxios, isAxiosError, type AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 
+import { getDeviceName } from './deviceName';
 import type { RequestScope } from '../../types/sync';
 import { AppError } from '../../utils/errors';
 
@@ -48,7 +49,7 @@ export function createApiClient({ apiUrl, token, onUnauthorized }: ApiClientOpti
     baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    headers: token ? { Authorization: `Bearer ${token}`, 'X-Device-Name': getDeviceName() } : {},
   });
 
   async function sendRequest<Response>(request: ApiRequest<Response>): Promise<Response> {
