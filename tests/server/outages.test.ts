@@ -1,0 +1,134 @@
+import { rename, rm, writeFile } from 'node:fs/promises';
+
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, inject, test } from 'vitest';
+
+import { getBody, toFixture } from '../support/actors';
+import { buildBlogPost, insertBlogPost } from '../support/factories/blog';
+import { insertPhoto, PDF_CONTENT, postMedia } from '../support/factories/media';
+import { fetchMedia, startApiProcess } from '../support/server/apiProcess';
+import { createTestServer } from '../support/server/createTestServer';
+import { importFixture } from '../support/server/importFixture';
+import { startTcpProxy } from '../support/server/tcpProxy';
+
+const POLL_OPTIONS = { timeout: 40_000 };
+
+let server, proxy, api, fixture;
+
+// A database of its own keeps the process's job runner away from other tests' jobs.
+beforeAll(async () => {
+  server = await createTestServer(inject('templateName'));
+  proxy = await startTcpProxy(server.environment.DATABASE_URL, 5432);
+  api = await startApiProcess({ ...server.environment, DATABASE_URL: proxy.url });
+  fixture = toFixture(api.url, await importFixture(server));
+});
+
+afterAll(async () => {
+  await api.kill();
+  await proxy.stop();
+  await server.stop();
+});
+
+async function waitUntilHealthy() {
+  await expect.poll(async () => (await fetch(`${api.url}/health`)).status, POLL_OPTIONS).toBe(200);
+}
+
+describe('when the database connections drop', () => {
+  afterEach(async () => {
+    proxy.resume();
+    await waitUntilHealthy();
+  });
+
+  test.each([
+    ['the health check', () => fixture.teacher.get('/health')],
+    ['a read', () => fixture.teacher.get('/blog-posts')],
+    ['a write', () => fixture.teacher.post('/blog-posts', buildBlogPost(fixture))],
+    ['a sign-in', () => fixture.teacher.post('/auth/password', { username: 'a', password: 'b' })],
+  ])('%s gets 503', async (_, sendRequest) => {
+    proxy.interrupt();
+
+    const { status, body } = await sendRequest();
+
+    expect([status, body.code]).toEqual([503, 'service_unavailable']);
+  });
+
+  test('a transaction in progress gets 503', async () => {
+    const post = await insertBlogPost(fixture);
+    const countLockWaits = async () =>
+      (
+        await server
+          .db('pg_stat_activity')
+          .whereRaw(`datname = current_database() and wait_event_type = 'Lock'`)
+      ).length;
+
+    const response = await server.db.transaction(async transaction => {
+      await transaction('blogPosts').where({ id: post.id }).forUpdate();
+      const [patchResponse] = await Promise.all([
+        fixture.teacher.patch(`/blog-posts/${post.id}`, { version: 1, title: 'Ny' }),
+        expect.poll(countLockWaits, POLL_OPTIONS).toBe(1).then(proxy.interrupt),
+      ]);
+      return patchResponse;
+    });
+
+    expect(response.status).toBe(503);
+  });
+
+  test('the same process accepts the refused write afterwards', async () => {
+    const post = buildBlogPost(fixture);
+    proxy.interrupt();
+    await fixture.teacher.post('/blog-posts', post);
+
+    proxy.resume();
+    await waitUntilHealthy();
+
+    expect((await fixture.teacher.post('/blog-posts', post)).status).toBe(201);
+  });
+
+  test('the same process runs jobs afterwards', async () => {
+    proxy.interrupt();
+    await server
+      .db('activationCodes')
+      .insert({ userId: fixture.guardian.id, codeHash: 'hash', expiresAt: '2020-01-01' });
+    await server.db.raw(`select graphile_worker.add_job('purgeExpiredCredentials')`);
+
+    proxy.resume();
+
+    await expect.poll(() => server.db('activationCodes'), POLL_OPTIONS).toEqual([]);
+  });
+});
+
+describe('when the media directory fails', () => {
+  let photo;
+
+  beforeEach(async () => {
+    photo = await insertPhoto(fixture.teacher);
+  });
+
+  /** Puts a file where the directory was, which makes every access fail even for root. */
+  async function runWithoutMediaDirectory(sendRequest) {
+    const directory = server.config.MEDIA_DIRECTORY;
+    await rename(directory, `${directory}.moved`);
+    await writeFile(directory, '');
+    const response = await sendRequest();
+    await rm(directory);
+    await rename(`${directory}.moved`, directory);
+    return response;
+  }
+
+  test.each([
+    ['an upload', () => postMedia(fixture.teacher, PDF_CONTENT, { fileName: 'a.pdf' })],
+    ['a download', () => fetchMedia(api.url, photo.url)],
+  ])('%s gets 503 and succeeds afterwards', async (_, sendRequest) => {
+    const failedResponse = await runWithoutMediaDirectory(sendRequest);
+
+    expect(failedResponse.status).toBe(503);
+    expect((await sendRequest()).ok).toBe(true);
+  });
+
+  test('a post without new files is still saved', async () => {
+    const post = await runWithoutMediaDirectory(() => insertBlogPost(fixture));
+
+    expect(await getBody(fixture.guardian.get(`/blog-posts/${post.id}`))).toMatchObject({
+      id: post.id,
+    });
+  });
+});
