@@ -21,6 +21,8 @@ const serverConfigSchema = cliConfigSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  // The database refuses to delete an audit event younger than 365 days.
+  AUDIT_RETENTION_DAYS: z.coerce.number().int().min(365).default(730),
   ...driveConfigSchema.shape,
   ...eidConfigSchema.shape,
   ...pushConfigSchema.shape,

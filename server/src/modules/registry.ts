@@ -5,11 +5,13 @@ import { registerAssessmentRoutes } from './assessments/routes';
 import { ASSIGNMENT_JOBS } from './assignments/jobs';
 import { registerAssignmentRoutes } from './assignments/routes';
 import { registerAttendanceRoutes } from './attendance/routes';
+import { registerAuditRoutes } from './audit/routes';
 import { registerAuthRoutes } from './auth/routes';
 import { BLOG_JOBS } from './blog/jobs';
 import { registerBlogRoutes } from './blog/routes';
 import { registerCommentRoutes } from './comments/routes';
 import { registerDevelopmentTalkRoutes } from './developmentTalks/routes';
+import { registerDeviceSessionRoutes } from './deviceSessions/routes';
 import { registerDriveRoutes } from './drives/routes';
 import { registerEidRoutes } from './eid/routes';
 import { registerFeedRoutes } from './feed/routes';
@@ -25,6 +27,7 @@ import { registerNotificationRoutes } from './notifications/routes';
 import { registerPeopleRoutes } from './people/routes';
 import { PHOTO_PERMISSION_JOBS } from './photoPermission/jobs';
 import { registerPhotoPermissionRoutes } from './photoPermission/routes';
+import { RETENTION_JOBS } from './retention/jobs';
 import { registerSystemRoutes } from './system/routes';
 import { registerUnassignedMediaRoutes } from './unassignedMedia/routes';
 import { WEEKLY_LETTER_JOBS } from './weeklyLetters/jobs';
@@ -58,4 +61,7 @@ export const SERVER_MODULES: ServerModule[] = [
   { registerRoutes: registerEidRoutes },
   { registerRoutes: registerDriveRoutes },
   { registerRoutes: registerAdminRoutes },
+  { registerRoutes: registerAuditRoutes },
+  { registerRoutes: registerDeviceSessionRoutes },
+  { jobs: RETENTION_JOBS },
 ];
