@@ -24,6 +24,11 @@ export interface SessionRow {
   membershipPeriods: MembershipPeriod[];
 }
 
+/** A session that was last used at or before the returned instant has expired. */
+export function getSessionIdleCutoff(now: Date): Date {
+  return subHours(now, SESSION_IDLE_TIMEOUT_HOURS);
+}
+
 /** Loads the session and everything that its principal depends on, in one query. */
 export async function findSessionRow(
   { db, clock }: DatabaseContext,
@@ -60,7 +65,7 @@ export async function findSessionRow(
     {
       now,
       tokenHash: hashSha256(token),
-      idleCutoff: subHours(now, SESSION_IDLE_TIMEOUT_HOURS),
+      idleCutoff: getSessionIdleCutoff(now),
       schoolId: schoolId ?? null,
       childId: childId ?? null,
     }
