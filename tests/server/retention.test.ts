@@ -1,4 +1,5 @@
 import { recordAuditEvent } from '@kvist/server/modules/audit/events';
+import { subDays } from 'date-fns/subDays';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { getBody } from '../support/actors';
@@ -101,7 +102,7 @@ describe('purgeExpiredCredentials', () => {
 
 test('purgeOldAuditEvents deletes only the events older than the retention period', async () => {
   const targetId = fixture.child.id;
-  server.clock.advanceDays(-731);
+  server.clock.setTime(subDays(new Date(), 731));
   await recordAuditEvent(server, 'log.read', targetId);
   server.clock.advanceDays(2);
   await recordAuditEvent(server, 'log.export', targetId);
