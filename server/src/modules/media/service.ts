@@ -20,7 +20,7 @@ interface StoredMedia extends UnsignedMedia {
   storageRef: string;
 }
 
-function getStorageKey(storageRef: string, variant: MediaVariant): string {
+export function getStorageKey(storageRef: string, variant: MediaVariant): string {
   return `${storageRef}.${variant}`;
 }
 
