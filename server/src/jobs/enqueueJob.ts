@@ -15,3 +15,13 @@ export async function enqueueJob(
     { name, payload: JSON.stringify(payload), runAt: runAt ?? null }
   );
 }
+
+/** Adds one job per payload in a single statement. */
+export async function enqueueJobs(db: Knex, name: string, payloads: object[]): Promise<void> {
+  await queryRows(
+    db,
+    `select from json_array_elements(:payloads::json) payloads,
+       graphile_worker.add_job(:name, payloads.value)`,
+    { name, payloads: JSON.stringify(payloads) }
+  );
+}

@@ -60,9 +60,15 @@ export async function createTestServer(templateName, dependencyOverrides = {}) {
   const httpServer = await startHttpServer(dependencies);
   config.PUBLIC_URL = `http://127.0.0.1:${httpServer.port}`;
 
-  /** Runs the jobs that are due. `jobName` first adds one run of a scheduled job. */
+  /** Runs the jobs that are due by the test clock. `jobName` first adds one run of a scheduled job. */
   async function runJobs(jobName?) {
     if (jobName) await dependencies.db.raw('select graphile_worker.add_job(?)', [jobName]);
+    await dependencies.db.raw(
+      `select from graphile_worker.reschedule_jobs(
+         array(select id from graphile_worker.jobs where run_at > now() and run_at <= ?),
+         run_at => now())`,
+      [dependencies.clock.getCurrentTime()]
+    );
     await runOnce(createRunnerOptions(dependencies));
   }
 

@@ -9,7 +9,7 @@ import { LEARNING_LOG_NOTIFICATIONS } from '../learningLog/notifications';
 import { MESSAGE_NOTIFICATIONS } from '../messages/notifications';
 import { WEEKLY_LETTER_NOTIFICATIONS } from '../weeklyLetters/notifications';
 
-export const NOTIFICATION_TYPES: NotificationType[] = [
+const NOTIFICATION_TYPES: NotificationType[] = [
   ...BLOG_NOTIFICATIONS,
   ...MESSAGE_NOTIFICATIONS,
   ...ATTENDANCE_NOTIFICATIONS,
@@ -20,3 +20,9 @@ export const NOTIFICATION_TYPES: NotificationType[] = [
   ...ASSESSMENT_NOTIFICATIONS,
   ...LEARNING_LOG_NOTIFICATIONS,
 ];
+
+export function getNotificationType(name: string): NotificationType {
+  const type = NOTIFICATION_TYPES.find(candidate => candidate.name === name);
+  if (!type) throw new Error(`Notification type (${name}) is missing from NOTIFICATION_TYPES`);
+  return type;
+}
