@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { idSchema } from './common';
 import { roleSchema } from './roles';
 
+export const ANDROID_CHANNEL_ID = 'default';
+
 /** Users turn notifications on and off by category. */
 export const notificationCategorySchema = z.enum([
   'blog',
@@ -42,6 +44,11 @@ export const pushDataSchema = z.object({
   groupId: idSchema.nullish(),
   childId: idSchema.nullish(),
 });
+
+/** What the server emits over socket.io. An event holds no record data; the app refetches. */
+export interface LiveEvents {
+  change(event: { resource: NotificationCategory }): void;
+}
 
 export type NotificationCategory = z.infer<typeof notificationCategorySchema>;
 export type Device = z.infer<typeof deviceSchema>;

@@ -43,6 +43,8 @@ const linkedChildSchema = z.object({
   groups: z.array(z.object({ id: idSchema, name: z.string() })),
   /** The caller's own answer; null until they have answered. */
   photoPermissionAnswer: photoPermissionLevelSchema.nullable(),
+  /** Includes important broadcasts that are read but not confirmed. */
+  unreadMessageCount: z.number(),
 });
 
 export const groupFilterSchema = z.object({ groupId: idSchema.optional() });

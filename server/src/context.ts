@@ -1,3 +1,6 @@
+import type { EventEmitter } from 'node:events';
+
+import type { NotificationCategory } from '@kvist/contract/notifications';
 import type { Role, SchoolKind } from '@kvist/contract/roles';
 import type { Knex } from 'knex';
 import type { Logger } from 'pino';
@@ -22,9 +25,16 @@ export interface CliContext extends DatabaseContext {
   config: CliConfig;
 }
 
+export interface ResourceChange {
+  resource: NotificationCategory;
+  userIds: string[];
+}
+
 export interface Dependencies extends DatabaseContext {
   config: ServerConfig;
   logger: Logger;
+  /** The socket server forwards these to the users' open apps. */
+  changeEvents: EventEmitter<{ change: [ResourceChange] }>;
   mediaStorage: MediaStorage;
   driveProviders: DriveProviders;
   eidProvider: EidProvider | null;

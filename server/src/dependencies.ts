@@ -1,3 +1,5 @@
+import { EventEmitter } from 'node:events';
+
 import { pino } from 'pino';
 
 import type { ServerConfig } from './config';
@@ -21,6 +23,7 @@ export function createDependencies(config: ServerConfig): Dependencies {
     clock: systemClock,
     db: createDatabase(config.DATABASE_URL),
     logger: pino({ level: config.LOG_LEVEL, serializers: { error: serializeError } }),
+    changeEvents: new EventEmitter(),
     mediaStorage: createMediaStorage(config),
     driveProviders: createDriveProviders(config),
     eidProvider: createEidProvider(config),

@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 
 import { createApp } from './app';
 import type { Dependencies } from './context';
+import { attachSocketServer } from './modules/notifications/socketServer';
 import { getIntegrationStatus } from './modules/system/integrations';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
@@ -18,6 +19,7 @@ export interface HttpServer {
 
 export async function startHttpServer(dependencies: Dependencies): Promise<HttpServer> {
   const server = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, createApp(dependencies));
+  const closeServers = await attachSocketServer(dependencies, server);
   await once(server.listen(dependencies.config.PORT), 'listening');
   const { port } = server.address() as AddressInfo;
   dependencies.logger.info(
@@ -27,7 +29,7 @@ export async function startHttpServer(dependencies: Dependencies): Promise<HttpS
 
   async function stop(): Promise<void> {
     const timeout = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-    await once(server.close(), 'close');
+    await closeServers();
     clearTimeout(timeout);
   }
 

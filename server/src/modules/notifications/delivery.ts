@@ -3,6 +3,7 @@ import { idSchema } from '@kvist/contract/common';
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 
+import { emitChange } from './changeEvents';
 import { listDevices } from './devices';
 import { getNotificationType } from './registry';
 import { findQuietPeriodEnd, getNotificationSettings } from './settings';
@@ -32,9 +33,12 @@ export async function dispatchNotification(
   dependencies: Dependencies,
   { typeName, recordId, actorUserId }: z.infer<typeof dispatchPayloadSchema>
 ): Promise<void> {
-  const audience = await getNotificationType(typeName).findAudience(dependencies, recordId);
-  if (!audience || !dependencies.pushSender) return;
+  const type = getNotificationType(typeName);
+  const audience = await type.findAudience(dependencies, recordId);
+  if (!audience) return;
   const userIds = uniq(audience.recipients.map(recipient => recipient.userId));
+  if (!type.isPushOnly) emitChange(dependencies, type.category, userIds);
+  if (!dependencies.pushSender) return;
 
   const devices = await listDevices(
     dependencies,

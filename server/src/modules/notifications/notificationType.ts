@@ -17,6 +17,8 @@ export interface NotificationType {
   category: NotificationCategory;
   /** Fixed text: Apple and Google can read it, so it never holds a name or any content. */
   titles: Record<Locale, string>;
+  /** True when the service calls `emitChange` itself, so that the job queue cannot delay it. */
+  isPushOnly?: boolean;
   /** Runs at delivery. Returns undefined when the record is deleted or no longer warrants it. */
   findAudience(
     dependencies: Dependencies,

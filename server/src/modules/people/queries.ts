@@ -1,6 +1,7 @@
 import type { Group, GroupMember, LinkedChild } from '@kvist/contract/people';
 import { isStaffRole } from '@kvist/contract/roles';
 
+import { buildFamilyReadersQuery } from '../../access/threadReaders';
 import type { RequestContext, SessionContext } from '../../context';
 import { queryRows } from '../../db/query';
 
@@ -56,7 +57,8 @@ export function listGroupMembers({ db, clock, principal }: RequestContext): Prom
 }
 
 /** Lists a guardian's children in all schools, one row per child and school. */
-export function listLinkedChildren({ db, clock, session }: SessionContext): Promise<LinkedChild[]> {
+export function listLinkedChildren(context: SessionContext): Promise<LinkedChild[]> {
+  const { db, clock, session } = context;
   return queryRows<LinkedChild>(
     db,
     `select child.id, child.display_name, child.birth_date,
@@ -64,7 +66,14 @@ export function listLinkedChildren({ db, clock, session }: SessionContext): Prom
        json_agg(json_build_object('id', groups.id, 'name', groups.name) order by groups.name)
          as groups,
        (select level from photo_permission_answers
-        where child_id = child.id and guardian_user_id = :userId) as photo_permission_answer
+        where child_id = child.id and guardian_user_id = :userId) as photo_permission_answer,
+       (select coalesce(sum(greatest(state.unread_count, 1)), 0)
+        from thread_states state join threads on threads.id = state.thread_id
+        where state.user_id = :userId and (state.unread_count > 0 or state.needs_confirmation)
+          and threads.school_id = schools.id
+          and child.id = any(threads.child_id || threads.sibling_ids)
+          and exists (select from (:familyReaders) reader where reader.user_id = :userId)
+       ) as unread_message_count
      from active_guardian_links(:now) link
      join users child on child.id = link.child_user_id
      join active_child_memberships(:now) membership on membership.user_id = child.id
@@ -72,6 +81,6 @@ export function listLinkedChildren({ db, clock, session }: SessionContext): Prom
      join groups on groups.id = membership.group_id
      where link.guardian_user_id = :userId
      group by child.id, schools.id order by child.display_name, schools.name`,
-    { userId: session.userId, now: clock.getCurrentTime() }
+    { userId: session.userId, now: clock.getCurrentTime(), familyReaders: buildFamilyReadersQuery(context) }
   );
 }

@@ -1,0 +1,110 @@
+import type { Page, ScopeQuery } from '@kvist/contract/common';
+import type { Thread, ThreadQuery } from '@kvist/contract/messages';
+import { isStaffRole } from '@kvist/contract/roles';
+import type { Knex } from 'knex';
+
+import { buildOpenThreadFilter, buildSenderFilter, threadAccess } from '../../access/messages';
+import { buildIdentityFilter } from '../../access/people';
+import { narrowContext } from '../../access/scope';
+import { buildFamilyReadersQuery } from '../../access/threadReaders';
+import type { RequestContext } from '../../context';
+import { buildKeysetFilter, toPage } from '../../db/pagination';
+import { buildSql, joinFilters, queryRows } from '../../db/query';
+import { NotFoundError } from '../../http/errors';
+
+const PREVIEW_LENGTH = 120;
+
+const STATUS_FILTERS = {
+  current: 'state.is_archived is not true',
+  unread: 'state.unread_count > 0',
+  archived: 'state.is_archived',
+};
+
+async function selectThreads(
+  context: RequestContext,
+  filter: Knex.Raw,
+  rowLimit: number
+): Promise<Thread[]> {
+  const { db, principal } = context;
+  const rows = await queryRows<Omit<Thread, 'participantIds'>>(
+    db,
+    `select threads.id, subject, child_id, group_id, broadcast_id, last_message_at, version,
+       unread_count, is_archived, needs_confirmation, :openFilter as can_reply,
+       (select display_name from users where id = threads.child_id) as child_name,
+       (select name from groups where id = threads.group_id) as group_name,
+       (select coalesce(json_agg(json_build_object(
+           'id', person.id, 'displayName', person.display_name, 'role', reader.role
+         ) order by person.display_name), '[]')
+        from (:familyReaders union all select threads.staff_user_id, :staffRole) reader
+        join users person on person.id = reader.user_id and :identityFilter) as participants,
+       (select json_build_object(
+           'senderId', person.id, 'senderName', person.display_name, 'isFromStaff', is_from_staff,
+           'body', left(body, ${PREVIEW_LENGTH}), 'isWithdrawn', withdrawn_at is not null)
+        from (
+          select * from messages where thread_id = threads.id and :senderFilter
+          order by sent_at desc, id desc limit 1
+        ) newest
+        left join users person on person.id = newest.sender_id and :identityFilter) as last_message
+     from (
+       select threads.*, coalesce(state.unread_count, 0) as unread_count,
+         state.is_archived is true as is_archived,
+         state.needs_confirmation is true as needs_confirmation
+       from threads
+       left join thread_states state on state.thread_id = threads.id and state.user_id = :userId
+       where :readFilter and :filter order by last_message_at desc, id desc limit :rowLimit
+     ) threads
+     order by last_message_at desc, id desc`,
+    {
+      filter,
+      rowLimit,
+      userId: principal.userId,
+      staffRole: principal.schoolKind === 'preschool' ? 'preschoolTeacher' : 'teacher',
+      readFilter: threadAccess.buildReadFilter(context),
+      openFilter: buildOpenThreadFilter(context),
+      familyReaders: buildFamilyReadersQuery(context),
+      senderFilter: buildSenderFilter(context),
+      identityFilter: buildIdentityFilter(context, 'person'),
+    }
+  );
+  return rows.map(row => ({ ...row, participantIds: row.participants.map(({ id }) => id) }));
+}
+
+/** A narrowed read filter would not do: it misses a broadcast's thread that is about a sibling. */
+export function buildThreadScopeFilter(context: RequestContext, query: ScopeQuery): Knex.Raw {
+  const { db, clock } = context;
+  const { childId, groupId } = query;
+  // Rejects an out-of-scope groupId or childId.
+  narrowContext(context, query);
+  return joinFilters(db, [
+    buildSql(db, isStaffRole(context.principal.role) ? 'threads.is_listed_for_staff' : 'true'),
+    childId && buildSql(db, ':childId = any(threads.child_id || threads.sibling_ids)', { childId }),
+    groupId &&
+      buildSql(
+        db,
+        `threads.group_id = :groupId or (threads.group_id is null and threads.child_id in (
+           select user_id from active_child_memberships(:now) where group_id = :groupId))`,
+        { groupId, now: clock.getCurrentTime() }
+      ),
+  ]);
+}
+
+export async function listThreads(
+  context: RequestContext,
+  query: ThreadQuery
+): Promise<Page<Thread>> {
+  const { db } = context;
+  const { status, cursor, limit } = query;
+  const filter = joinFilters(db, [
+    buildThreadScopeFilter(context, query),
+    buildSql(db, STATUS_FILTERS[status ?? 'current']),
+    buildKeysetFilter(db, { columns: 'last_message_at, threads.id', order: 'desc', cursor }),
+  ]);
+  const threads = await selectThreads(context, filter, limit + 1);
+  return toPage(threads, limit, thread => thread.lastMessageAt);
+}
+
+export async function getThread(context: RequestContext, id: string): Promise<Thread> {
+  const [thread] = await selectThreads(context, buildSql(context.db, 'threads.id = :id', { id }), 1);
+  if (!thread) throw new NotFoundError('id', id);
+  return thread;
+}

@@ -1,0 +1,3 @@
+export const SELF_SERVICE_ROUTES = ['PUT /devices', 'GET /notification-settings', 'PUT /notification-settings'];
+
+export const CASES = [];
