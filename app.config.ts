@@ -50,6 +50,7 @@ export default withAsyncStorageSize({
   android: {
     package: APP_ID,
     allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon-foreground.png',
       monochromeImage: './assets/adaptive-icon-foreground.png',
@@ -80,6 +81,7 @@ export default withAsyncStorageSize({
         microphonePermission: false,
       },
     ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#1A5EE6' }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -62,6 +62,7 @@ async function checkNativeConfig(): Promise<void> {
   );
   assert.deepEqual(iosPermissions.sort(), EXPECTED_IOS_PERMISSIONS);
   for (const key of iosPermissions) assert.match(ios.infoPlist[key], /^Kvist använder/);
+  assert('aps-environment' in ios.entitlements, 'iOS lacks the push entitlement (aps-environment)');
   console.log('The native config has the expected permissions.');
 }
 

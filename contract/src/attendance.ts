@@ -66,6 +66,8 @@ export const attendanceNoticeSchema = noticeContentSchema
     /** Null for guardians. */
     authorName: z.string().nullable(),
     version: z.number(),
+    /** Lists omit cancelled notices. One is readable by id, which the push about it opens. */
+    isCancelled: z.boolean(),
   })
   .meta({ id: 'AttendanceNotice' });
 

@@ -8,14 +8,23 @@ interface FakePushSender extends PushSender {
   setAvailability(isAvailable: boolean): void;
 }
 
+/** Prints the call that shows the push in the browser preview. */
+export function printTestNotification({ title, data }: Push): void {
+  console.log(`Push: fireTestNotification(${JSON.stringify(title)}, ${JSON.stringify(data)})`);
+}
+
 /** Records each push in memory instead of sending it. */
-export function createFakePushSender(_config: ServerConfig): FakePushSender {
+export function createFakePushSender(
+  _config: ServerConfig,
+  onPush?: (push: Push) => void
+): FakePushSender {
   const pushes: Push[] = [];
   let isRelayAvailable = true;
   return {
     async sendPush(push) {
       if (!isRelayAvailable) throw new Error('The fake push relay is set to unavailable');
       pushes.push(push);
+      onPush?.(push);
       return 'sent';
     },
     listPushes: pushToken => pushes.filter(push => push.pushToken === pushToken),

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { NotificationListener } from './NotificationListener';
 import { getScreenComponent, SCREEN_NAMES, SCREENS } from './screenRegistry';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -40,6 +41,7 @@ export function MainNavigator(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const [initialState] = useState(() => getInitialState(runtime, scope));
+  const [isReady, setIsReady] = useState(false);
   const tabNames = getTabNames(scope.school.kind, scope.role);
 
   // Screens stay mounted, so navigating is what refreshes the data that has gone stale on them.
@@ -54,6 +56,7 @@ export function MainNavigator(): ReactElement {
     <NavigationContainer
       theme={theme}
       initialState={initialState}
+      onReady={() => setIsReady(true)}
       onStateChange={refetchStaleQueries}
       documentTitle={{ enabled: false }}
     >
@@ -77,6 +80,7 @@ export function MainNavigator(): ReactElement {
           />
         ))}
       </Stack.Navigator>
+      {isReady && <NotificationListener />}
     </NavigationContainer>
   );
 }

@@ -36,7 +36,10 @@ test.each([
   ['a pickup at 25:00', { ...PICKUP, pickupTime: '25:00' }, 'pickupTime'],
   ['an absence with text', { pickupName: 'Feber' }, 'pickupName'],
 ])('returns 400 for %s', async (_, fields, expectedField) => {
-  const { status, body } = await fixture.guardian.post('/attendance-notices', buildNotice(fixture, fields));
+  const { status, body } = await fixture.guardian.post(
+    '/attendance-notices',
+    buildNotice(fixture, fields)
+  );
 
   expect([status, Object.keys(body.fields)]).toEqual([400, [expectedField]]);
 });
@@ -52,7 +55,9 @@ test('changes only the fields that a PATCH names', async () => {
 
   await fixture.guardian.patch(`/attendance-notices/${id}`, { version: 1, pickupTime: '16:30' });
 
-  expect(await listTodayNotices(fixture.teacher)).toMatchObject([{ pickupName: 'Mormor Inga', pickupTime: '16:30', version: 2 }]);
+  expect(await listTodayNotices(fixture.teacher)).toMatchObject([
+    { pickupName: 'Mormor Inga', pickupTime: '16:30', version: 2 },
+  ]);
 });
 
 test('returns 409 for a stale version', async () => {
@@ -71,5 +76,7 @@ test('removes a cancelled notice from the Today list and tells the staff', async
   await fixture.guardian.delete(`/attendance-notices/${id}`);
 
   expect(await listTodayNotices(fixture.teacher)).toEqual([]);
-  expect(await deliverPushes(server, fixture.teacher)).toMatchObject([{ title: 'En frånvaro eller hämtning gäller inte längre' }]);
+  expect(await deliverPushes(server, fixture.teacher)).toMatchObject([
+    { title: 'En frånvaro eller hämtning gäller inte längre' },
+  ]);
 });

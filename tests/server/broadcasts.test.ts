@@ -3,7 +3,12 @@ import { expect, test, vi } from 'vitest';
 
 import { getBody, listIds } from '../support/actors';
 import { insertPhoto } from '../support/factories/media';
-import { insertBroadcast, insertMessage, listMessages, listThreads } from '../support/factories/messages';
+import {
+  insertBroadcast,
+  insertMessage,
+  listMessages,
+  listThreads,
+} from '../support/factories/messages';
 import { deliverPushes, registerDevice } from '../support/factories/notifications';
 import { createFixture } from '../support/server/fixture';
 import { server } from '../support/server/testServer';
@@ -43,7 +48,7 @@ test('sends one push to a guardian of siblings', async () => {
   expect(await deliverPushes(server, fixture.guardian)).toHaveLength(1);
 });
 
-test("shows a reply to the team and to no other guardian", async () => {
+test('shows a reply to the team and to no other guardian', async () => {
   const fixture = await createFixture();
   await insertBroadcast(fixture);
   const [thread] = await listThreads(fixture.guardian);
@@ -65,7 +70,9 @@ test('gives each guardian the attachments', async () => {
   await insertBroadcast(fixture, { attachmentIds: [photo.id] });
 
   const [thread] = await listThreads(fixture.otherGuardian);
-  expect(await listMessages(fixture.otherGuardian, thread)).toMatchObject([{ attachmentIds: [photo.id] }]);
+  expect(await listMessages(fixture.otherGuardian, thread)).toMatchObject([
+    { attachmentIds: [photo.id] },
+  ]);
 });
 
 test('reminds only the guardians who have not read it', async () => {
@@ -112,7 +119,9 @@ test('withdraws every copy of a broadcast', async () => {
   await fixture.teacher.delete(`/broadcasts/${id}`);
 
   expect(await listPendingThreads(fixture.guardian)).toEqual([]);
-  expect(await listThreads(fixture.otherGuardian)).toMatchObject([{ lastMessage: { body: '', isWithdrawn: true } }]);
+  expect(await listThreads(fixture.otherGuardian)).toMatchObject([
+    { lastMessage: { body: '', isWithdrawn: true } },
+  ]);
 });
 
 test('uses as many queries for 500 guardians as for 3', async () => {
@@ -120,10 +129,15 @@ test('uses as many queries for 500 guardians as for 3', async () => {
     `guardian${index}`,
     { name: `Guardian ${index}`, guardianOf: [`child${Math.floor(index / 2)}`] },
   ]);
-  const extraChildren = range(249).map(index => [`child${index}`, { name: `Child ${index}`, role: 'child', group: 'group' }]);
+  const extraChildren = range(249).map(index => [
+    `child${index}`,
+    { name: `Child ${index}`, role: 'child', group: 'group' },
+  ]);
   const { queryCount } = await measureBroadcast(await createFixture());
 
-  const result = await measureBroadcast(await createFixture(Object.fromEntries([...extraChildren, ...extraGuardians])));
+  const result = await measureBroadcast(
+    await createFixture(Object.fromEntries([...extraChildren, ...extraGuardians]))
+  );
 
   expect(queryCount).toBeGreaterThan(5);
   expect(result).toEqual({ recipientCount: 500, queryCount });

@@ -5,7 +5,13 @@ import { json } from 'node:stream/consumers';
 import { createGorushSender } from '@kvist/server/integrations/push/gorushSender';
 import { expect, onTestFinished, test } from 'vitest';
 
-const PUSH = { pushToken: 'token', platform: 'ios', title: 'Nytt meddelande', body: 'Öppna Kvist', data: { kind: 'thread', id: '42' } };
+const PUSH = {
+  pushToken: 'token',
+  platform: 'ios',
+  title: 'Nytt meddelande',
+  body: 'Öppna Kvist',
+  data: { kind: 'thread', id: '42' },
+};
 
 async function startRelay({ status = 200, error = undefined } = {}) {
   const notifications = [];
@@ -26,7 +32,14 @@ test('sends an iOS alert with the data as an object named body', async () => {
   await sender.sendPush(PUSH);
 
   expect(notifications).toMatchObject([
-    { tokens: ['token'], platform: 1, topic: 'se.kvist.app', title: PUSH.title, message: PUSH.body, data: { body: PUSH.data } },
+    {
+      tokens: ['token'],
+      platform: 1,
+      topic: 'se.kvist.app',
+      title: PUSH.title,
+      message: PUSH.body,
+      data: { body: PUSH.data },
+    },
   ]);
 });
 
@@ -41,19 +54,30 @@ test('sends an Android data-only message without a topic', async () => {
       tokens: ['token'],
       platform: 2,
       priority: 'high',
-      data: { title: PUSH.title, message: PUSH.body, channelId: 'default', body: '{"kind":"thread","id":"42"}' },
+      data: {
+        title: PUSH.title,
+        message: PUSH.body,
+        channelId: 'default',
+        body: '{"kind":"thread","id":"42"}',
+      },
     },
   ]);
 });
 
-test.each(['Unregistered', 'ExpiredToken'])('reports the token as unregistered on %s', async error => {
-  const { sender } = await startRelay({ error });
+test.each(['Unregistered', 'ExpiredToken'])(
+  'reports the token as unregistered on %s',
+  async error => {
+    const { sender } = await startRelay({ error });
 
-  expect(await sender.sendPush(PUSH)).toBe('unregistered');
-});
+    expect(await sender.sendPush(PUSH)).toBe('unregistered');
+  }
+);
 
-test.each([{ error: 'BadDeviceToken' }, { error: 'ExpiredProviderToken' }, { status: 503 }])('rejects on %o so that the job is retried', async reply => {
-  const { sender } = await startRelay(reply);
+test.each([{ error: 'BadDeviceToken' }, { error: 'ExpiredProviderToken' }, { status: 503 }])(
+  'rejects on %o so that the job is retried',
+  async reply => {
+    const { sender } = await startRelay(reply);
 
-  await expect(sender.sendPush(PUSH)).rejects.toThrow('The push relay');
-});
+    await expect(sender.sendPush(PUSH)).rejects.toThrow('The push relay');
+  }
+);

@@ -3,7 +3,14 @@ import { beforeEach, expect, test } from 'vitest';
 
 import { getBody } from '../support/actors';
 import { insertPhoto } from '../support/factories/media';
-import { buildMessage, getUnreadCount, insertMessage, insertThread, listMessages, listThreads } from '../support/factories/messages';
+import {
+  buildMessage,
+  getUnreadCount,
+  insertMessage,
+  insertThread,
+  listMessages,
+  listThreads,
+} from '../support/factories/messages';
 import { createFixture } from '../support/server/fixture';
 
 let fixture;
@@ -38,16 +45,22 @@ test('pages through simultaneous messages without a gap or a repeat', async () =
   const query = { threadId: thread.id, limit: 5 };
 
   const firstPage = await getBody(fixture.teacher.get('/messages', query));
-  const secondPage = await getBody(fixture.teacher.get('/messages', { ...query, cursor: firstPage.nextCursor }));
+  const secondPage = await getBody(
+    fixture.teacher.get('/messages', { ...query, cursor: firstPage.nextCursor })
+  );
 
-  expect([...firstPage.items, ...secondPage.items]).toEqual(await listMessages(fixture.teacher, thread));
+  expect([...firstPage.items, ...secondPage.items]).toEqual(
+    await listMessages(fixture.teacher, thread)
+  );
   expect(secondPage.items).toHaveLength(3);
 });
 
 test('shows the team who has answered, without counting the answer as unread', async () => {
   await insertMessage(fixture.colleague, thread);
 
-  expect(await listThreads(fixture.teacher)).toMatchObject([{ unreadCount: 0, lastMessage: { senderName: 'Omar Haddad' } }]);
+  expect(await listThreads(fixture.teacher)).toMatchObject([
+    { unreadCount: 0, lastMessage: { senderName: 'Omar Haddad' } },
+  ]);
 });
 
 test('keeps a message unread when it arrived after the one that the reader saw', async () => {
@@ -64,8 +77,12 @@ test("shows a guardian's read receipt to staff and not to the other guardian", a
 
   await fixture.guardian.post(`/threads/${thread.id}/read`);
 
-  expect(await listMessages(fixture.teacher, thread)).toMatchObject([{ readBy: [fixture.guardian.id], isReadByRecipient: true }]);
-  expect(await listMessages(fixture.coGuardian, thread)).toMatchObject([{ readBy: [], isReadByRecipient: false }]);
+  expect(await listMessages(fixture.teacher, thread)).toMatchObject([
+    { readBy: [fixture.guardian.id], isReadByRecipient: true },
+  ]);
+  expect(await listMessages(fixture.coGuardian, thread)).toMatchObject([
+    { readBy: [], isReadByRecipient: false },
+  ]);
 });
 
 test('removes the text, attachments and unread count of a withdrawn message', async () => {
@@ -74,7 +91,9 @@ test('removes the text, attachments and unread count of a withdrawn message', as
 
   await fixture.teacher.delete(`/messages/${message.id}`);
 
-  expect(await listMessages(fixture.guardian, thread)).toMatchObject([{ isWithdrawn: true, body: '', media: [] }]);
+  expect(await listMessages(fixture.guardian, thread)).toMatchObject([
+    { isWithdrawn: true, body: '', media: [] },
+  ]);
   expect((await fixture.guardian.get(`/media/${photo.id}`)).status).toBe(404);
   expect(await getUnreadCount(fixture.guardian)).toBe(0);
 });

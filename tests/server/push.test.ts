@@ -27,11 +27,18 @@ afterEach(() => {
 });
 
 function saveSettings(settings) {
-  return getBody(guardian.put('/notification-settings', { disabledCategories: [], quietHours: null, ...settings }));
+  return getBody(
+    guardian.put('/notification-settings', {
+      disabledCategories: [],
+      quietHours: null,
+      ...settings,
+    })
+  );
 }
 
 /** Sends a message whose push fails once, and makes the retry due. */
 async function insertMessageWhileRelayIsDown() {
+  vi.spyOn(server.logger, 'error').mockReturnValue(undefined);
   server.pushSender.setAvailability(false);
   const message = await insertMessage(fixture.teacher, thread);
   expect(await deliverPushes(server, guardian)).toEqual([]);
@@ -51,7 +58,15 @@ test("sends ids and fixed text in the recipient's language", async () => {
       platform: 'ios',
       title: 'New message',
       body: 'Open Kvist to read more.',
-      data: { kind: 'thread', id: thread.id, userId: guardian.id, schoolId: guardian.schoolId, role: 'parent', groupId: fixture.groupIds.group, childId: fixture.child.id },
+      data: {
+        kind: 'thread',
+        id: thread.id,
+        userId: guardian.id,
+        schoolId: guardian.schoolId,
+        role: 'parent',
+        groupId: fixture.groupIds.group,
+        childId: fixture.child.id,
+      },
     },
   ]);
 });
@@ -87,7 +102,10 @@ test('sends no queued push for a withdrawn message', async () => {
 test('sends no queued push to a blocked guardian', async () => {
   await insertMessageWhileRelayIsDown();
 
-  await server.db('guardianLinks').where({ guardianUserId: guardian.id }).update({ blockedAt: new Date() });
+  await server
+    .db('guardianLinks')
+    .where({ guardianUserId: guardian.id })
+    .update({ blockedAt: new Date() });
 
   expect(await deliverPushes(server, guardian)).toEqual([]);
 });
@@ -131,8 +149,18 @@ test('delays a push until quiet hours end', async () => {
 
 test.each([
   ['before midnight', NIGHT, '2027-01-07T20:00:00Z', new Date('2027-01-08T06:00:00Z')],
-  ['on the night that summer time starts', NIGHT, '2027-03-27T22:00:00Z', new Date('2027-03-28T05:00:00Z')],
-  ['within one day', { start: '12:00', end: '14:00' }, '2027-01-07T12:00:00Z', new Date('2027-01-07T13:00:00Z')],
+  [
+    'on the night that summer time starts',
+    NIGHT,
+    '2027-03-27T22:00:00Z',
+    new Date('2027-03-28T05:00:00Z'),
+  ],
+  [
+    'within one day',
+    { start: '12:00', end: '14:00' },
+    '2027-01-07T12:00:00Z',
+    new Date('2027-01-07T13:00:00Z'),
+  ],
   ['outside the period', NIGHT, '2027-01-07T06:00:00Z', undefined],
 ])('finds the end of quiet hours %s', (_, quietHours, now, expectedEnd) => {
   expect(findQuietPeriodEnd(quietHours, new Date(now))).toEqual(expectedEnd);

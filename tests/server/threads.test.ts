@@ -1,7 +1,15 @@
 import { expect, test } from 'vitest';
 
 import { getBody, listIds } from '../support/actors';
-import { buildMessage, buildThread, getUnreadCount, insertMessage, insertThread, listMessages, listThreads } from '../support/factories/messages';
+import {
+  buildMessage,
+  buildThread,
+  getUnreadCount,
+  insertMessage,
+  insertThread,
+  listMessages,
+  listThreads,
+} from '../support/factories/messages';
 import { createFixture } from '../support/server/fixture';
 
 test('opens a separate thread for each guardian when staff name no participants', async () => {
@@ -26,16 +34,22 @@ test('opens no further threads for a repeated request', async () => {
   expect(await listThreads(fixture.teacher)).toHaveLength(2);
 });
 
-test.each(['otherGuardian', 'departmentTeacher', 'child'])('returns 404 when a guardian names %s as a participant', async key => {
-  const fixture = await createFixture();
-  const input = buildThread(fixture, { groupId: undefined, participantIds: [fixture[key].id] });
+test.each(['otherGuardian', 'departmentTeacher', 'child'])(
+  'returns 404 when a guardian names %s as a participant',
+  async key => {
+    const fixture = await createFixture();
+    const input = buildThread(fixture, { groupId: undefined, participantIds: [fixture[key].id] });
 
-  expect((await fixture.guardian.post('/threads', input)).status).toBe(404);
-});
+    expect((await fixture.guardian.post('/threads', input)).status).toBe(404);
+  }
+);
 
 test('returns 400 for a thread without a school side', async () => {
   const fixture = await createFixture();
-  const input = buildThread(fixture, { groupId: undefined, participantIds: [fixture.coGuardian.id] });
+  const input = buildThread(fixture, {
+    groupId: undefined,
+    participantIds: [fixture.coGuardian.id],
+  });
 
   expect((await fixture.guardian.post('/threads', input)).status).toBe(400);
 });
@@ -58,14 +72,19 @@ test('hides a guardian who becomes protected from the other guardian in a shared
   await insertMessage(coGuardian, thread);
 
   expect(await listMessages(guardian, thread)).toEqual([]);
-  expect(await listThreads(guardian)).toMatchObject([{ participantIds: [guardian.id], lastMessage: null, unreadCount: 0 }]);
+  expect(await listThreads(guardian)).toMatchObject([
+    { participantIds: [guardian.id], lastMessage: null, unreadCount: 0 },
+  ]);
 });
 
 test('gives the team threads to staff who join and takes them from staff who leave', async () => {
   const fixture = await createFixture();
   const thread = await insertThread(fixture);
 
-  await fixture.changeRoster({ colleague: { group: 'departmentGroup' }, departmentTeacher: { group: 'group' } });
+  await fixture.changeRoster({
+    colleague: { group: 'departmentGroup' },
+    departmentTeacher: { group: 'group' },
+  });
 
   expect(await listIds(fixture.departmentTeacher.get('/threads'))).toEqual([thread.id]);
   expect(await listIds(fixture.colleague.get('/threads'))).toEqual([]);

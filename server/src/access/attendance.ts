@@ -67,7 +67,7 @@ function getRoleFilter({ principal: { role } }: RequestContext): string {
   return isStaffRole(role) ? isOwnChild : 'false';
 }
 
-function buildEditFilter(context: RequestContext): Knex.Raw {
+function buildNoticeFilter(context: RequestContext): Knex.Raw {
   const { schoolId, userId, childIds } = context.principal;
   return buildSql(
     context.db,
@@ -79,9 +79,6 @@ function buildEditFilter(context: RequestContext): Knex.Raw {
 export const attendanceNoticeAccess: EditableRecordAccess = {
   type: 'attendanceNotice',
   table: 'attendance_notices',
-  buildEditFilter,
-  buildReadFilter: context =>
-    buildSql(context.db, '(attendance_notices.cancelled_at is null and :editFilter)', {
-      editFilter: buildEditFilter(context),
-    }),
+  buildReadFilter: buildNoticeFilter,
+  buildEditFilter: buildNoticeFilter,
 };

@@ -68,7 +68,10 @@ function selectSidesForStaff(
   participants: Participant[]
 ): ThreadSides {
   if (participants.length === 0) {
-    throw new ValidationError({ participantIds: 'Expected a guardian or student' }, 'no_recipients');
+    throw new ValidationError(
+      { participantIds: 'Expected a guardian or student' },
+      'no_recipients'
+    );
   }
   const isSeparate = opensSeparateThreads || !participantIds;
   return {
@@ -114,8 +117,13 @@ export async function resolveThreadSides(
   const sharingIds = sides.familySides.flatMap(side =>
     side.length > 1 ? side.map(({ id }) => id) : []
   );
-  if (await context.db('users').whereIn('id', sharingIds).where({ isProtected: true }).first('id')) {
-    throw new ConflictError('separate_threads_required', 'A protected person cannot share a thread');
+  if (
+    await context.db('users').whereIn('id', sharingIds).where({ isProtected: true }).first('id')
+  ) {
+    throw new ConflictError(
+      'separate_threads_required',
+      'A protected person cannot share a thread'
+    );
   }
   return sides;
 }

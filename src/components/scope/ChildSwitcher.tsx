@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useUserRuntime } from '../../hooks/runtime';
@@ -7,9 +8,11 @@ import { getFirstName } from '../../utils/names';
 import { Avatar } from '../ui/Avatar';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
+import { CountBadge } from '../ui/CountBadge';
 
 /** A guardian's children in all schools. Picking one also sets the active school. */
 export function ChildSwitcher(): ReactElement | null {
+  const { t } = useTranslation();
   const { preferencesStore } = useUserRuntime();
   const { children, child: activeChild } = useScope();
   if (children.length < 2) return null;
@@ -21,6 +24,16 @@ export function ChildSwitcher(): ReactElement | null {
             key={`${child.id} ${child.schoolId}`}
             label={getFirstName(child.displayName)}
             leading={<Avatar name={child.displayName} size="small" />}
+            trailing={
+              child.unreadMessageCount > 0 && (
+                <View
+                  role="img"
+                  aria-label={t('common.unreadCount', { count: child.unreadMessageCount })}
+                >
+                  <CountBadge count={child.unreadMessageCount} />
+                </View>
+              )
+            }
             isSelected={child === activeChild}
             onPress={() =>
               preferencesStore.setState({

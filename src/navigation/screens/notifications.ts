@@ -1,3 +1,6 @@
+import { NotificationSettingsScreen } from '../../screens/notifications/NotificationSettingsScreen';
 import type { ScreenDefinitions } from '../screenDefinition';
 
-export const NOTIFICATION_SCREENS = {} satisfies Partial<ScreenDefinitions>;
+export const NOTIFICATION_SCREENS = {
+  NotificationSettings: { component: NotificationSettingsScreen },
+} satisfies Partial<ScreenDefinitions>;

@@ -6,6 +6,7 @@ import { CameraBanner } from './CameraBanner';
 import { HomeActions } from './HomeActions';
 import { HomeNews } from './HomeNews';
 import { HomeShortcuts } from './HomeShortcuts';
+import { HOME_SOURCES, useHomeContext } from './homeSources';
 import { RememberMeOffer } from './RememberMeOffer';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -26,6 +27,7 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { cache } = useUserRuntime();
   const { user, role, group } = useScope();
+  const context = useHomeContext();
   const feedQuery = useFeedQuery();
   const feed = feedQuery.data;
 
@@ -40,9 +42,11 @@ export function HomeScreen(): ReactElement {
       />
       <ChildSwitcher />
       <ScrollContent onRefresh={cache.invalidatePaths}>
+        {feed && HOME_SOURCES.flatMap(source => source.listPinnedCards?.(context, feed))}
         {role === 'preschoolTeacher' && group && <CameraBanner />}
         <HomeShortcuts />
         <RememberMeOffer />
+        {feed && HOME_SOURCES.flatMap(source => source.listSections?.(context, feed))}
         <HomeActions feed={feed} />
         {feed ? <HomeNews feed={feed} /> : <QueryFallback query={feedQuery} />}
       </ScrollContent>

@@ -34,7 +34,11 @@ export interface HomeContext {
 
 /** What one feature adds to Home. */
 export interface HomeSource {
+  /** Shown above everything else. Each has a `key`. */
+  listPinnedCards?(context: HomeContext, feed: Feed): ReactElement[];
   listShortcuts?(context: HomeContext): HomeLink[];
+  /** Shown between the shortcuts and the actions. Each has a `key`. */
+  listSections?(context: HomeContext, feed: Feed): ReactElement[];
   listActions?(context: HomeContext, feed: Feed): HomeLink[];
   listNews?(context: HomeContext, feed: Feed): HomeNewsItem[];
 }

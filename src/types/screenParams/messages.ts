@@ -1,5 +1,8 @@
-import type { ListParams } from './common';
+import type { EditorParams } from './common';
 
 export type MessageScreenParams = {
-  Messages: ListParams;
+  /** `selectedId` is a thread's id unless `isBroadcast` is set. */
+  Messages: { selectedId?: string; isBroadcast?: boolean } | undefined;
+  ThreadEditor: EditorParams;
+  BroadcastEditor: EditorParams;
 };

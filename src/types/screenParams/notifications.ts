@@ -1,1 +1,3 @@
-export type NotificationScreenParams = Record<never, never>;
+export type NotificationScreenParams = {
+  NotificationSettings: undefined;
+};

@@ -18,13 +18,19 @@ function createPickupCase(method, body?) {
     const { id } = await insertNotice(fixture, PICKUP);
     return { send: actor => actor[method](`/attendance-notices/${id}`, body) };
   }
-  return { route: `${method.toUpperCase()} /attendance-notices/{id}`, allowed: PICKUP_READERS, prepare };
+  return {
+    route: `${method.toUpperCase()} /attendance-notices/{id}`,
+    allowed: PICKUP_READERS,
+    prepare,
+  };
 }
 
 export const CASES = [
   createListCase('/attendance-notices', ABSENCE_READERS, insertNotice),
   createListCase('/attendance-notices', PICKUP_READERS, fixture => insertNotice(fixture, PICKUP)),
-  createListCase('/attendance-notices', [...GROUP_STAFF, ...CHILD_GUARDIANS], fixture => insertNotice(fixture, buildPeriod(3))),
+  createListCase('/attendance-notices', [...GROUP_STAFF, ...CHILD_GUARDIANS], fixture =>
+    insertNotice(fixture, buildPeriod(3))
+  ),
   createListCase('/attendance-notices', ['schoolTeacher', 'studentGuardian'], fixture =>
     insertNotice(fixture, { childId: fixture.student.id }, fixture.studentGuardian)
   ),
@@ -33,7 +39,9 @@ export const CASES = [
   {
     route: 'POST /attendance-notices',
     allowed: ABSENCE_READERS,
-    prepare: fixture => ({ send: actor => actor.post('/attendance-notices', buildNotice(fixture)) }),
+    prepare: fixture => ({
+      send: actor => actor.post('/attendance-notices', buildNotice(fixture)),
+    }),
   },
   createPickupCase('get'),
   createPickupCase('patch', { version: 1, pickupTime: '16:00' }),

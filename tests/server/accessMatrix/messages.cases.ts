@@ -1,6 +1,13 @@
 import { CHILD_GUARDIANS, GROUP_STAFF } from './actorGroups';
 import { insertPhoto } from '../../support/factories/media';
-import { buildBroadcast, buildMessage, buildThread, insertBroadcast, insertMessage, insertThread } from '../../support/factories/messages';
+import {
+  buildBroadcast,
+  buildMessage,
+  buildThread,
+  insertBroadcast,
+  insertMessage,
+  insertThread,
+} from '../../support/factories/messages';
 
 const THREAD_READERS = [...GROUP_STAFF, 'guardian'];
 
@@ -49,7 +56,9 @@ export const CASES = [
   {
     route: 'GET /message-contacts',
     allowed: [...GROUP_STAFF, ...CHILD_GUARDIANS],
-    prepare: ({ child }) => ({ send: actor => actor.get('/message-contacts', { childId: child.id }) }),
+    prepare: ({ child }) => ({
+      send: actor => actor.get('/message-contacts', { childId: child.id }),
+    }),
   },
   {
     route: 'POST /threads',
@@ -61,16 +70,32 @@ export const CASES = [
     allowed: GROUP_STAFF,
     prepare: fixture => ({ send: actor => actor.post('/broadcasts', buildBroadcast(fixture)) }),
   },
-  createThreadCase('GET /threads/{id}', THREAD_READERS, (actor, { thread }) => actor.get(`/threads/${thread.id}`)),
-  ...['read', 'unread', 'archive', 'unarchive'].map(action =>
-    createThreadCase(`POST /threads/{id}/${action}`, THREAD_READERS, (actor, { thread }) => actor.post(`/threads/${thread.id}/${action}`))
+  createThreadCase('GET /threads/{id}', THREAD_READERS, (actor, { thread }) =>
+    actor.get(`/threads/${thread.id}`)
   ),
-  createThreadCase('POST /threads/{id}/confirm', ['guardian'], (actor, { thread }) => actor.post(`/threads/${thread.id}/confirm`)),
-  createThreadCase('GET /messages', THREAD_READERS, (actor, { thread }) => actor.get('/messages', { threadId: thread.id })),
-  createThreadCase('POST /messages', THREAD_READERS, (actor, { thread }) => actor.post('/messages', buildMessage(thread))),
-  createThreadCase('GET /messages/{id}', THREAD_READERS, (actor, { message }) => actor.get(`/messages/${message.id}`)),
-  createThreadCase('DELETE /messages/{id}', ['guardian'], (actor, { message }) => actor.delete(`/messages/${message.id}`)),
-  createThreadCase('GET /media/{id}', THREAD_READERS, (actor, { photo }) => actor.get(`/media/${photo.id}`)),
+  ...['read', 'unread', 'archive', 'unarchive'].map(action =>
+    createThreadCase(`POST /threads/{id}/${action}`, THREAD_READERS, (actor, { thread }) =>
+      actor.post(`/threads/${thread.id}/${action}`)
+    )
+  ),
+  createThreadCase('POST /threads/{id}/confirm', ['guardian'], (actor, { thread }) =>
+    actor.post(`/threads/${thread.id}/confirm`)
+  ),
+  createThreadCase('GET /messages', THREAD_READERS, (actor, { thread }) =>
+    actor.get('/messages', { threadId: thread.id })
+  ),
+  createThreadCase('POST /messages', THREAD_READERS, (actor, { thread }) =>
+    actor.post('/messages', buildMessage(thread))
+  ),
+  createThreadCase('GET /messages/{id}', THREAD_READERS, (actor, { message }) =>
+    actor.get(`/messages/${message.id}`)
+  ),
+  createThreadCase('DELETE /messages/{id}', ['guardian'], (actor, { message }) =>
+    actor.delete(`/messages/${message.id}`)
+  ),
+  createThreadCase('GET /media/{id}', THREAD_READERS, (actor, { photo }) =>
+    actor.get(`/media/${photo.id}`)
+  ),
   createBroadcastCase('get', '', GROUP_STAFF),
   createBroadcastCase('post', '/remind', GROUP_STAFF),
   createBroadcastCase('delete', '', ['teacher']),

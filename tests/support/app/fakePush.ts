@@ -1,3 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
+import { createFakePushService } from '../../../dev/fakes/pushService';
+
 export function createFakePush() {
-  return {};
+  return createFakePushService(randomUUID());
 }

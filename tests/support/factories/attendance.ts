@@ -14,7 +14,13 @@ export function buildPeriod(startOffset, endOffset = startOffset) {
 
 /** Today's absence of the fixture's child. */
 export function buildNotice(fixture, fields = {}) {
-  return { id: randomUUID(), kind: 'absence', childId: fixture.child.id, ...buildPeriod(0), ...fields };
+  return {
+    id: randomUUID(),
+    kind: 'absence',
+    childId: fixture.child.id,
+    ...buildPeriod(0),
+    ...fields,
+  };
 }
 
 export function insertNotice(fixture, fields = {}, actor = fixture.guardian) {

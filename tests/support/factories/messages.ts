@@ -4,7 +4,13 @@ import { getBody } from '../actors';
 
 /** A team thread about the fixture's child. */
 export function buildThread(fixture, fields = {}) {
-  return { id: randomUUID(), subject: 'Hämtning', childId: fixture.child.id, groupId: fixture.groupIds.group, ...fields };
+  return {
+    id: randomUUID(),
+    subject: 'Hämtning',
+    childId: fixture.child.id,
+    groupId: fixture.groupIds.group,
+    ...fields,
+  };
 }
 
 export function insertThread(fixture, fields = {}, actor = fixture.guardian) {
@@ -20,7 +26,13 @@ export function insertMessage(actor, thread, fields = {}) {
 }
 
 export function buildBroadcast(fixture, fields = {}) {
-  return { id: randomUUID(), groupIds: [fixture.groupIds.group], subject: 'Utflykt', body: 'Ta med matsäck.', ...fields };
+  return {
+    id: randomUUID(),
+    groupIds: [fixture.groupIds.group],
+    subject: 'Utflykt',
+    body: 'Ta med matsäck.',
+    ...fields,
+  };
 }
 
 export function insertBroadcast(fixture, fields = {}) {

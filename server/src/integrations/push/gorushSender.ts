@@ -8,7 +8,8 @@ import type { Push, PushSender } from './pushSender';
 const REQUEST_TIMEOUT_MS = 10_000;
 const GORUSH_PLATFORMS = { ios: 1, android: 2 };
 // Not BadDeviceToken, which APNs also answers when the relay uses the wrong environment.
-const UNREGISTERED_ERROR = /unregistered|expiredtoken|not.?registered|requested entity was not found/i;
+const UNREGISTERED_ERROR =
+  /unregistered|expiredtoken|not.?registered|requested entity was not found/i;
 
 const responseSchema = z.object({
   success: z.literal('ok'),

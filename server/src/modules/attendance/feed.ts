@@ -14,6 +14,10 @@ export async function getAttendanceFeed(
 ): Promise<Pick<Feed, 'todayAttendanceNotices'>> {
   if (context.principal.role === 'student') return { todayAttendanceNotices: [] };
   const date = toSchoolDate(context.clock.getCurrentTime());
-  const page = await listAttendanceNotices(context, { childId, date, limit: MAX_TODAY_NOTICE_COUNT });
+  const page = await listAttendanceNotices(context, {
+    childId,
+    date,
+    limit: MAX_TODAY_NOTICE_COUNT,
+  });
   return { todayAttendanceNotices: page.items };
 }

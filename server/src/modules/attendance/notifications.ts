@@ -28,8 +28,14 @@ function createNoticeNotification(
 }
 
 export const NOTICE_CREATED = {
-  absence: createNoticeNotification('absenceReported', 'active', { sv: 'Ny frånvaroanmälan', en: 'New absence notice' }),
-  pickup: createNoticeNotification('pickupReported', 'active', { sv: 'Nytt besked om hämtning', en: 'New pickup notice' }),
+  absence: createNoticeNotification('absenceReported', 'active', {
+    sv: 'Ny frånvaroanmälan',
+    en: 'New absence notice',
+  }),
+  pickup: createNoticeNotification('pickupReported', 'active', {
+    sv: 'Nytt besked om hämtning',
+    en: 'New pickup notice',
+  }),
 };
 
 export const NOTICE_CHANGED = createNoticeNotification('attendanceNoticeChanged', 'active', {

@@ -1,4 +1,8 @@
-import type { AttendanceChild, AttendanceNotice, AttendanceNoticeQuery } from '@kvist/contract/attendance';
+import type {
+  AttendanceChild,
+  AttendanceNotice,
+  AttendanceNoticeQuery,
+} from '@kvist/contract/attendance';
 import type { Page } from '@kvist/contract/common';
 import { isStaffRole } from '@kvist/contract/roles';
 import { toSchoolDate } from '@kvist/contract/time';
@@ -19,17 +23,19 @@ function selectNotices(
   return queryRows<AttendanceNotice>(
     context.db,
     `select attendance_notices.id, kind, child_id, start_date, end_date, version, pickup_name,
+       cancelled_at is not null as is_cancelled,
        to_char(pickup_time, 'HH24:MI') as pickup_time, min(groups.name) as group_name,
        (select display_name from users where id = child_id) as child_name,
        (select display_name from users where id = author_id and :isStaff) as author_name
      from attendance_notices
      join (:children) membership on membership.user_id = child_id
      join groups on groups.id = membership.group_id
-     where :filter
+     where :readFilter and :filter
      group by attendance_notices.id order by start_date, attendance_notices.id limit :rowLimit`,
     {
       filter,
       rowLimit,
+      readFilter: attendanceNoticeAccess.buildReadFilter(context),
       isStaff: isStaffRole(context.principal.role),
       children: buildReportableChildrenQuery(context),
     }
@@ -46,8 +52,7 @@ export async function listAttendanceNotices(
   narrowContext(context, query);
   const firstDate = date ?? toSchoolDate(clock.getCurrentTime());
   const filter = joinFilters(db, [
-    attendanceNoticeAccess.buildReadFilter(context),
-    buildSql(db, 'end_date >= :firstDate', { firstDate }),
+    buildSql(db, 'cancelled_at is null and end_date >= :firstDate', { firstDate }),
     date && buildSql(db, 'start_date <= :date', { date }),
     childId && buildSql(db, 'child_id = :childId', { childId }),
     groupId && buildSql(db, 'groups.id = :groupId', { groupId }),
@@ -58,10 +63,9 @@ export async function listAttendanceNotices(
 
 export async function getAttendanceNotice(
   context: RequestContext,
-  id: string,
-  accessFilter: Knex.Raw = attendanceNoticeAccess.buildReadFilter(context)
+  id: string
 ): Promise<AttendanceNotice> {
-  const filter = buildSql(context.db, 'attendance_notices.id = :id and :accessFilter', { id, accessFilter });
+  const filter = buildSql(context.db, 'attendance_notices.id = :id', { id });
   const [notice] = await selectNotices(context, filter, 1);
   if (!notice) throw new NotFoundError('id', id);
   return notice;

@@ -19,37 +19,72 @@ export function registerAttendanceRoutes(router: ApiRouter): void {
 
   registerRoute(
     router,
-    { method: 'get', path: '/attendance-children', permission: ATTENDANCE_PERMISSIONS.listChildren, schemas: { response: attendanceChildPageSchema } },
+    {
+      method: 'get',
+      path: '/attendance-children',
+      permission: ATTENDANCE_PERMISSIONS.listChildren,
+      schemas: { response: attendanceChildPageSchema },
+    },
     async context => toSinglePage(await listAttendanceChildren(context))
   );
 
   registerRoute(
     router,
-    { method: 'get', path: '/attendance-notices', permission, schemas: { query: attendanceNoticeQuerySchema, response: attendanceNoticePageSchema } },
+    {
+      method: 'get',
+      path: '/attendance-notices',
+      permission,
+      schemas: { query: attendanceNoticeQuerySchema, response: attendanceNoticePageSchema },
+    },
     (context, { query }) => listAttendanceNotices(context, query)
   );
 
   registerRoute(
     router,
-    { method: 'post', path: '/attendance-notices', permission, schemas: { body: attendanceNoticeCreateSchema, response: attendanceNoticeSchema } },
-    async (context, { body, response }) => applyCreateStatus(response, await createAttendanceNotice(context, body))
+    {
+      method: 'post',
+      path: '/attendance-notices',
+      permission,
+      schemas: { body: attendanceNoticeCreateSchema, response: attendanceNoticeSchema },
+    },
+    async (context, { body, response }) =>
+      applyCreateStatus(response, await createAttendanceNotice(context, body))
   );
 
   registerRoute(
     router,
-    { method: 'get', path: '/attendance-notices/:id', permission, schemas: { params: idParamsSchema, response: attendanceNoticeSchema } },
+    {
+      method: 'get',
+      path: '/attendance-notices/:id',
+      permission,
+      schemas: { params: idParamsSchema, response: attendanceNoticeSchema },
+    },
     (context, { params }) => getAttendanceNotice(context, params.id)
   );
 
   registerRoute(
     router,
-    { method: 'patch', path: '/attendance-notices/:id', permission, schemas: { params: idParamsSchema, body: attendanceNoticeUpdateSchema, response: attendanceNoticeSchema } },
+    {
+      method: 'patch',
+      path: '/attendance-notices/:id',
+      permission,
+      schemas: {
+        params: idParamsSchema,
+        body: attendanceNoticeUpdateSchema,
+        response: attendanceNoticeSchema,
+      },
+    },
     (context, { params, body }) => updateAttendanceNotice(context, params.id, body)
   );
 
   registerRoute(
     router,
-    { method: 'delete', path: '/attendance-notices/:id', permission, schemas: { params: idParamsSchema } },
+    {
+      method: 'delete',
+      path: '/attendance-notices/:id',
+      permission,
+      schemas: { params: idParamsSchema },
+    },
     (context, { params }) => cancelAttendanceNotice(context, params.id)
   );
 }

@@ -8,11 +8,15 @@ import { addDaysToDate, toSchoolDate } from '@kvist/contract/time';
 
 import { NOTICE_CANCELLED, NOTICE_CHANGED, NOTICE_CREATED } from './notifications';
 import { getAttendanceNotice } from './queries';
-import { attendanceNoticeAccess, listTodayListReaderIds, requireReportableChild } from '../../access/attendance';
+import {
+  attendanceNoticeAccess,
+  listTodayListReaderIds,
+  requireReportableChild,
+} from '../../access/attendance';
 import { lockEditableRecord } from '../../access/recordAccess';
 import type { RequestContext } from '../../context';
 import { runInTransaction } from '../../db/query';
-import { ValidationError } from '../../http/errors';
+import { NotFoundError, ValidationError } from '../../http/errors';
 import { parseInput } from '../../http/input';
 import type { CreateResult } from '../../http/router';
 import { recordAuditEvent } from '../audit/events';
@@ -37,7 +41,10 @@ async function emitNoticeChange(context: RequestContext, childId: string): Promi
   emitChange(context, 'attendance', await listTodayListReaderIds(context, childId));
 }
 
-async function insertNotice(transaction: RequestContext, input: AttendanceNoticeCreate): Promise<void> {
+async function insertNotice(
+  transaction: RequestContext,
+  input: AttendanceNoticeCreate
+): Promise<void> {
   const { db, clock, principal } = transaction;
   await requireReportableChild(transaction, input.childId);
   requireCurrentEndDate(transaction, input.endDate);
@@ -58,8 +65,7 @@ export async function createAttendanceNotice(
   const result = await runInTransaction(context, async transaction => {
     const isNew = await claimRecordId(transaction, attendanceNoticeAccess.type, input.id);
     if (isNew) await insertNotice(transaction, input);
-    const editFilter = attendanceNoticeAccess.buildEditFilter(transaction);
-    return { record: await getAttendanceNotice(transaction, input.id, editFilter), isNew };
+    return { record: await getAttendanceNotice(transaction, input.id), isNew };
   });
   if (result.isNew) await emitNoticeChange(context, input.childId);
   return result;
@@ -73,6 +79,7 @@ export async function updateAttendanceNotice(
   const updatedNotice = await runInTransaction(context, async transaction => {
     await lockEditableRecord(transaction, attendanceNoticeAccess, id);
     const notice = await getAttendanceNotice(transaction, id);
+    if (notice.isCancelled) throw new NotFoundError('id', id);
     if (!(await claimRecordVersion(transaction, notice, update))) return notice;
 
     const fields = parseInput(attendanceNoticeFormSchema, { ...notice, ...update });

@@ -17,19 +17,35 @@ export function registerBroadcastRoutes(router: ApiRouter): void {
 
   registerRoute(
     router,
-    { method: 'get', path: '/broadcasts', permission, schemas: { query: broadcastQuerySchema, response: broadcastPageSchema } },
+    {
+      method: 'get',
+      path: '/broadcasts',
+      permission,
+      schemas: { query: broadcastQuerySchema, response: broadcastPageSchema },
+    },
     (context, { query }) => listBroadcasts(context, query)
   );
 
   registerRoute(
     router,
-    { method: 'post', path: '/broadcasts', permission, schemas: { body: broadcastCreateSchema, response: broadcastSchema } },
-    async (context, { body, response }) => applyCreateStatus(response, await createBroadcast(context, body))
+    {
+      method: 'post',
+      path: '/broadcasts',
+      permission,
+      schemas: { body: broadcastCreateSchema, response: broadcastSchema },
+    },
+    async (context, { body, response }) =>
+      applyCreateStatus(response, await createBroadcast(context, body))
   );
 
   registerRoute(
     router,
-    { method: 'get', path: '/broadcasts/:id', permission, schemas: { params: idParamsSchema, response: broadcastSchema } },
+    {
+      method: 'get',
+      path: '/broadcasts/:id',
+      permission,
+      schemas: { params: idParamsSchema, response: broadcastSchema },
+    },
     (context, { params }) => getBroadcast(context, params.id)
   );
 
@@ -41,7 +57,12 @@ export function registerBroadcastRoutes(router: ApiRouter): void {
 
   registerRoute(
     router,
-    { method: 'post', path: '/broadcasts/:id/remind', permission, schemas: { params: idParamsSchema, response: reminderResultSchema } },
+    {
+      method: 'post',
+      path: '/broadcasts/:id/remind',
+      permission,
+      schemas: { params: idParamsSchema, response: reminderResultSchema },
+    },
     (context, { params }) => remindBroadcastRecipients(context, params.id)
   );
 }

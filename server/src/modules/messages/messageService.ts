@@ -125,7 +125,13 @@ export async function withdrawMessages(
 
 export async function withdrawMessage(context: RequestContext, id: string): Promise<void> {
   const readerIds = await runInTransaction(context, async transaction => {
-    await lockEditableRecord(transaction, messageAccess, id);
+    const { threadId, isBroadcastCopy } = await lockEditableRecord<{
+      threadId: string;
+      isBroadcastCopy: boolean;
+    }>(transaction, messageAccess, id);
+    if (isBroadcastCopy) {
+      await transaction.db('threadStates').where({ threadId }).update({ needsConfirmation: false });
+    }
     await recordAuditEvent(transaction, 'message.delete', id);
     return withdrawMessages(transaction, buildSql(transaction.db, 'id = :id', { id }));
   });

@@ -20,19 +20,35 @@ export function registerMessageRoutes(router: ApiRouter): void {
 
   registerRoute(
     router,
-    { method: 'get', path: '/messages', permission, schemas: { query: messageQuerySchema, response: messagePageSchema } },
+    {
+      method: 'get',
+      path: '/messages',
+      permission,
+      schemas: { query: messageQuerySchema, response: messagePageSchema },
+    },
     (context, { query }) => listMessages(context, query)
   );
 
   registerRoute(
     router,
-    { method: 'post', path: '/messages', permission, schemas: { body: messageCreateSchema, response: messageSchema } },
-    async (context, { body, response }) => applyCreateStatus(response, await createMessage(context, body))
+    {
+      method: 'post',
+      path: '/messages',
+      permission,
+      schemas: { body: messageCreateSchema, response: messageSchema },
+    },
+    async (context, { body, response }) =>
+      applyCreateStatus(response, await createMessage(context, body))
   );
 
   registerRoute(
     router,
-    { method: 'get', path: '/messages/:id', permission, schemas: { params: idParamsSchema, response: messageSchema } },
+    {
+      method: 'get',
+      path: '/messages/:id',
+      permission,
+      schemas: { params: idParamsSchema, response: messageSchema },
+    },
     (context, { params }) => getMessage(context, params.id)
   );
 

@@ -104,7 +104,11 @@ export async function listThreads(
 }
 
 export async function getThread(context: RequestContext, id: string): Promise<Thread> {
-  const [thread] = await selectThreads(context, buildSql(context.db, 'threads.id = :id', { id }), 1);
+  const [thread] = await selectThreads(
+    context,
+    buildSql(context.db, 'threads.id = :id', { id }),
+    1
+  );
   if (!thread) throw new NotFoundError('id', id);
   return thread;
 }

@@ -10,7 +10,13 @@ import {
 } from '@kvist/contract/messages';
 
 import { getThread, listThreads } from './threadQueries';
-import { confirmBroadcast, createThread, markThreadRead, updateThreadState, type ThreadStateUpdate } from './threadService';
+import {
+  confirmBroadcast,
+  createThread,
+  markThreadRead,
+  updateThreadState,
+  type ThreadStateUpdate,
+} from './threadService';
 import { MESSAGE_PERMISSIONS } from '../../access/messages';
 import { listContacts } from '../../access/threadParticipants';
 import { toSinglePage } from '../../db/pagination';
@@ -27,44 +33,80 @@ export function registerThreadRoutes(router: ApiRouter): void {
 
   registerRoute(
     router,
-    { method: 'get', path: '/message-contacts', permission, schemas: { query: contactQuerySchema, response: contactPageSchema } },
+    {
+      method: 'get',
+      path: '/message-contacts',
+      permission,
+      schemas: { query: contactQuerySchema, response: contactPageSchema },
+    },
     async (context, { query }) => toSinglePage(await listContacts(context, query.childId))
   );
 
   registerRoute(
     router,
-    { method: 'get', path: '/threads', permission, schemas: { query: threadQuerySchema, response: threadPageSchema } },
+    {
+      method: 'get',
+      path: '/threads',
+      permission,
+      schemas: { query: threadQuerySchema, response: threadPageSchema },
+    },
     (context, { query }) => listThreads(context, query)
   );
 
   registerRoute(
     router,
-    { method: 'post', path: '/threads', permission, schemas: { body: threadCreateSchema, response: threadSchema } },
-    async (context, { body, response }) => applyCreateStatus(response, await createThread(context, body))
+    {
+      method: 'post',
+      path: '/threads',
+      permission,
+      schemas: { body: threadCreateSchema, response: threadSchema },
+    },
+    async (context, { body, response }) =>
+      applyCreateStatus(response, await createThread(context, body))
   );
 
   registerRoute(
     router,
-    { method: 'get', path: '/threads/:id', permission, schemas: { params: idParamsSchema, response: threadSchema } },
+    {
+      method: 'get',
+      path: '/threads/:id',
+      permission,
+      schemas: { params: idParamsSchema, response: threadSchema },
+    },
     (context, { params }) => getThread(context, params.id)
   );
 
   registerRoute(
     router,
-    { method: 'post', path: '/threads/:id/read', permission, schemas: { params: idParamsSchema, body: threadReadSchema } },
+    {
+      method: 'post',
+      path: '/threads/:id/read',
+      permission,
+      schemas: { params: idParamsSchema, body: threadReadSchema },
+    },
     (context, { params, body }) => markThreadRead(context, params.id, body.messageId)
   );
 
   registerRoute(
     router,
-    { method: 'post', path: '/threads/:id/confirm', permission: MESSAGE_PERMISSIONS.confirmBroadcast, schemas: { params: idParamsSchema } },
+    {
+      method: 'post',
+      path: '/threads/:id/confirm',
+      permission: MESSAGE_PERMISSIONS.confirmBroadcast,
+      schemas: { params: idParamsSchema },
+    },
     (context, { params }) => confirmBroadcast(context, params.id)
   );
 
   for (const [action, update] of Object.entries(STATE_UPDATES)) {
     registerRoute(
       router,
-      { method: 'post', path: `/threads/:id/${action}`, permission, schemas: { params: idParamsSchema } },
+      {
+        method: 'post',
+        path: `/threads/:id/${action}`,
+        permission,
+        schemas: { params: idParamsSchema },
+      },
       (context, { params }) => updateThreadState(context, params.id, update)
     );
   }

@@ -44,9 +44,12 @@ export async function dispatchNotification(
     dependencies,
     userIds.filter(userId => userId !== actorUserId)
   );
-  const payloads = devices.map(
-    ({ userId, pushToken }): SendPayload => ({ typeName, recordId, userId, pushToken })
-  );
+  const payloads = devices.map(({ userId, pushToken }): SendPayload => ({
+    typeName,
+    recordId,
+    userId,
+    pushToken,
+  }));
   await enqueueJobs(dependencies.db, SEND_JOB_NAME, payloads);
 }
 

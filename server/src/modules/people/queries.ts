@@ -81,6 +81,10 @@ export function listLinkedChildren(context: SessionContext): Promise<LinkedChild
      join groups on groups.id = membership.group_id
      where link.guardian_user_id = :userId
      group by child.id, schools.id order by child.display_name, schools.name`,
-    { userId: session.userId, now: clock.getCurrentTime(), familyReaders: buildFamilyReadersQuery(context) }
+    {
+      userId: session.userId,
+      now: clock.getCurrentTime(),
+      familyReaders: buildFamilyReadersQuery(context),
+    }
   );
 }

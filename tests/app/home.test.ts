@@ -1,0 +1,107 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
+
+import { createFixture } from '../support/app/appServer';
+import {
+  pressControl,
+  renderApp,
+  renderSignedInApp,
+  restartApp,
+  signIn,
+  submitSignInForm,
+  waitUntilTextIsGone,
+} from '../support/app/renderApp';
+import { insertBroadcast, insertThread, listThreads } from '../support/factories/messages';
+
+const SIBLINGS = { guardian: { guardianOf: ['child', 'otherChild'] } };
+
+/** Awaits `handleResponse(requestConfig)` before each response reaches the app. */
+function interceptResponses(handleResponse) {
+  const sendRequest = axios.getAdapter('http');
+  jest.replaceProperty(axios.defaults, 'adapter', async config => {
+    const response = await sendRequest(config);
+    await handleResponse(config);
+    return response;
+  });
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('keeps an important broadcast on Home until the guardian confirms it', async () => {
+  const fixture = await createFixture();
+  const broadcast = await insertBroadcast(fixture, { isImportant: true });
+  await renderSignedInApp(fixture.guardian);
+  await screen.findByText(broadcast.body);
+
+  await pressControl('I have read this');
+
+  await waitUntilTextIsGone(broadcast.body);
+  expect(await listThreads(fixture.guardian)).toMatchObject([{ needsConfirmation: false }]);
+});
+
+test("shows a sibling's unread count in the child switcher", async () => {
+  const fixture = await createFixture(SIBLINGS);
+  await insertThread(fixture, { childId: fixture.otherChild.id, body: 'Hej' }, fixture.teacher);
+
+  await renderSignedInApp(fixture.guardian);
+
+  expect(await screen.findByRole('radio', { name: /Nora/ })).toHaveTextContent('Nora1');
+});
+
+test('never shows a delayed response for one sibling under the other', async () => {
+  const fixture = await createFixture(SIBLINGS);
+  const { teacher, child, otherChild } = fixture;
+  await insertThread(fixture, { subject: 'Elsas vante', body: 'Hej' }, teacher);
+  await insertThread(
+    fixture,
+    { childId: otherChild.id, subject: 'Noras mössa', body: 'Hej' },
+    teacher
+  );
+  const releaseFunctions = [];
+  interceptResponses(
+    ({ params }) =>
+      params?.childId === child.id && new Promise(resolve => releaseFunctions.push(resolve))
+  );
+  await renderSignedInApp(fixture.guardian);
+  await waitFor(() => expect(releaseFunctions).toHaveLength(1));
+  await pressControl(/Nora/, 'radio');
+  await screen.findByText('Noras mössa');
+
+  releaseFunctions[0]();
+
+  await expect(screen.findByText('Elsas vante', {}, { timeout: 1000 })).rejects.toThrow();
+  await pressControl(/Elsa/, 'radio');
+  expect(await screen.findByText('Elsas vante')).toBeVisible();
+});
+
+test('reads three resources between an app start and Home', async () => {
+  const fixture = await createFixture();
+  await insertThread(fixture, { body: 'Hej' }, fixture.teacher);
+  const device = await renderSignedInApp(fixture.guardian);
+  await screen.findByText('1 unread message');
+  const requests = [];
+  interceptResponses(({ method, url }) => requests.push(`${method} ${url}`));
+
+  restartApp(device);
+  await signIn(fixture.guardian);
+
+  await waitFor(() =>
+    expect(requests.sort()).toEqual([
+      'get /children',
+      'get /feed',
+      'get /me',
+      'post /auth/password',
+      'put /devices',
+    ])
+  );
+});
+
+test('tells a guardian without children whom to contact', async () => {
+  const fixture = await createFixture();
+  await fixture.changeRoster({ guardian: null });
+  renderApp();
+
+  await submitSignInForm(fixture.guardian);
+
+  expect(await screen.findByText(/not linked to a child/)).toBeVisible();
+});

@@ -1,0 +1,56 @@
+import { expect } from '@playwright/test';
+
+import { listAccessibilityViolations } from '../../dev/automation/accessibility';
+import { fillField, openTab, signIn, tapControl } from '../../dev/automation/actions';
+import { test } from '../support/e2e/test';
+
+async function openThread(page, username, subjectPattern) {
+  await signIn(page, username);
+  await openTab(page, 'Meddelanden');
+  await tapControl(page, subjectPattern);
+}
+
+async function sendMessage(page, text) {
+  await fillField(page, 'Skriv ett meddelande', text);
+  await tapControl(page, 'Skicka');
+  await expect(page.getByLabel('Skriv ett meddelande')).toHaveValue('');
+}
+
+test("shows an answer in the guardian's open thread, and its read receipt to the sender", async ({
+  page,
+  browser,
+}, { project }) => {
+  const answer = `Vanten låg i torkskåpet (${project.name}).`;
+  const guardianPage = await browser.newPage();
+  await guardianPage.goto('/');
+  await openThread(guardianPage, 'emre.demir', /Borttappad vante,/);
+  await openThread(page, 'sara.lind', /Borttappad vante,/);
+
+  await sendMessage(page, answer);
+
+  await expect(guardianPage.getByText(answer, { exact: true })).toBeInViewport();
+  await expect(page.getByText(/^Du · .* · läst$/).last()).toBeVisible();
+  expect(await listAccessibilityViolations(page)).toEqual([]);
+  await guardianPage.close();
+});
+
+test('opens a long thread at its newest message and loads older ones on scrolling up', async ({
+  page,
+}, { project }) => {
+  const getMessage = number => page.getByText(`Rad ${number} ${project.name}`, { exact: true });
+  await openThread(page, 'jonas.oberg', /Vilan,/);
+  for (let number = 1; number <= 25; number += 1)
+    await sendMessage(page, `Rad ${number} ${project.name}`);
+  await expect(page.getByText('Du · skickas')).toHaveCount(0);
+  await expect(getMessage(25)).toBeInViewport();
+  await page.reload();
+
+  await openThread(page, 'omar.haddad', /Vilan,/);
+
+  await expect(getMessage(25)).toBeInViewport();
+  await getMessage(25).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -300);
+    await expect(getMessage(1)).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [100] });
+});
