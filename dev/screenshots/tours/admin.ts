@@ -4,6 +4,9 @@ import type { Tour } from '../tour';
 export const TOURS: Record<string, Tour> = {
   async browseAsAdministrator(page, capture) {
     await signIn(page, 'lena.astrom', 'Förskolan');
+    // The first sign-in remains as another device, for the last screenshot.
+    await page.reload();
+    await signIn(page, 'lena.astrom', 'Förskolan');
     await capture('admin-groups');
     await tapControl(page, /Ekorren/);
     await capture('admin-group');

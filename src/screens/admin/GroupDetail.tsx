@@ -1,3 +1,4 @@
+import type { RosterGroupDetail } from '@kvist/contract/admin';
 import { partition } from 'es-toolkit/array';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
@@ -14,7 +15,6 @@ import { Section } from '../../components/ui/Section';
 import { useFormatters } from '../../hooks/format';
 import { useRosterGroupQuery } from '../../hooks/roster';
 import { useScope } from '../../hooks/scope';
-import type { RosterGroupDetail } from '@kvist/contract/admin';
 
 function MemberSections({ members }: Pick<RosterGroupDetail, 'members'>): ReactElement {
   const { t } = useTranslation();

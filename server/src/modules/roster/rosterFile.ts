@@ -59,8 +59,13 @@ const dateCellSchema = z
   .transform(text => text.replace(/[ T]00:00(:00)?$/, ''))
   .pipe(z.iso.date({ error: issue => `"${issue.input}" is not a date in the form YYYY-MM-DD` }));
 
+/** Undoes the number formats that keep every digit: 198001139297.0 and 1.98001139297E+11. */
+function removeNumberFormat(text: string): string {
+  return text.replace(/[.,]0+$/, '').replace(/^(\d)[.,](\d{11})e\+11$/i, '$1$2');
+}
+
 const personalNumberSchema = z.string().transform((text, context) => {
-  const personalNumber = parsePersonalNumber(text);
+  const personalNumber = parsePersonalNumber(removeNumberFormat(text));
   if (personalNumber) return personalNumber;
   context.addIssue(
     /e\+/i.test(text)

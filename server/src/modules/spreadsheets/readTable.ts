@@ -105,6 +105,7 @@ export async function readTable<Column extends string>(
   if (size > MAX_FILE_BYTES)
     throw new Error(`File size (${size} bytes) exceeds the limit of 50 MB`);
   const grid = await readGrid(await readFile(filePath), format);
+  if (grid.length === 0) throw new Error('The file is empty');
 
   const headerIndex = findHeader(grid, format).index;
   const headers = grid[headerIndex] ?? [];
