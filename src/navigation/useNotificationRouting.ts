@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { SCREEN_NAMES, SCREENS } from './screenRegistry';
 import { useFeedback } from '../hooks/feedback';
+import { useIsForeground } from '../hooks/foreground';
 import { useOpenScreen } from '../hooks/navigation';
 import { useAppRuntime, useUserRuntime } from '../hooks/runtime';
 import { useScope, type Scope } from '../hooks/scope';
@@ -38,6 +39,8 @@ export function useNotificationRouting(): void {
   const scope = useScope();
   const openScreen = useOpenScreen();
   const { showError } = useFeedback();
+  // A shared tablet may lock on its return to the foreground, so a tap waits for that.
+  const isForeground = useIsForeground();
   const { push } = appRuntime.services;
 
   function openTap(tap: PushData): void {
@@ -67,9 +70,11 @@ export function useNotificationRouting(): void {
     const isForColleague =
       tap.userId !== scope.user.id && sharedAccounts.some(({ userId }) => userId === tap.userId);
     if (isForColleague) void lockSharedTablet(appRuntime);
-    else openTap(tap);
+    else if (isForeground) openTap(tap);
   });
 
-  useEffect(() => openLastTap(), [scope.group?.id, scope.child?.id]);
+  useEffect(() => {
+    if (isForeground) openLastTap();
+  }, [isForeground, scope.group?.id, scope.child?.id]);
   useEffect(() => push.onTap(tap => handleTap(tap)), [push]);
 }

@@ -69,6 +69,19 @@ test('lets staff write to both guardians in separate threads', async () => {
   expect(await listThreads(coGuardian)).toMatchObject([{ participantIds: [coGuardian.id] }]);
 });
 
+test('lets staff open one thread that both guardians share', async () => {
+  await renderSignedInApp((await createFixture()).teacher);
+  await openTab('Messages');
+  await pressControl('New message');
+  await pressControl('Child');
+  await pressControl('Elsa Berg', 'radio');
+  await setSwitch('Separate conversations', false);
+
+  await submitEditor('Kläder', 'Ta med extra vantar.');
+
+  expect(await screen.findByText('Anders Berg and Maria Berg · Elsa')).toBeVisible();
+});
+
 test('shows a message that arrives while the thread is open, and marks it read', async () => {
   const { teacher, guardian, thread } = await renderGuardianThread();
 

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getBody } from '../support/actors';
 import { createFixture, runServerCommand } from '../support/app/appServer';
@@ -88,6 +88,19 @@ test("does not open another account's push", async () => {
   device.push.tapPush(data);
 
   expect(await screen.findByText('The notification is for another account.')).toBeVisible();
+});
+
+test('holds a tap until the app is in the foreground', async () => {
+  const fixture = await createFixture();
+  const data = await getThreadPushData(fixture, { recipient: fixture.guardian, sender: fixture.teacher });
+  const device = await renderSignedInApp(fixture.guardian);
+  await act(async () => device.setForeground(false));
+  await act(async () => device.push.tapPush(data));
+  expect(device.push.getLastTap()).toBe(data);
+
+  device.setForeground(true);
+
+  expect(await findThreadHeader('Elsa')).toBeVisible();
 });
 
 test("opens a colleague's push on a shared tablet after their PIN", async () => {

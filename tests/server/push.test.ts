@@ -91,6 +91,14 @@ test('sends no queued push after sign-out', async () => {
   expect(await deliverPushes(server, guardian)).toEqual([]);
 });
 
+test('sends no push to an expired session', async () => {
+  await insertMessage(fixture.teacher, thread);
+
+  server.clock.advanceDays(31);
+
+  expect(await deliverPushes(server, guardian)).toEqual([]);
+});
+
 test('sends no queued push for a withdrawn message', async () => {
   const message = await insertMessageWhileRelayIsDown();
 

@@ -2,7 +2,7 @@ import type { Message, MessageForm, Thread } from '@kvist/contract/messages';
 import { toSchoolDate } from '@kvist/contract/time';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { MessageRow } from './MessageRow';
 import { PendingMessageRow } from './PendingMessageRow';
@@ -43,6 +43,12 @@ export function MessageList({ thread, query }: MessageListProps): ReactElement {
   useEffect(() => {
     if (lastQueuedId) listRef.current?.scrollToEnd();
   }, [lastQueuedId]);
+
+  // The keyboard shortens the list from below, which would hide the message being answered.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => listRef.current?.scrollToEnd());
+    return () => subscription.remove();
+  }, []);
 
   function loadOlderMessages(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();

@@ -39,8 +39,15 @@ export function StaffRecipientFields({ form }: { form: UseFormReturn<ThreadForm>
     form.setValue('groupId', isTeamThread ? (childGroup ?? group)?.id : null);
   }
 
+  // The server shares a thread only between people who are named.
+  function setSeparateThreads(isSeparate: boolean): void {
+    form.setValue('participantIds', selectedIds);
+    form.setValue('opensSeparateThreads', isSeparate);
+  }
+
   function selectChild(id: string): void {
     form.setValue('participantIds', null);
+    form.setValue('opensSeparateThreads', true);
     form.setValue('childId', id, { shouldValidate: isSubmitted });
     setTeam(Boolean(groupId), id);
   }
@@ -71,7 +78,7 @@ export function StaffRecipientFields({ form }: { form: UseFormReturn<ThreadForm>
             label={t('messages.separateThreads')}
             description={t(opensSeparateThreads ? 'messages.separateHint' : 'messages.sharedHint')}
             value={opensSeparateThreads}
-            onChange={value => form.setValue('opensSeparateThreads', value)}
+            onChange={setSeparateThreads}
           />
         )}
         {childId !== '' && (

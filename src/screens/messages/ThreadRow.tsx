@@ -7,6 +7,7 @@ import { useThreadText } from './useThreadText';
 import { Avatar } from '../../components/ui/Avatar';
 import { IconTile } from '../../components/ui/IconTile';
 import { useOpenScreen } from '../../hooks/navigation';
+import { useScope } from '../../hooks/scope';
 
 interface ThreadRowProps {
   thread: Thread;
@@ -15,6 +16,8 @@ interface ThreadRowProps {
 
 export function ThreadRow({ thread, isSelected }: ThreadRowProps): ReactElement {
   const openScreen = useOpenScreen();
+  const { isStaff, groups } = useScope();
+  const showsGroup = isStaff && groups.length > 1 && thread.groupName !== null;
   const { counterpartName, title, preview } = useThreadText(thread);
   return (
     <InboxRow
@@ -26,7 +29,7 @@ export function ThreadRow({ thread, isSelected }: ThreadRowProps): ReactElement 
         )
       }
       title={title}
-      subject={thread.subject}
+      subject={showsGroup ? `${thread.groupName} · ${thread.subject}` : thread.subject}
       preview={preview}
       sentAt={thread.lastMessageAt}
       unreadCount={thread.unreadCount}

@@ -155,6 +155,7 @@ export function remindBroadcastRecipients(
     );
     const threadIds = states.map(state => state.threadId);
     await enqueueNotifications(transaction, REMINDER_NOTIFICATION, threadIds);
+    await recordAuditEvent(transaction, 'broadcast.remind', id);
     return { remindedCount: threadIds.length };
   });
 }

@@ -76,6 +76,7 @@ export async function insertMessage(
       audienceGroupIds: [],
     });
   }
+  await recordAuditEvent(transaction, 'message.create', id);
   await enqueueNotification(transaction, MESSAGE_NOTIFICATION, id);
   return readerIds;
 }

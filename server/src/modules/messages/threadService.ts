@@ -129,5 +129,7 @@ export async function confirmBroadcast(context: RequestContext, threadId: string
   await updateThreadState(context, threadId, { needsConfirmation: false });
   // Home shows only the broadcast's text, so later messages in the thread stay unread.
   const copy = await context.db('messages').where({ threadId, isBroadcastCopy: true }).first('id');
-  if (copy) await markThreadRead(context, threadId, copy.id);
+  if (!copy) return;
+  await markThreadRead(context, threadId, copy.id);
+  await recordAuditEvent(context, 'thread.confirm', threadId);
 }

@@ -1,6 +1,7 @@
 import type { Locale } from '@kvist/contract/auth';
 import type { Device } from '@kvist/contract/notifications';
 
+import { getSessionIdleCutoff } from '../../access/sessionQuery';
 import type { DatabaseContext, SessionContext } from '../../context';
 import { queryRows } from '../../db/query';
 
@@ -24,14 +25,15 @@ export async function saveDevice({ db, session }: SessionContext, device: Device
   );
 }
 
-export function listDevices({ db }: DatabaseContext, userIds: string[]): Promise<UserDevice[]> {
+/** Lists the devices of the users' unexpired sessions. */
+export function listDevices({ db, clock }: DatabaseContext, userIds: string[]): Promise<UserDevice[]> {
   return queryRows<UserDevice>(
     db,
     `select devices.push_token, devices.platform, sessions.user_id, users.locale
      from sessions
      join devices on devices.session_id = sessions.id
      join users on users.id = sessions.user_id
-     where sessions.user_id = any(:userIds)`,
-    { userIds }
+     where sessions.user_id = any(:userIds) and sessions.last_used_at > :idleCutoff`,
+    { userIds, idleCutoff: getSessionIdleCutoff(clock.getCurrentTime()) }
   );
 }

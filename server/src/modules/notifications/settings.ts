@@ -3,6 +3,7 @@ import { addDaysToDate, toSchoolDate, toSchoolInstant } from '@kvist/contract/ti
 
 import type { DatabaseContext, SessionContext } from '../../context';
 import { queryRows } from '../../db/query';
+import { recordAuditEvent } from '../audit/events';
 
 export async function getNotificationSettings(
   { db }: DatabaseContext,
@@ -35,6 +36,7 @@ export async function saveNotificationSettings(
     })
     .onConflict('userId')
     .merge();
+  await recordAuditEvent(context, 'notificationSettings.update', userId);
   return getNotificationSettings(context, userId);
 }
 
