@@ -10,6 +10,7 @@ import {
   titleSchema,
   versionSchema,
 } from './common';
+import { logEntrySchema } from './learningLog';
 import { childIdsSchema } from './media';
 import { MAX_TEXT_LIST_ITEM_COUNT, MAX_TEXT_LIST_ITEM_LENGTH, textListSchema } from './textList';
 import { talkDurationSchema } from './timeSlots';
@@ -86,6 +87,11 @@ export const developmentTalkSchema = developmentTalkListItemSchema
   })
   .meta({ id: 'DevelopmentTalk' });
 
+export const developmentTalkExportSchema = z.object({
+  talk: developmentTalkSchema,
+  logEntries: z.array(logEntrySchema),
+});
+
 export const talkQuestionsFormSchema = z.object({ questions: questionListSchema });
 
 export const developmentTalkCreateSchema = talkQuestionsFormSchema.extend({
@@ -110,6 +116,8 @@ export const developmentTalkUpdateSchema = talkSummaryFormSchema
     scheduledAt: instantSchema.nullable(),
     durationMinutes: talkDurationSchema,
     location: titleSchema,
+    /** Also refuses a time that overlaps the time set for another talk of the same teacher. */
+    rejectsOverlap: z.boolean(),
     status: talkStatusSchema,
     logEntryIds: createIdListSchema(MAX_TALK_LOG_ENTRY_COUNT),
   })
@@ -137,6 +145,7 @@ export type TalkAnswer = z.infer<typeof talkAnswerSchema>;
 export type TalkAppointment = z.infer<typeof appointmentSchema>;
 export type DevelopmentTalk = z.infer<typeof developmentTalkSchema>;
 export type DevelopmentTalkListItem = z.infer<typeof developmentTalkListItemSchema>;
+export type DevelopmentTalkExport = z.infer<typeof developmentTalkExportSchema>;
 export type DevelopmentTalkCreate = z.infer<typeof developmentTalkCreateSchema>;
 export type DevelopmentTalkBatch = z.infer<typeof developmentTalkBatchSchema>;
 export type DevelopmentTalkUpdate = z.infer<typeof developmentTalkUpdateSchema>;

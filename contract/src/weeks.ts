@@ -1,9 +1,10 @@
+import { getISODay } from 'date-fns/getISODay';
 import { getISOWeek } from 'date-fns/getISOWeek';
 import { getISOWeekYear } from 'date-fns/getISOWeekYear';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
-import { addDaysToDate, getStartOfSchoolDate, toSchoolDate, toSchoolTime } from './time';
+import { addDaysToDate } from './time';
 
 export const isoWeekSchema = z.object({
   /** The ISO week-year: 2027-01-01 is in week 53 of 2026. */
@@ -15,7 +16,7 @@ export type IsoWeek = z.infer<typeof isoWeekSchema>;
 
 /** Returns the ISO week of `date` (YYYY-MM-DD). */
 export function getIsoWeek(date: string): IsoWeek {
-  const day = toSchoolTime(getStartOfSchoolDate(date));
+  const day = parseISO(date);
   return { year: getISOWeekYear(day), week: getISOWeek(day) };
 }
 
@@ -26,7 +27,7 @@ export function countIsoWeeks(year: number): number {
 
 /** Returns the Monday on or before `date`, as YYYY-MM-DD. */
 export function getMondayOfDate(date: string): string {
-  return toSchoolDate(startOfISOWeek(toSchoolTime(getStartOfSchoolDate(date))));
+  return addDaysToDate(date, 1 - getISODay(parseISO(date)));
 }
 
 /** Returns the week's Monday as YYYY-MM-DD. 4 January is always in week 1. */

@@ -68,6 +68,14 @@ export function buildSummaryFilter({ db, principal }: RequestContext): Knex.Raw 
   );
 }
 
+/**
+ * A PDF can be handed to either guardian, so it is filtered for a guardian whoever exports it. It
+ * then holds no guardian's answers or booking except the exporter's own.
+ */
+export function toTalkExportContext(context: RequestContext): RequestContext {
+  return { ...context, principal: { ...context.principal, role: 'parent' } };
+}
+
 /** Staff see their groups' time slots, and guardians only the ones that nobody has booked. */
 export function buildTimeSlotFilter({ db, principal }: RequestContext): Knex.Raw {
   const groupFilter = buildSql(db, 'time_slots.group_id = any(:groupIds)', {

@@ -1,3 +1,350 @@
 import { defineTranslations } from '../defineTranslations';
 
-export const developmentTalks = defineTranslations({ sv: {}, en: {} });
+export const developmentTalks = defineTranslations({
+  "sv": {
+    "talks": {
+      "title": "Utvecklingssamtal",
+      "shortTitle": "Samtal",
+      "talk": "Utvecklingssamtal",
+      "count_one": "{{count}} utvecklingssamtal",
+      "count_other": "{{count}} utvecklingssamtal",
+      "about": "Samtal om {{name}}",
+      "withTeacher": "Samtal med {{name}}",
+      "prepareAbout": "Förbered samtalet om {{name}}",
+      "prepareOwn": "Förbered ditt samtal",
+      "new": "Nytt utvecklingssamtal",
+      "create": "Skapa samtal",
+      "createMany": "Skapa {{talkCount}} samtal",
+      "queued": "Frågorna skickas ut",
+      "saved": "Samtalet är uppdaterat",
+      "upcoming": "Kommande",
+      "past": "Tidigare",
+      "select": "Välj ett samtal",
+      "selectMessage": "Här visas tid, frågor och sammanfattning.",
+      "empty": "Inga samtal ännu",
+      "emptyForStaff": "Skapa ett samtal i taget, eller för hela gruppen på en gång.",
+      "emptyForReader": "När det är dags för utvecklingssamtal förbereder du det här.",
+      "statusLabel": "Status: {{status}}",
+      "statuses": {
+        "preparing": "Förbereds",
+        "scheduled": "Bokat",
+        "held": "Genomfört",
+        "closed": "Avslutat"
+      },
+      "advance": {
+        "held": {
+          "action": "Markera som genomfört",
+          "question": "Är samtalet genomfört?",
+          "warning": "Svar och bokningar låses, och hemmet får se sammanfattningen. Det går inte att ångra.",
+          "confirm": "Ja, genomfört"
+        },
+        "closed": {
+          "action": "Avsluta samtalet",
+          "question": "Avsluta samtalet?",
+          "warning": "Efter det går inget i samtalet att ändra.",
+          "confirm": "Ja, avsluta"
+        }
+      },
+      "closeBlocked": "Sammanfattningen behöver skickas innan samtalet kan avslutas.",
+      "deleteQuestion": "Radera samtalet?",
+      "deleteWarning": "Frågor, tid och anteckningar försvinner. Det går inte att ångra.",
+      "deleted": "Samtalet är raderat",
+      "participants": {
+        "preschool": "Barn",
+        "school": "Elever"
+      },
+      "wholeGroup": "Hela {{name}}",
+      "selectSomeone": "Välj vem samtalet gäller.",
+      "questions": "Frågor inför samtalet",
+      "questionsHint": {
+        "preschool": "Vårdnadshavarna svarar i appen. Ändra frågorna så att de passar er.",
+        "school": "Eleven och vårdnadshavarna svarar var för sig. Ändra frågorna så att de passar er."
+      },
+      "question": "Fråga",
+      "addQuestion": "Lägg till fråga",
+      "editQuestions": "Redigera frågorna",
+      "defaultQuestions": {
+        "preschool": {
+          "wellbeing": "Hur upplever du att ditt barn trivs på förskolan?",
+          "interests": "Vad är ditt barn nyfiket på just nu?",
+          "relationships": "Vad berättar ditt barn om lek och kompisar?",
+          "support": "Hur fungerar lämning, hämtning och kontakten med oss?",
+          "other": "Är det något särskilt du vill prata om?"
+        },
+        "school": {
+          "wellbeing": "Hur är trivseln och tryggheten i skolan?",
+          "interests": "Vad går bra i skolarbetet?",
+          "relationships": "Hur fungerar det med kompisar, raster och arbetsro?",
+          "support": "Vad är svårt, och vilket stöd skulle hjälpa?",
+          "other": "Är det något särskilt du vill prata om?"
+        }
+      },
+      "answerHints": {
+        "preschool": "Svaren sparas medan du skriver. Bara du och personalen ser dem.",
+        "school": "Svaren sparas medan du skriver. Bara du, {{name}} och lärarna ser dem.",
+        "student": "Svaren sparas medan du skriver. Dina lärare och vårdnadshavare ser dem."
+      },
+      "answerProgress": "{{answerCount}} av {{questionCount}} svar",
+      "studentProgress": "Elev {{answerCount}}/{{questionCount}}",
+      "guardianProgress": "Hem {{answerCount}}/{{questionCount}}",
+      "ownAnswer": "Ditt svar",
+      "noAnswer": "Inget svar.",
+      "answerStatus": {
+        "saving": "Sparar …",
+        "saved": "Sparat"
+      },
+      "answersLocked": "Samtalet är genomfört, så svaren går inte längre att ändra.",
+      "unsentAnswer": "Det här hann inte skickas före samtalet. Det finns bara på din enhet.",
+      "noTime": "Ingen tid ännu",
+      "setTime": "Bestäm tid",
+      "changeTime": "Ändra tid",
+      "removeTime": "Ta bort tiden",
+      "duration": "Samtalets längd",
+      "minutes": "{{minutes}} minuter",
+      "location": "Plats",
+      "addToCalendar": "Lägg till i kalender",
+      "logEntries": "Ur lärloggen",
+      "selectLogEntries": "Välj ur lärloggen",
+      "noLogEntries": "Välj inlägg som ni vill titta på tillsammans.",
+      "emptyLog": "Lärloggen är tom",
+      "tooManyLogEntries": "Välj högst {{maximum}} inlägg.",
+      "progress": "Kunskapsutveckling",
+      "summary": "Sammanfattning",
+      "writeSummary": "Skriv sammanfattning",
+      "summaryPlaceholder": "Vad pratade ni om?",
+      "summaryHidden": "Hemmet ser det här först när samtalet är genomfört.",
+      "summaryVisible": "Hemmet ser det här så snart du sparar.",
+      "summaryDraftNotice": "Du har ändringar som bara finns på den här enheten.",
+      "summaryQueued": "Sammanfattningen sparas",
+      "noSummary": "Det finns ingen sammanfattning.",
+      "goals": "Överenskommelser",
+      "goal": "Överenskommelse",
+      "addGoal": "Lägg till överenskommelse",
+      "previousGoals": "Förra gångens överenskommelser"
+    },
+    "timeSlots": {
+      "title": "Bokningsbara tider",
+      "hint": "Låt hemmen välja en tid själva",
+      "empty": "Inga tider ännu",
+      "emptyMessage": "Vårdnadshavare som har ett kommande samtal kan boka de tider du erbjuder.",
+      "offer": "Erbjud tider",
+      "offerCount_one": "Erbjud {{count}} tid",
+      "offerCount_other": "Erbjud {{count}} tider",
+      "offered": "Tiderna går nu att boka",
+      "from": "Från",
+      "until": "Till",
+      "periodTooShort": "Inget samtal ryms mellan klockslagen.",
+      "free": "Ledig",
+      "remove": "Ta bort tiden",
+      "removed": "Tiden är borttagen",
+      "openTalk": "Öppna samtalet",
+      "book": "Boka tid",
+      "bookSeparate": "Boka egen tid",
+      "bookHint": "Varje vårdnadshavare kan boka en egen tid.",
+      "choose": "Välj en tid",
+      "confirmBooking": "Boka tiden",
+      "booked": "Tiden är bokad",
+      "bookedBy": "Bokad av {{name}}",
+      "ownBooking": "Syns bara för dig och personalen",
+      "noneFree": "Inga lediga tider",
+      "noneFreeMessage": "Skriv till personalen, så hittar ni en tid tillsammans.",
+      "cancel": "Avboka",
+      "keep": "Behåll tiden",
+      "cancelQuestion": "Avboka tiden?",
+      "cancelWarning": "Tiden blir ledig för andra att boka.",
+      "cancelled": "Tiden är avbokad"
+    },
+    "draftKinds": {
+      "developmentTalk": "Utvecklingssamtal",
+      "talkAnswer": "Svar inför samtal",
+      "talkSummary": "Sammanfattning av samtal"
+    },
+    "errors": {
+      "answers_locked": "Samtalet är redan genomfört, så svaret kunde inte sparas. Din text finns kvar i samtalet.",
+      "invalid_talk_status": "Samtalet har redan en annan status.",
+      "question_answered": "En fråga som någon har svarat på går inte att ta bort.",
+      "talk_closed": "Samtalet är avslutat och går inte att ändra.",
+      "talk_held": "Samtalet är redan genomfört.",
+      "talk_in_use": "Ett samtal med svar eller bokningar går inte att radera.",
+      "talk_not_scheduled": "Samtalet har ingen tid längre.",
+      "talk_time_taken": "Tiden krockar med ett annat samtal. Välj en annan tid.",
+      "time_slot_booked": "Någon har bokat tiden. Avboka den först.",
+      "time_slot_overlap": "Någon av tiderna krockar med en tid som du redan erbjuder.",
+      "time_slot_passed": "Någon av tiderna har redan passerat.",
+      "time_slot_taken": "Tiden är inte ledig längre. Välj en annan."
+    }
+  },
+  "en": {
+    "talks": {
+      "title": "Development talks",
+      "shortTitle": "Talks",
+      "talk": "Development talk",
+      "count_one": "{{count}} development talk",
+      "count_other": "{{count}} development talks",
+      "about": "Talk about {{name}}",
+      "withTeacher": "Talk with {{name}}",
+      "prepareAbout": "Prepare the talk about {{name}}",
+      "prepareOwn": "Prepare your talk",
+      "new": "New development talk",
+      "create": "Create talk",
+      "createMany": "Create {{talkCount}} talks",
+      "queued": "The questions are being sent",
+      "saved": "The talk was updated",
+      "upcoming": "Upcoming",
+      "past": "Earlier",
+      "select": "Select a talk",
+      "selectMessage": "The time, questions and summary are shown here.",
+      "empty": "No talks yet",
+      "emptyForStaff": "Create one talk at a time, or for the whole group at once.",
+      "emptyForReader": "When it is time for a development talk, you prepare it here.",
+      "statusLabel": "Status: {{status}}",
+      "statuses": {
+        "preparing": "Preparing",
+        "scheduled": "Scheduled",
+        "held": "Held",
+        "closed": "Closed"
+      },
+      "advance": {
+        "held": {
+          "action": "Mark as held",
+          "question": "Has the talk been held?",
+          "warning": "Answers and bookings are locked, and the family can read the summary. This cannot be undone.",
+          "confirm": "Yes, it was held"
+        },
+        "closed": {
+          "action": "Close the talk",
+          "question": "Close the talk?",
+          "warning": "Nothing in the talk can be changed afterwards.",
+          "confirm": "Yes, close it"
+        }
+      },
+      "closeBlocked": "The summary must be sent before the talk can be closed.",
+      "deleteQuestion": "Delete the talk?",
+      "deleteWarning": "Its questions, time and notes are removed. This cannot be undone.",
+      "deleted": "The talk was deleted",
+      "participants": {
+        "preschool": "Children",
+        "school": "Students"
+      },
+      "wholeGroup": "All of {{name}}",
+      "selectSomeone": "Choose who the talk is for.",
+      "questions": "Questions before the talk",
+      "questionsHint": {
+        "preschool": "Guardians answer in the app. Edit the questions to suit you.",
+        "school": "The student and the guardians answer separately. Edit the questions to suit you."
+      },
+      "question": "Question",
+      "addQuestion": "Add a question",
+      "editQuestions": "Edit the questions",
+      "defaultQuestions": {
+        "preschool": {
+          "wellbeing": "How do you feel your child is getting on at preschool?",
+          "interests": "What is your child curious about right now?",
+          "relationships": "What does your child say about play and friends?",
+          "support": "How are drop-off, pickup and your contact with us working?",
+          "other": "Is there anything in particular you want to talk about?"
+        },
+        "school": {
+          "wellbeing": "How happy and safe does school feel?",
+          "interests": "What is going well in school work?",
+          "relationships": "How are things with friends, breaks and peace to work?",
+          "support": "What is difficult, and what support would help?",
+          "other": "Is there anything in particular you want to talk about?"
+        }
+      },
+      "answerHints": {
+        "preschool": "Answers are saved as you type. Only you and the staff can see them.",
+        "school": "Answers are saved as you type. Only you, {{name}} and the teachers can see them.",
+        "student": "Answers are saved as you type. Your teachers and guardians can see them."
+      },
+      "answerProgress": "{{answerCount}} of {{questionCount}} answered",
+      "studentProgress": "Student {{answerCount}}/{{questionCount}}",
+      "guardianProgress": "Home {{answerCount}}/{{questionCount}}",
+      "ownAnswer": "Your answer",
+      "noAnswer": "No answer.",
+      "answerStatus": {
+        "saving": "Saving …",
+        "saved": "Saved"
+      },
+      "answersLocked": "The talk has been held, so the answers can no longer be changed.",
+      "unsentAnswer": "This was not sent before the talk was held. It is only on your device.",
+      "noTime": "No time yet",
+      "setTime": "Set a time",
+      "changeTime": "Change time",
+      "removeTime": "Remove the time",
+      "duration": "Length of the talk",
+      "minutes": "{{minutes}} minutes",
+      "location": "Location",
+      "addToCalendar": "Add to calendar",
+      "logEntries": "From the learning log",
+      "selectLogEntries": "Choose from the learning log",
+      "noLogEntries": "Choose entries to look at together.",
+      "emptyLog": "The learning log is empty",
+      "tooManyLogEntries": "Choose at most {{maximum}} entries.",
+      "progress": "Progress",
+      "summary": "Summary",
+      "writeSummary": "Write the summary",
+      "summaryPlaceholder": "What did you talk about?",
+      "summaryHidden": "The family sees this only once the talk has been held.",
+      "summaryVisible": "The family sees this as soon as you save.",
+      "summaryDraftNotice": "You have changes that are only on this device.",
+      "summaryQueued": "The summary is being saved",
+      "noSummary": "There is no summary.",
+      "goals": "Agreed goals",
+      "goal": "Goal",
+      "addGoal": "Add a goal",
+      "previousGoals": "Last time's agreed goals"
+    },
+    "timeSlots": {
+      "title": "Bookable times",
+      "hint": "Let families choose a time",
+      "empty": "No times yet",
+      "emptyMessage": "Guardians with an upcoming talk can book the times that you offer.",
+      "offer": "Offer times",
+      "offerCount_one": "Offer {{count}} time",
+      "offerCount_other": "Offer {{count}} times",
+      "offered": "The times can now be booked",
+      "from": "From",
+      "until": "Until",
+      "periodTooShort": "No talk fits between these times.",
+      "free": "Free",
+      "remove": "Remove the time",
+      "removed": "The time was removed",
+      "openTalk": "Open the talk",
+      "book": "Book a time",
+      "bookSeparate": "Book a separate time",
+      "bookHint": "Each guardian can book a time of their own.",
+      "choose": "Choose a time",
+      "confirmBooking": "Book this time",
+      "booked": "The time is booked",
+      "bookedBy": "Booked by {{name}}",
+      "ownBooking": "Shown only to you and the staff",
+      "noneFree": "No free times",
+      "noneFreeMessage": "Message the staff to find a time together.",
+      "cancel": "Unbook",
+      "keep": "Keep the time",
+      "cancelQuestion": "Cancel the booking?",
+      "cancelWarning": "The time becomes free for others to book.",
+      "cancelled": "The booking was cancelled"
+    },
+    "draftKinds": {
+      "developmentTalk": "Development talk",
+      "talkAnswer": "Answer for a talk",
+      "talkSummary": "Summary of a talk"
+    },
+    "errors": {
+      "answers_locked": "The talk has already been held, so the answer could not be saved. Your text is kept in the talk.",
+      "invalid_talk_status": "The talk already has another status.",
+      "question_answered": "A question that someone has answered cannot be removed.",
+      "talk_closed": "The talk is closed and cannot be changed.",
+      "talk_held": "The talk has already been held.",
+      "talk_in_use": "A talk with answers or bookings cannot be deleted.",
+      "talk_not_scheduled": "The talk no longer has a time.",
+      "talk_time_taken": "The time clashes with another talk. Choose another time.",
+      "time_slot_booked": "Someone has booked this time. Cancel the booking first.",
+      "time_slot_overlap": "One of the times clashes with a time that you already offer.",
+      "time_slot_passed": "One of the times has already passed.",
+      "time_slot_taken": "That time is no longer free. Choose another."
+    }
+  }
+});

@@ -1,7 +1,14 @@
-import House from 'lucide-react-native/icons/house';
+import Mail from 'lucide-react-native/icons/mail';
 
+import { WeeklyLetterEditorScreen } from '../../screens/weeklyLetters/WeeklyLetterEditorScreen';
+import { WeeklyLettersScreen } from '../../screens/weeklyLetters/WeeklyLettersScreen';
 import type { ScreenDefinitions } from '../screenDefinition';
 
 export const WEEKLY_LETTER_SCREENS = {
-  HomeworkAndLetters: { component: () => null, tab: { labelKey: 'common.loading', icon: House } },
+  WeeklyLetters: { component: WeeklyLettersScreen, notificationKinds: ['weeklyLetter'] },
+  WeeklyLetterEditor: {
+    component: WeeklyLetterEditorScreen,
+    isEditor: true,
+    create: { labelKey: 'weeklyLetters.new', icon: Mail, roles: ['preschoolTeacher', 'teacher'] },
+  },
 } satisfies Partial<ScreenDefinitions>;

@@ -1,5 +1,6 @@
-import type { ListParams } from './common';
+import type { EditorParams, ListParams } from './common';
 
 export type WeeklyLetterScreenParams = {
-  HomeworkAndLetters: ListParams;
+  WeeklyLetters: ListParams;
+  WeeklyLetterEditor: EditorParams;
 };

@@ -2,6 +2,7 @@ import { idParamsSchema } from '@kvist/contract/common';
 import {
   developmentTalkBatchSchema,
   developmentTalkCreateSchema,
+  developmentTalkExportSchema,
   developmentTalkPageSchema,
   developmentTalkQuerySchema,
   developmentTalkSchema,
@@ -16,8 +17,8 @@ import { saveTalkAnswer } from './answers';
 import { createTalkCalendar } from './calendar';
 import { createDevelopmentTalk, createDevelopmentTalkBatch } from './creation';
 import { listTalkLogEntries } from './logEntries';
-import { getDevelopmentTalk, listDevelopmentTalks } from './queries';
-import { recordTalkRead } from './readAudit';
+import { listDevelopmentTalks } from './queries';
+import { exportDevelopmentTalk, readDevelopmentTalk } from './auditedReads';
 import { registerTimeSlotRoutes } from './timeSlotRoutes';
 import { deleteDevelopmentTalk, updateDevelopmentTalk } from './updates';
 import { DEVELOPMENT_TALK_PERMISSIONS } from '../../access/developmentTalks';
@@ -35,7 +36,10 @@ export function registerDevelopmentTalkRoutes(router: ApiRouter): void {
  method: 'post', path: '/development-talks/batch', permission: DEVELOPMENT_TALK_PERMISSIONS.write, schemas: { body: developmentTalkBatchSchema, response: developmentTalkPageSchema } }, async (context, { body, response }) => toSinglePage(applyCreateStatus(response, await createDevelopmentTalkBatch(context, body))));
 
   registerRoute(router, {
- method: 'get', path: '/development-talks/:id', permission: DEVELOPMENT_TALK_PERMISSIONS.read, schemas: { params: idParamsSchema, response: developmentTalkSchema } }, async (context, { params }) => { const talk = await getDevelopmentTalk(context, params.id); await recordTalkRead(context, talk.id); return talk; });
+ method: 'get', path: '/development-talks/:id', permission: DEVELOPMENT_TALK_PERMISSIONS.read, schemas: { params: idParamsSchema, response: developmentTalkSchema } }, (context, { params }) => readDevelopmentTalk(context, params.id));
+
+  registerRoute(router, {
+ method: 'get', path: '/development-talks/:id/export', permission: DEVELOPMENT_TALK_PERMISSIONS.read, schemas: { params: idParamsSchema, response: developmentTalkExportSchema } }, (context, { params }) => exportDevelopmentTalk(context, params.id));
 
   registerRoute(router, {
  method: 'patch', path: '/development-talks/:id', permission: DEVELOPMENT_TALK_PERMISSIONS.write, schemas: { params: idParamsSchema, body: developmentTalkUpdateSchema, response: developmentTalkSchema } }, (context, { params, body }) => updateDevelopmentTalk(context, params.id, body));

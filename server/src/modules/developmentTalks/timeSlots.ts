@@ -1,6 +1,7 @@
 import { MAX_TIME_SLOT_BATCH_SIZE, type TimeSlot, type TimeSlotBatch } from '@kvist/contract/timeSlots';
 import { addMinutes } from 'date-fns/addMinutes';
 import { isAfter } from 'date-fns/isAfter';
+import type { Knex } from 'knex';
 
 import type { DevelopmentTalkRow } from './queries';
 import { selectTimeSlots } from './timeSlotQueries';
@@ -19,6 +20,31 @@ export async function lockTimeSlot({ db, principal }: RequestContext, id: string
     .forUpdate()
     .first('id');
   if (!timeSlot) throw new NotFoundError('timeSlotId', id);
+}
+
+/** Orders the changes to one teacher's times, so that two concurrent ones cannot overlap. */
+async function lockTeacherSchedule(db: Knex, teacherId: string): Promise<void> {
+  await queryRows(db, 'select pg_advisory_xact_lock(hashtext(:lockName))', {
+    lockName: `talk_schedule ${teacherId}`,
+  });
+}
+
+/** Refuses a time that overlaps the time set for another open talk of the same teacher. */
+export async function requireNoOverlappingTalk(
+  { db }: RequestContext,
+  { id, teacherId, scheduledAt, durationMinutes }: DevelopmentTalkRow
+): Promise<void> {
+  if (!scheduledAt || !teacherId) return;
+  await lockTeacherSchedule(db, teacherId);
+  const otherTalk = await db('developmentTalks')
+    .where({ teacherId, heldAt: null })
+    .whereNot({ id })
+    .where('scheduledAt', '<', addMinutes(scheduledAt, durationMinutes))
+    .whereRaw("scheduled_at + duration_minutes * interval '1 minute' > ?", [scheduledAt])
+    .first('id');
+  if (otherTalk) {
+    throw new ConflictError('talk_time_taken', `scheduledAt (${scheduledAt}) overlaps another talk`);
+  }
 }
 
 /** Refuses a time at which another child's guardian has booked the talk's teacher. */
@@ -53,10 +79,7 @@ async function insertTimeSlots(
   if (pastTime) {
     throw new ValidationError({ startTimes: `${pastTime} has passed` }, 'time_slot_passed');
   }
-  // Orders one teacher's batches, so that two concurrent ones cannot overlap.
-  await queryRows(db, 'select pg_advisory_xact_lock(hashtext(:lockName))', {
-    lockName: `time_slots ${teacherId}`,
-  });
+  await lockTeacherSchedule(db, teacherId);
   for (const startsAt of startTimes) {
     const endsAt = addMinutes(startsAt, durationMinutes);
     const insertedRows = await queryRows(

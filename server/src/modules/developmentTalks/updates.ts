@@ -11,7 +11,7 @@ import { isEqual } from 'es-toolkit';
 import { replaceTalkLogEntries } from './logEntries';
 import { talkScheduled, talkSummarized } from './notifications';
 import { getDevelopmentTalk, lockDevelopmentTalk, type DevelopmentTalkRow } from './queries';
-import { requireNoOverlappingBooking } from './timeSlots';
+import { requireNoOverlappingBooking, requireNoOverlappingTalk } from './timeSlots';
 import type { RequestContext } from '../../context';
 import { runInTransaction } from '../../db/query';
 import { ConflictError } from '../../http/errors';
@@ -68,10 +68,11 @@ async function applyTalkUpdate(
   const { db, clock } = transaction;
   const { id } = row;
   if (row.status === 'closed') throw new ConflictError('talk_closed', `id (${id}) is closed`);
-  const { questions, logEntryIds, ...columns } = update;
+  const { questions, logEntryIds, rejectsOverlap, ...columns } = update;
   const talk = { ...row, ...columns, status: resolveStatus(row, update) };
   if (questions) await requireReplaceableQuestions(transaction, row, questions);
   if (!hasBeenHeld(talk) && (update.scheduledAt || update.durationMinutes)) {
+    if (rejectsOverlap) await requireNoOverlappingTalk(transaction, talk);
     await requireNoOverlappingBooking(transaction, talk);
   }
 

@@ -1,0 +1,17 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRestoreMaterialMutation, type GroupMaterialKind } from '../../hooks/groupMaterial';
+import { IconButton } from '../ui/IconButton';
+
+interface RestoreButtonProps {
+  kind: GroupMaterialKind;
+  recordId: string;
+}
+
+export function RestoreButton({ kind, recordId }: RestoreButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { mutate: restoreRecord } = useRestoreMaterialMutation(kind);
+  return <IconButton icon={Undo2} variant="tinted" label={t('common.restore')} onPress={() => restoreRecord(recordId)} />;
+}

@@ -1,0 +1,90 @@
+import type { PublicationStatus } from '@kvist/contract/common';
+import { createRichText } from '@kvist/contract/richText';
+import { toSchoolDate } from '@kvist/contract/time';
+import { hasWeeklyLetterContent, weeklyLetterFormSchema, type WeeklyLetter, type WeeklyLetterForm } from '@kvist/contract/weeklyLetters';
+import { getIsoWeek } from '@kvist/contract/weeks';
+import { useNavigation } from '@react-navigation/native';
+import { isFuture } from 'date-fns/isFuture';
+import { pick } from 'es-toolkit/object';
+import { useTranslation } from 'react-i18next';
+
+import { useDraftEditor, type DraftEditor } from '../../hooks/draftEditor';
+import { useFeedback } from '../../hooks/feedback';
+import { useIsOnline } from '../../hooks/network';
+import { usePhotoPermissionCheck, type PhotoAudienceGroups } from '../../hooks/photoPermissions';
+import { useScope } from '../../hooks/scope';
+import { WEEKLY_LETTERS_PATH } from '../../hooks/weeklyLetters';
+import { buildRecordRequest } from '../../services/sync/drafts';
+import { toAttachmentDetails } from '../../utils/attachments';
+import { AppError } from '../../utils/errors';
+
+interface WeeklyLetterEditorActions {
+  editor: DraftEditor<WeeklyLetterForm>;
+  submitLetter(status: PublicationStatus): Promise<void>;
+}
+
+export function isPublicationDeferred(publishAt: string | null): boolean {
+  return publishAt !== null && isFuture(publishAt);
+}
+
+function createEmptyValues(groupId: string): WeeklyLetterForm {
+  const isoWeek = getIsoWeek(toSchoolDate(new Date()));
+  return { ...isoWeek, groupId, title: '', body: createRichText(''), reminders: [], publishAt: null };
+}
+
+export function useWeeklyLetterEditor(recordId: string, letter: WeeklyLetter | undefined): WeeklyLetterEditorActions {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { group, groups } = useScope();
+  const { showSuccess, showError } = useFeedback();
+  const { confirmUntaggedPhotos, getKnownRestrictedChildIds } = usePhotoPermissionCheck();
+  const editor = useDraftEditor({
+    recordId,
+    kind: 'weeklyLetter',
+    editorRoute: { name: 'WeeklyLetterEditor', params: { recordId } },
+    schema: weeklyLetterFormSchema,
+    getSummary: ({ title, week }) => title || t('weeklyLetters.name', { week }),
+    initial: {
+      version: letter?.version,
+      media: letter?.media,
+      values: letter
+        ? pick(letter, ['groupId', 'year', 'week', 'title', 'body', 'reminders', 'publishAt'])
+        : createEmptyValues(group?.id ?? ''),
+    },
+  });
+
+  function getAudience({ groupId }: WeeklyLetterForm): PhotoAudienceGroups {
+    return { groups: groups.filter(({ id }) => id === groupId) };
+  }
+
+  async function submitLetter(status: PublicationStatus): Promise<void> {
+    const isQueued = await editor.submit({
+      buildRequest({ id, values, attachments, baseVersion }) {
+        const fields = {
+          ...values,
+          ...toAttachmentDetails(attachments),
+          id,
+          status,
+          mediaIds: attachments.map(attachment => attachment.id),
+          knownRestrictedChildIds: getKnownRestrictedChildIds(getAudience(values)),
+        };
+        return buildRecordRequest(WEEKLY_LETTERS_PATH, fields, baseVersion);
+      },
+      confirmSubmit({ values, attachments }) {
+        if (!hasWeeklyLetterContent(values, attachments.length)) {
+          showError(new AppError('empty_content', 'The letter has no text, reminders or attachments'));
+          return false;
+        }
+        return status === 'draft' || confirmUntaggedPhotos(attachments, getAudience(values));
+      },
+    });
+    if (!isQueued) return;
+    const isScheduled = status === 'published' && isPublicationDeferred(editor.form.getValues('publishAt'));
+    const message = t(`weeklyLetters.queued.${isScheduled ? 'scheduled' : status}`);
+    showSuccess(isOnline ? message : t('drafts.queuedOfflineToast'));
+    navigation.goBack();
+  }
+
+  return { editor, submitLetter };
+}
