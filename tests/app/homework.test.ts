@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+
+import { getBody } from '../support/actors';
+import { createFixture } from '../support/app/appServer';
+import { fillField, pressControl, renderSignedInApp } from '../support/app/renderApp';
+import { insertHomework } from '../support/factories/homework';
+
+let fixture;
+
+beforeEach(async () => {
+  fixture = await createFixture();
+});
+
+test('publishes homework with a subject', async () => {
+  await renderSignedInApp(fixture.schoolTeacher);
+  await pressControl('Homework');
+  await pressControl('Create homework');
+  await fillField('Title', 'Bråk');
+  await pressControl('Mathematics', 'radio');
+
+  await pressControl('Publish');
+
+  expect(await screen.findByText('Homework · Mathematics')).toBeOnTheScreen();
+  expect((await getBody(fixture.student.get('/homework'))).items).toMatchObject([{ title: 'Bråk' }]);
+});
+
+test("opens homework from a student's Home", async () => {
+  await insertHomework(fixture);
+  await renderSignedInApp(fixture.student);
+
+  await pressControl(/Glosor/);
+
+  expect(await screen.findByText('Öva på veckans ord.')).toBeOnTheScreen();
+});
+
+test('undoes a deletion', async () => {
+  await insertHomework(fixture);
+  await renderSignedInApp(fixture.schoolTeacher);
+  await pressControl(/Glosor/);
+  await pressControl('Actions for Glosor');
+  await pressControl('Delete');
+  await screen.findByText('No homework right now');
+
+  await pressControl('Undo');
+
+  expect(await screen.findByText('Glosor')).toBeOnTheScreen();
+});

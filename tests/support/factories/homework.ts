@@ -1,0 +1,21 @@
+import { randomUUID } from 'node:crypto';
+
+import { createRichText } from '@kvist/contract/richText';
+import { addDaysToDate, toSchoolDate } from '@kvist/contract/time';
+
+import { getBody } from '../actors';
+
+export function buildHomework(fixture, { daysUntilDue = 2, ...fields } = {}) {
+  return {
+    id: randomUUID(),
+    groupId: fixture.groupIds.class,
+    title: 'Glosor',
+    body: createRichText('Öva på veckans ord.'),
+    dueDate: addDaysToDate(toSchoolDate(new Date()), daysUntilDue),
+    ...fields,
+  };
+}
+
+export function insertHomework(fixture, fields = {}, author = fixture.schoolTeacher) {
+  return getBody(author.post('/homework', buildHomework(fixture, fields)));
+}

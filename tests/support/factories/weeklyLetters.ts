@@ -1,0 +1,26 @@
+import { randomUUID } from 'node:crypto';
+
+import { createRichText } from '@kvist/contract/richText';
+import { addDaysToDate, toSchoolDate } from '@kvist/contract/time';
+import { getIsoWeek } from '@kvist/contract/weeks';
+
+import { getBody } from '../actors';
+
+/** Returns the `year` and `week` that are `weekOffset` weeks from the current ones. */
+export function getRelativeWeek(weekOffset) {
+  return getIsoWeek(addDaysToDate(toSchoolDate(new Date()), weekOffset * 7));
+}
+
+export function buildWeeklyLetter(fixture, fields = {}) {
+  return {
+    id: randomUUID(),
+    groupId: fixture.groupIds.group,
+    ...getRelativeWeek(0),
+    body: createRichText('Veckan som gick.'),
+    ...fields,
+  };
+}
+
+export function insertWeeklyLetter(fixture, fields = {}, author = fixture.teacher) {
+  return getBody(author.post('/weekly-letters', buildWeeklyLetter(fixture, fields)));
+}
