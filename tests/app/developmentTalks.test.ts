@@ -5,6 +5,7 @@ import { createFixture } from '../support/app/appServer';
 import { fillField, pressControl, renderSignedInApp, restartApp, signIn, waitUntilTextIsGone } from '../support/app/renderApp';
 import { ANSWER_LABEL, openTalkAs } from '../support/app/talkActions';
 import { getTalk, holdTalk, insertTalk, insertTimeSlots, putAnswer, putBooking } from '../support/factories/developmentTalks';
+import { insertLogEntry } from '../support/factories/learningLog';
 
 let fixture, teacher, guardian, talk;
 
@@ -133,6 +134,18 @@ describe('a teacher', () => {
     await pressControl('Save');
 
     await waitForTalk({ questions: [{ text: 'Hur trivs Elsa?' }], answers: [{ text: 'Bra' }] });
+  });
+
+  test('selects a log entry to show', async () => {
+    const entry = await insertLogEntry(teacher, fixture.child, { title: 'Högsta tornet' });
+    await openTalkAs(teacher);
+    await pressControl('Choose');
+    await pressControl(/Högsta tornet/, 'checkbox');
+
+    await pressControl('Save');
+
+    await screen.findByText('The talk was updated');
+    expect(await listIds(guardian.get(`/development-talks/${talk.id}/log-entries`))).toEqual([entry.id]);
   });
 
   test('holds, summarizes and closes a talk', async () => {

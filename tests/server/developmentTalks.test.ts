@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { createRichText } from '@kvist/contract/richText';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { getBody, listIds } from '../support/actors';
 import { getFutureTime, getTalk, holdTalk, insertTalk, patchTalk, putAnswer, updateTalk } from '../support/factories/developmentTalks';
+import { insertLogEntry } from '../support/factories/learningLog';
 import { deliverPushes, registerDevice } from '../support/factories/notifications';
 import { createFixture } from '../support/server/fixture';
 import { server } from '../support/server/testServer';
@@ -96,15 +96,11 @@ describe('summary and goals', () => {
 });
 
 describe('log entries', () => {
-  function insertEntry(author, owner, fields = {}) {
-    const entry = { id: randomUUID(), ownerUserId: owner.id, body: createRichText('Ett torn') };
-    return getBody(author.post('/log-entries', { ...entry, ...fields }));
-  }
   const getEntries = actor => actor.get(`/development-talks/${talk.id}/log-entries`);
 
   test('shows a guardian the selected entries without their staff notes', async () => {
-    const entry = await insertEntry(teacher, fixture.child, { staffNote: 'Internt' });
-    await insertEntry(teacher, fixture.child);
+    const entry = await insertLogEntry(teacher, fixture.child, { staffNote: 'Internt' });
+    await insertLogEntry(teacher, fixture.child);
     await updateTalk(teacher, talk, { logEntryIds: [entry.id] });
 
     const response = await getEntries(guardian);
@@ -115,14 +111,14 @@ describe('log entries', () => {
 
   test("hides a protected guardian's selected entry from the other guardian", async () => {
     await fixture.changeRoster({ guardian: { isProtected: true } });
-    const entry = await insertEntry(guardian, fixture.child);
+    const entry = await insertLogEntry(guardian, fixture.child);
     await updateTalk(teacher, talk, { logEntryIds: [entry.id] });
 
     expect(await listIds(getEntries(fixture.coGuardian))).toEqual([]);
   });
 
   test("refuses an entry from another child's log", async () => {
-    const entry = await insertEntry(teacher, fixture.otherChild);
+    const entry = await insertLogEntry(teacher, fixture.otherChild);
 
     expect((await patchTalk(teacher, talk, { logEntryIds: [entry.id] })).status).toBe(404);
   });
