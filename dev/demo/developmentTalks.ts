@@ -25,11 +25,20 @@ export const DEMO_TALK_ROUNDS: DemoTalkRound[] = [
     location: 'Ateljén',
     talks: {
       elsa: {
-        answers: { 'maria.berg': ['Hon längtar till förskolan nästan varje morgon, särskilt när det är skogsdag.', 'Bokstäver! Hon skriver inköpslistor och vill veta vad det står på alla skyltar.'] },
+        answers: {
+          'maria.berg': [
+            'Hon längtar till förskolan nästan varje morgon, särskilt när det är skogsdag.',
+            'Bokstäver! Hon skriver inköpslistor och vill veta vad det står på alla skyltar.',
+          ],
+        },
         booking: { username: 'maria.berg', timeSlotIndex: 1 },
         previousTalk: {
-          summary: 'Elsa är trygg på Ekorren och söker sig ofta till byggrummet och ateljén. Hemma berättar hon mycket om skogsdagarna. Vi pratade om att lämningen går lättast när en pedagog möter henne i hallen.',
-          goals: ['En pedagog möter Elsa i hallen på morgonen.', 'Vi ger mer tid för bygglek i mindre grupp.'],
+          summary:
+            'Elsa är trygg på Ekorren och söker sig ofta till byggrummet och ateljén. Hemma berättar hon mycket om skogsdagarna. Vi pratade om att lämningen går lättast när en pedagog möter henne i hallen.',
+          goals: [
+            'En pedagog möter Elsa i hallen på morgonen.',
+            'Vi ger mer tid för bygglek i mindre grupp.',
+          ],
         },
       },
       liam: {
@@ -49,12 +58,20 @@ export const DEMO_TALK_ROUNDS: DemoTalkRound[] = [
     talks: {
       hugo: {
         answers: {
-          'hugo.berg': ['Jag trivs bra och har alltid någon att vara med.', 'NO, särskilt när vi gör experiment.', 'Det är ganska pratigt efter lunch.'],
+          'hugo.berg': [
+            'Jag trivs bra och har alltid någon att vara med.',
+            'NO, särskilt när vi gör experiment.',
+            'Det är ganska pratigt efter lunch.',
+          ],
           'maria.berg': ['Hugo verkar trygg och går gärna till skolan.'],
         },
         previousTalk: {
-          summary: 'Hugo deltar aktivt i NO och matematik. Han vill bli säkrare på att skriva längre texter och på att planera sina läxor.',
-          goals: ['Hugo läser 20 minuter fyra kvällar i veckan.', 'Johan går igenom skrivmallen med Hugo inför längre texter.'],
+          summary:
+            'Hugo deltar aktivt i NO och matematik. Han vill bli säkrare på att skriva längre texter och på att planera sina läxor.',
+          goals: [
+            'Hugo läser 20 minuter fyra kvällar i veckan.',
+            'Johan går igenom skrivmallen med Hugo inför längre texter.',
+          ],
         },
       },
       alice: {

@@ -26,11 +26,18 @@ async function createTalk(context: RequestContext, studentId: string): Promise<D
 }
 
 /** Offers the afternoons of next week's Tuesday and Thursday. */
-async function seedTimeSlots(dependencies: Dependencies, round: DemoTalkRound): Promise<TimeSlot[]> {
+async function seedTimeSlots(
+  dependencies: Dependencies,
+  round: DemoTalkRound
+): Promise<TimeSlot[]> {
   const context = await createDemoContext(dependencies, { ...round, daysAgo: 3 });
   const monday = getMondayOfDate(toSchoolDate(dependencies.clock.getCurrentTime()));
   const startTimes = [addDaysToDate(monday, 8), addDaysToDate(monday, 10)].flatMap(date =>
-    listTimeSlotStarts(toSchoolInstant(date, '14:30'), toSchoolInstant(date, '16:30'), DURATION_MINUTES)
+    listTimeSlotStarts(
+      toSchoolInstant(date, '14:30'),
+      toSchoolInstant(date, '16:30'),
+      DURATION_MINUTES
+    )
   );
   const { record } = await createTimeSlotBatch(context, {
     id: randomUUID(),
@@ -42,18 +49,41 @@ async function seedTimeSlots(dependencies: Dependencies, round: DemoTalkRound): 
   return record;
 }
 
-async function seedPreviousTalk(dependencies: Dependencies, round: DemoTalkRound, studentId: string, outcome: DemoTalk['previousTalk']): Promise<void> {
-  const context = await createDemoContext(dependencies, { ...round, daysAgo: PREVIOUS_TALK_DAYS_AGO, time: '15:00' });
+async function seedPreviousTalk(
+  dependencies: Dependencies,
+  round: DemoTalkRound,
+  studentId: string,
+  outcome: DemoTalk['previousTalk']
+): Promise<void> {
+  const context = await createDemoContext(dependencies, {
+    ...round,
+    daysAgo: PREVIOUS_TALK_DAYS_AGO,
+    time: '15:00',
+  });
   const { id } = await createTalk(context, studentId);
   const scheduledAt = context.clock.getCurrentTime().toISOString();
-  await updateDevelopmentTalk(context, id, { ...outcome, version: 1, status: 'held', scheduledAt, location: round.location });
+  await updateDevelopmentTalk(context, id, {
+    ...outcome,
+    version: 1,
+    status: 'held',
+    scheduledAt,
+    location: round.location,
+  });
   await updateDevelopmentTalk(context, id, { version: 2, status: 'closed' });
 }
 
-async function seedOpenTalk(dependencies: Dependencies, round: DemoTalkRound, studentId: string): Promise<DevelopmentTalk> {
+async function seedOpenTalk(
+  dependencies: Dependencies,
+  round: DemoTalkRound,
+  studentId: string
+): Promise<DevelopmentTalk> {
   const context = await createDemoContext(dependencies, { ...round, daysAgo: 3 });
   const { id, version } = await createTalk(context, studentId);
-  const { items } = await listLogEntries(context, { ownerUserId: studentId, status: 'published', limit: 2 });
+  const { items } = await listLogEntries(context, {
+    ownerUserId: studentId,
+    status: 'published',
+    limit: 2,
+  });
   return updateDevelopmentTalk(context, id, { version, logEntryIds: items.map(entry => entry.id) });
 }
 

@@ -11,7 +11,15 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useApiListQuery, useApiMutation, useApiQuery, useSendRequest, type ApiMutation, type ListQueryResult, type RecordQueryResult } from './api';
+import {
+  useApiListQuery,
+  useApiMutation,
+  useApiQuery,
+  useSendRequest,
+  type ApiMutation,
+  type ListQueryResult,
+  type RecordQueryResult,
+} from './api';
 import { useFeedback } from './feedback';
 import { useServices, useUserRuntime } from './runtime';
 import { useScope } from './scope';
@@ -22,7 +30,9 @@ const INVALIDATED_PATHS = [TALKS_PATH, '/time-slots', '/feed'];
 const calendarSchema = z.string().startsWith('BEGIN:VCALENDAR');
 
 /** Without `studentId`, lists the talks of the active group or child. */
-export function useDevelopmentTalksQuery(studentId?: string): ListQueryResult<DevelopmentTalkListItem> {
+export function useDevelopmentTalksQuery(
+  studentId?: string
+): ListQueryResult<DevelopmentTalkListItem> {
   const { listParams } = useScope();
   return useApiListQuery({
     path: TALKS_PATH,
@@ -37,7 +47,10 @@ export function useDevelopmentTalkQuery(id: string): RecordQueryResult<Developme
 }
 
 export function useTalkLogEntriesQuery(talkId: string): ListQueryResult<LogEntry> {
-  return useApiListQuery({ path: `${TALKS_PATH}/${talkId}/log-entries`, schema: logEntryPageSchema });
+  return useApiListQuery({
+    path: `${TALKS_PATH}/${talkId}/log-entries`,
+    schema: logEntryPageSchema,
+  });
 }
 
 /** The caller shows `mutation.error`. */
@@ -50,7 +63,8 @@ export function useUpdateTalkMutation(
   const { showSuccess } = useFeedback();
   const sendRequest = useSendRequest();
   return useMutation({
-    mutationFn: update => sendRequest({ method: 'patch', path: `${TALKS_PATH}/${id}`, body: { ...update, version } }),
+    mutationFn: update =>
+      sendRequest({ method: 'patch', path: `${TALKS_PATH}/${id}`, body: { ...update, version } }),
     // The refetch is awaited, so that the next update sends the current version.
     async onSuccess() {
       await cache.invalidatePaths(INVALIDATED_PATHS);
@@ -78,8 +92,15 @@ export function useShareTalkCalendarMutation(): ApiMutation<string> {
   const sendRequest = useSendRequest();
 
   async function shareCalendar(id: string): Promise<void> {
-    const text = await sendRequest({ path: `${TALKS_PATH}/${id}/calendar`, schema: calendarSchema });
-    await documents.shareTextFile({ fileName: `${t('talks.talk')}.ics`, mime: 'text/calendar', text });
+    const text = await sendRequest({
+      path: `${TALKS_PATH}/${id}/calendar`,
+      schema: calendarSchema,
+    });
+    await documents.shareTextFile({
+      fileName: `${t('talks.talk')}.ics`,
+      mime: 'text/calendar',
+      text,
+    });
   }
 
   return useMutation({ mutationFn: shareCalendar, onError: (error: Error) => showError(error) });

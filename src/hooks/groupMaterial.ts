@@ -25,6 +25,9 @@ export function useDeleteMaterialMutation(kind: GroupMaterialKind): ApiMutation<
   return useApiMutation({
     buildRequest: id => ({ method: 'delete', path: `${COLLECTION_PATHS[kind]}/${id}` }),
     onSuccess: (_, id) =>
-      showSuccess(t(`${kind}.deleted`), { label: t('common.undo'), onPress: () => restoreRecord(id) }),
+      showSuccess(t(`${kind}.deleted`), {
+        label: t('common.undo'),
+        onPress: () => restoreRecord(id),
+      }),
   });
 }

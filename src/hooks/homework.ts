@@ -1,6 +1,16 @@
-import { homeworkPageSchema, homeworkSchema, type Homework, type HomeworkQuery } from '@kvist/contract/homework';
+import {
+  homeworkPageSchema,
+  homeworkSchema,
+  type Homework,
+  type HomeworkQuery,
+} from '@kvist/contract/homework';
 
-import { useApiListQuery, useListedRecordQuery, type ListQueryResult, type RecordQueryResult } from './api';
+import {
+  useApiListQuery,
+  useListedRecordQuery,
+  type ListQueryResult,
+  type RecordQueryResult,
+} from './api';
 import { useFeedQuery } from './feed';
 import { useScope } from './scope';
 

@@ -35,7 +35,11 @@ export function useBookTimeSlotMutation(talkId: string): ApiMutation<string> {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
   return useApiMutation({
-    buildRequest: timeSlotId => ({ method: 'put', path: `${TALKS_PATH}/${talkId}/booking`, body: { timeSlotId } }),
+    buildRequest: timeSlotId => ({
+      method: 'put',
+      path: `${TALKS_PATH}/${talkId}/booking`,
+      body: { timeSlotId },
+    }),
     showsErrorToast: false,
     onSuccess: () => showSuccess(t('timeSlots.booked')),
   });

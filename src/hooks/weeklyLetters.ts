@@ -8,13 +8,22 @@ import {
   type WeeklyLetterTemplateQuery,
 } from '@kvist/contract/weeklyLetters';
 
-import { useApiListQuery, useApiMutation, useListedRecordQuery, type ApiMutation, type ListQueryResult, type RecordQueryResult } from './api';
+import {
+  useApiListQuery,
+  useApiMutation,
+  useListedRecordQuery,
+  type ApiMutation,
+  type ListQueryResult,
+  type RecordQueryResult,
+} from './api';
 import { useFeedQuery } from './feed';
 import { useScope } from './scope';
 
 export const WEEKLY_LETTERS_PATH = '/weekly-letters';
 
-export function useWeeklyLettersQuery(status: WeeklyLetterQuery['status']): ListQueryResult<WeeklyLetter> {
+export function useWeeklyLettersQuery(
+  status: WeeklyLetterQuery['status']
+): ListQueryResult<WeeklyLetter> {
   const { listParams } = useScope();
   return useApiListQuery({
     path: WEEKLY_LETTERS_PATH,
@@ -23,7 +32,10 @@ export function useWeeklyLettersQuery(status: WeeklyLetterQuery['status']): List
   });
 }
 
-export function useWeeklyLetterQuery(id: string, enabled: boolean = true): RecordQueryResult<WeeklyLetter> {
+export function useWeeklyLetterQuery(
+  id: string,
+  enabled: boolean = true
+): RecordQueryResult<WeeklyLetter> {
   return useListedRecordQuery({
     collectionPath: WEEKLY_LETTERS_PATH,
     id,
@@ -33,7 +45,9 @@ export function useWeeklyLetterQuery(id: string, enabled: boolean = true): Recor
   });
 }
 
-export function useWeeklyLetterTemplatesQuery(params: WeeklyLetterTemplateQuery): ListQueryResult<WeeklyLetterTemplate> {
+export function useWeeklyLetterTemplatesQuery(
+  params: WeeklyLetterTemplateQuery
+): ListQueryResult<WeeklyLetterTemplate> {
   return useApiListQuery({
     path: '/weekly-letter-templates',
     params,

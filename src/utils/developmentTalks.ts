@@ -1,4 +1,8 @@
-import { hasBeenHeld, type DevelopmentTalkListItem, type TalkStatus } from '@kvist/contract/developmentTalks';
+import {
+  hasBeenHeld,
+  type DevelopmentTalkListItem,
+  type TalkStatus,
+} from '@kvist/contract/developmentTalks';
 import type { Role } from '@kvist/contract/roles';
 import { orderBy, partition, sortBy } from 'es-toolkit/array';
 
@@ -20,7 +24,9 @@ export function sortTalks(talks: DevelopmentTalkListItem[]): DevelopmentTalkList
   const [scheduled, unscheduled] = partition(open, talk => talk.scheduledAt !== null);
   return [
     ...sortBy(scheduled, ['scheduledAt']),
-    ...unscheduled.sort((first, second) => first.studentName.localeCompare(second.studentName, 'sv')),
+    ...unscheduled.sort((first, second) =>
+      first.studentName.localeCompare(second.studentName, 'sv')
+    ),
     ...orderBy(held, ['heldAt'], ['desc']),
   ];
 }

@@ -2,9 +2,23 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { getBody, listIds } from '../support/actors';
 import { createFixture } from '../support/app/appServer';
-import { fillField, pressControl, renderSignedInApp, restartApp, signIn, waitUntilTextIsGone } from '../support/app/renderApp';
+import {
+  fillField,
+  pressControl,
+  renderSignedInApp,
+  restartApp,
+  signIn,
+  waitUntilTextIsGone,
+} from '../support/app/renderApp';
 import { ANSWER_LABEL, openTalkAs } from '../support/app/talkActions';
-import { getTalk, holdTalk, insertTalk, insertTimeSlots, putAnswer, putBooking } from '../support/factories/developmentTalks';
+import {
+  getTalk,
+  holdTalk,
+  insertTalk,
+  insertTimeSlots,
+  putAnswer,
+  putBooking,
+} from '../support/factories/developmentTalks';
 import { insertLogEntry } from '../support/factories/learningLog';
 
 let fixture, teacher, guardian, talk;
@@ -98,7 +112,12 @@ describe('a teacher', () => {
     await screen.findByText('Nora Ek');
     const [id] = await listIds(fixture.otherGuardian.get('/development-talks'));
     const { questions } = await getTalk(teacher, { id });
-    expect(questions).toMatchObject([{ text: expect.stringContaining('curious') }, {}, {}, { text: 'Hur sover barnet?' }]);
+    expect(questions).toMatchObject([
+      { text: expect.stringContaining('curious') },
+      {},
+      {},
+      { text: 'Hur sover barnet?' },
+    ]);
   });
 
   test('offers time slots', async () => {
@@ -145,7 +164,9 @@ describe('a teacher', () => {
     await pressControl('Save');
 
     await screen.findByText('The talk was updated');
-    expect(await listIds(guardian.get(`/development-talks/${talk.id}/log-entries`))).toEqual([entry.id]);
+    expect(await listIds(guardian.get(`/development-talks/${talk.id}/log-entries`))).toEqual([
+      entry.id,
+    ]);
   });
 
   test('holds, summarizes and closes a talk', async () => {
@@ -171,7 +192,10 @@ describe('a teacher', () => {
     await pressControl('Share as PDF');
 
     await waitFor(() =>
-      expect(device.printer.sharePdf).toHaveBeenCalledWith(expect.stringContaining('Elsa trivs.'), 'Development talk, Elsa Berg')
+      expect(device.printer.sharePdf).toHaveBeenCalledWith(
+        expect.stringContaining('Elsa trivs.'),
+        'Development talk, Elsa Berg'
+      )
     );
   });
 });

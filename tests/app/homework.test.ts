@@ -21,7 +21,9 @@ test('publishes homework with a subject', async () => {
   await pressControl('Publish');
 
   expect(await screen.findByText('Homework · Mathematics')).toBeOnTheScreen();
-  expect((await getBody(fixture.student.get('/homework'))).items).toMatchObject([{ title: 'Bråk' }]);
+  expect((await getBody(fixture.student.get('/homework'))).items).toMatchObject([
+    { title: 'Bråk' },
+  ]);
 });
 
 test("opens homework from a student's Home", async () => {

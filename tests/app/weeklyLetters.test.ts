@@ -38,7 +38,10 @@ test('publishes a letter for next week with a reminder', async () => {
 
   await pressControl('Publish');
 
-  expect(await waitForLetter(fixture.guardian)).toMatchObject({ ...nextWeek, reminders: ['Matsäck'] });
+  expect(await waitForLetter(fixture.guardian)).toMatchObject({
+    ...nextWeek,
+    reminders: ['Matsäck'],
+  });
 });
 
 test("appends this week's posts to what is already written", async () => {
@@ -69,7 +72,9 @@ test('marks a letter read when a guardian opens it', async () => {
 
   await pressControl(/Snövecka/);
 
-  await waitFor(async () => expect((await waitForLetter(fixture.teacher)).readBy).toEqual([fixture.guardian.id]));
+  await waitFor(async () =>
+    expect((await waitForLetter(fixture.teacher)).readBy).toEqual([fixture.guardian.id])
+  );
 });
 
 test('prints a letter with its reminders', async () => {
@@ -80,5 +85,9 @@ test('prints a letter with its reminders', async () => {
   await pressControl('Print or share');
   await pressControl('Print');
 
-  await waitFor(() => expect(device.printer.printHtml).toHaveBeenCalledWith(expect.stringContaining('<li>Pulka &amp; hjälm</li>')));
+  await waitFor(() =>
+    expect(device.printer.printHtml).toHaveBeenCalledWith(
+      expect.stringContaining('<li>Pulka &amp; hjälm</li>')
+    )
+  );
 });

@@ -19,5 +19,8 @@ test('2026 has 53 weeks and 2027 has 52', () => {
 test('listTimeSlotStarts omits a time slot that would pass the end', () => {
   const [start, end] = [new Date('2027-01-11T13:00Z'), new Date('2027-01-11T14:15Z')];
 
-  expect(listTimeSlotStarts(start, end, 30)).toEqual(['2027-01-11T13:00:00.000Z', '2027-01-11T13:30:00.000Z']);
+  expect(listTimeSlotStarts(start, end, 30)).toEqual([
+    '2027-01-11T13:00:00.000Z',
+    '2027-01-11T13:30:00.000Z',
+  ]);
 });

@@ -9,7 +9,9 @@ test('publishes a letter that starts from the previous one', async ({ page }, { 
   await tapControl(page, 'Veckobrev');
   await tapControl(page, 'Nytt veckobrev');
   await tapControl(page, 'Förra brevet');
-  await expect(page.getByRole('textbox', { name: 'Text', exact: true })).toContainText('Hej alla hem!');
+  await expect(page.getByRole('textbox', { name: 'Text', exact: true })).toContainText(
+    'Hej alla hem!'
+  );
   await fillField(page, 'Rubrik', title);
   await fillField(page, 'Påminnelse 1', 'Ta med pulka.');
   const letterCreated = page.waitForResponse(response => response.status() === 201);

@@ -3,7 +3,15 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { getBody, listIds } from '../support/actors';
-import { getFutureTime, getTalk, holdTalk, insertTalk, patchTalk, putAnswer, updateTalk } from '../support/factories/developmentTalks';
+import {
+  getFutureTime,
+  getTalk,
+  holdTalk,
+  insertTalk,
+  patchTalk,
+  putAnswer,
+  updateTalk,
+} from '../support/factories/developmentTalks';
 import { insertLogEntry } from '../support/factories/learningLog';
 import { deliverPushes, registerDevice } from '../support/factories/notifications';
 import { createFixture } from '../support/server/fixture';
@@ -19,7 +27,11 @@ beforeEach(async () => {
 
 describe('POST /development-talks/batch', () => {
   function buildBatch(...children) {
-    return { id: randomUUID(), studentIds: children.map(({ id }) => id), questions: talk.questions };
+    return {
+      id: randomUUID(),
+      studentIds: children.map(({ id }) => id),
+      questions: talk.questions,
+    };
   }
 
   test('creates one talk per child, also when it is repeated', async () => {
@@ -137,7 +149,9 @@ test('audits a read, and counts reads within ten minutes as one', async () => {
     await getTalk(guardian, talk);
   }
 
-  const events = await server.db('auditEvents').where({ action: 'developmentTalk.read', targetId: talk.id });
+  const events = await server
+    .db('auditEvents')
+    .where({ action: 'developmentTalk.read', targetId: talk.id });
   expect(events).toMatchObject([{ actorUserId: guardian.id }, { actorUserId: guardian.id }]);
 });
 

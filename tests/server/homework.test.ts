@@ -15,7 +15,9 @@ beforeEach(async () => {
 });
 
 async function insertHomeworkDueIn(...dayCounts) {
-  const items = await Promise.all(dayCounts.map(daysUntilDue => insertHomework(fixture, { daysUntilDue })));
+  const items = await Promise.all(
+    dayCounts.map(daysUntilDue => insertHomework(fixture, { daysUntilDue }))
+  );
   return items.map(item => item.id);
 }
 
@@ -34,7 +36,10 @@ test('lists past homework with the latest first', async () => {
 test('puts homework due within 7 days on Home', async () => {
   const [, today, lastDay] = await insertHomeworkDueIn(-1, 0, 7, 8);
 
-  expect((await getBody(student.get('/feed'))).homework).toMatchObject([{ id: today }, { id: lastDay }]);
+  expect((await getBody(student.get('/feed'))).homework).toMatchObject([
+    { id: today },
+    { id: lastDay },
+  ]);
 });
 
 test('shows a student who joins only the homework that is not yet due', async () => {
@@ -51,14 +56,20 @@ test('keeps the attachments when the due date changes', async () => {
 
   await schoolTeacher.patch(`/homework/${id}`, { version: 1, dueDate: '2040-01-02' });
 
-  expect(await getBody(student.get(`/homework/${id}`))).toMatchObject({ dueDate: '2040-01-02', mediaIds: [photo.id] });
+  expect(await getBody(student.get(`/homework/${id}`))).toMatchObject({
+    dueDate: '2040-01-02',
+    mediaIds: [photo.id],
+  });
 });
 
-test.each([{ title: ' ' }, { dueDate: '2027-02-30' }, { dueDate: '0000-01-01' }])('refuses %o', async fields => {
-  const response = await schoolTeacher.post('/homework', buildHomework(fixture, fields));
+test.each([{ title: ' ' }, { dueDate: '2027-02-30' }, { dueDate: '0000-01-01' }])(
+  'refuses %o',
+  async fields => {
+    const response = await schoolTeacher.post('/homework', buildHomework(fixture, fields));
 
-  expect(response.status).toBe(400);
-});
+    expect(response.status).toBe(400);
+  }
+);
 
 test('hides deleted homework until it is restored', async () => {
   const { id } = await insertHomework(fixture);

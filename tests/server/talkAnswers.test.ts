@@ -1,7 +1,13 @@
 import { beforeEach, expect, test } from 'vitest';
 
 import { getBody } from '../support/actors';
-import { getTalk, holdTalk, insertTalk, patchTalk, putAnswer } from '../support/factories/developmentTalks';
+import {
+  getTalk,
+  holdTalk,
+  insertTalk,
+  patchTalk,
+  putAnswer,
+} from '../support/factories/developmentTalks';
 import { createFixture } from '../support/server/fixture';
 
 const RESPONDENT_KEYS = ['student', 'studentGuardian', 'secondGuardian'];
@@ -98,5 +104,7 @@ test('refuses an answer over 5,000 characters', async () => {
 test('refuses to remove a question that has an answer', async () => {
   await putAnswer(studentGuardian, talk, 'Bra');
 
-  expect((await patchTalk(schoolTeacher, talk, { questions: [] })).body.code).toBe('question_answered');
+  expect((await patchTalk(schoolTeacher, talk, { questions: [] })).body.code).toBe(
+    'question_answered'
+  );
 });

@@ -2,7 +2,17 @@ import { countBy, range } from 'es-toolkit';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { getBody, listIds } from '../support/actors';
-import { buildTimeSlotBatch, getFutureTime, getTalk, holdTalk, insertTalk, insertTimeSlots, patchTalk, putBooking, updateTalk } from '../support/factories/developmentTalks';
+import {
+  buildTimeSlotBatch,
+  getFutureTime,
+  getTalk,
+  holdTalk,
+  insertTalk,
+  insertTimeSlots,
+  patchTalk,
+  putBooking,
+  updateTalk,
+} from '../support/factories/developmentTalks';
 import { deliverPushes, registerDevice } from '../support/factories/notifications';
 import { createFixture } from '../support/server/fixture';
 import { server } from '../support/server/testServer';
@@ -14,11 +24,18 @@ test('20 simultaneous bookings of one time slot give one success', async () => {
   ]);
   const fixture = await createFixture(Object.fromEntries(families));
   const [timeSlot] = await insertTimeSlots(fixture);
-  const talks = await Promise.all(range(20).map(index => insertTalk(fixture.teacher, fixture[`child${index}`])));
+  const talks = await Promise.all(
+    range(20).map(index => insertTalk(fixture.teacher, fixture[`child${index}`]))
+  );
 
-  const responses = await Promise.all(talks.map((talk, index) => putBooking(fixture[`guardian${index}`], talk, timeSlot)));
+  const responses = await Promise.all(
+    talks.map((talk, index) => putBooking(fixture[`guardian${index}`], talk, timeSlot))
+  );
 
-  expect(countBy(responses, ({ status, body }) => body.code ?? status)).toEqual({ 200: 1, time_slot_taken: 19 });
+  expect(countBy(responses, ({ status, body }) => body.code ?? status)).toEqual({
+    200: 1,
+    time_slot_taken: 19,
+  });
 });
 
 describe('with one booked and one free time slot', () => {
@@ -46,7 +63,11 @@ describe('with one booked and one free time slot', () => {
   }
 
   test('schedules the talk without changing its version', async () => {
-    expect(await getTalk(guardian, talk)).toMatchObject({ status: 'scheduled', scheduledAt: bookedSlot.startsAt, version: 1 });
+    expect(await getTalk(guardian, talk)).toMatchObject({
+      status: 'scheduled',
+      scheduledAt: bookedSlot.startsAt,
+      version: 1,
+    });
   });
 
   test('hides the booking from the other guardian', async () => {
@@ -56,7 +77,10 @@ describe('with one booked and one free time slot', () => {
   test('lets the other guardian book a separate time', async () => {
     await putBooking(coGuardian, talk, freeSlot);
 
-    expect((await getTalk(teacher, talk)).appointments).toMatchObject([{ guardianName: 'Maria Berg' }, { guardianName: 'Anders Berg' }]);
+    expect((await getTalk(teacher, talk)).appointments).toMatchObject([
+      { guardianName: 'Maria Berg' },
+      { guardianName: 'Anders Berg' },
+    ]);
   });
 
   test('accepts a repeated booking', async () => {
@@ -97,7 +121,9 @@ describe('with one booked and one free time slot', () => {
   });
 
   test('refuses to delete a booked time slot', async () => {
-    expect((await teacher.delete(`/time-slots/${bookedSlot.id}`)).body.code).toBe('time_slot_booked');
+    expect((await teacher.delete(`/time-slots/${bookedSlot.id}`)).body.code).toBe(
+      'time_slot_booked'
+    );
   });
 
   test('offers none of a batch that overlaps an existing time slot', async () => {
@@ -122,7 +148,10 @@ describe('with one booked and one free time slot', () => {
   test('refuses two overlapping set times with rejectsOverlap', async () => {
     await updateTalk(teacher, talk, { scheduledAt: getFutureTime('09:00') });
 
-    const response = await patchTalk(teacher, otherTalk, { scheduledAt: getFutureTime('09:15'), rejectsOverlap: true });
+    const response = await patchTalk(teacher, otherTalk, {
+      scheduledAt: getFutureTime('09:15'),
+      rejectsOverlap: true,
+    });
 
     expect(response.body.code).toBe('talk_time_taken');
   });
@@ -132,7 +161,9 @@ describe('with one booked and one free time slot', () => {
 
     const { text } = await guardian.get(`/development-talks/${talk.id}/calendar`);
 
-    expect(text.match(/DTSTART:\w+/g)).toEqual([`DTSTART:${bookedSlot.startsAt.replace(/[-:]|\.000/g, '')}`]);
+    expect(text.match(/DTSTART:\w+/g)).toEqual([
+      `DTSTART:${bookedSlot.startsAt.replace(/[-:]|\.000/g, '')}`,
+    ]);
   });
 
   test('notifies the teacher of a booking, but not the other guardian', async () => {

@@ -6,7 +6,11 @@ import { getBody, listIds } from '../support/actors';
 import { insertBlogPost, insertPhotoPost } from '../support/factories/blog';
 import { insertPhoto } from '../support/factories/media';
 import { deliverPushes, registerDevice } from '../support/factories/notifications';
-import { buildWeeklyLetter, getRelativeWeek, insertWeeklyLetter } from '../support/factories/weeklyLetters';
+import {
+  buildWeeklyLetter,
+  getRelativeWeek,
+  insertWeeklyLetter,
+} from '../support/factories/weeklyLetters';
 import { createFixture } from '../support/server/fixture';
 import { server } from '../support/server/testServer';
 
@@ -18,7 +22,8 @@ beforeEach(async () => {
 });
 
 const postLetter = fields => teacher.post('/weekly-letters', buildWeeklyLetter(fixture, fields));
-const patchLetter = ({ id, version }, fields) => teacher.patch(`/weekly-letters/${id}`, { version, ...fields });
+const patchLetter = ({ id, version }, fields) =>
+  teacher.patch(`/weekly-letters/${id}`, { version, ...fields });
 const getLetter = (actor, { id }) => getBody(actor.get(`/weekly-letters/${id}`));
 
 describe('writing', () => {
@@ -48,7 +53,10 @@ describe('writing', () => {
   });
 
   test('leaves omitted fields unchanged', async () => {
-    const letter = await insertWeeklyLetter(fixture, { reminders: ['Matsäck, "stor"'], status: 'draft' });
+    const letter = await insertWeeklyLetter(fixture, {
+      reminders: ['Matsäck, "stor"'],
+      status: 'draft',
+    });
 
     expect((await patchLetter(letter, { title: 'Ny' })).body).toMatchObject({
       title: 'Ny',
@@ -69,7 +77,9 @@ describe('writing', () => {
     await insertWeeklyLetter(fixture, { id: letter.id });
     await getBody(patchLetter(letter, { title: 'Ny' }));
 
-    expect(await deliverPushes(server, guardian)).toMatchObject([{ data: { kind: 'weeklyLetter', id: letter.id } }]);
+    expect(await deliverPushes(server, guardian)).toMatchObject([
+      { data: { kind: 'weeklyLetter', id: letter.id } },
+    ]);
   });
 });
 
@@ -117,14 +127,21 @@ describe('reading', () => {
     const letter = await insertWeeklyLetter(fixture);
     await guardian.post(`/weekly-letters/${letter.id}/read`);
 
-    expect(await getLetter(teacher, letter)).toMatchObject({ readBy: [guardian.id], readChildCount: 1, audienceChildCount: 2 });
+    expect(await getLetter(teacher, letter)).toMatchObject({
+      readBy: [guardian.id],
+      readChildCount: 1,
+      audienceChildCount: 2,
+    });
   });
 
   test("keeps one guardian's read status from the other", async () => {
     const letter = await insertWeeklyLetter(fixture);
     await guardian.post(`/weekly-letters/${letter.id}/read`);
 
-    expect(await getLetter(fixture.coGuardian, letter)).toMatchObject({ isUnread: true, readBy: [] });
+    expect(await getLetter(fixture.coGuardian, letter)).toMatchObject({
+      isUnread: true,
+      readBy: [],
+    });
   });
 
   test("shows a family that joins this week's letter but not last week's", async () => {
@@ -158,7 +175,9 @@ describe('reading', () => {
 
     const { nextCursor } = await getBody(guardian.get('/weekly-letters', { limit: 1 }));
 
-    expect(await listIds(guardian.get('/weekly-letters', { cursor: nextCursor }))).toEqual([older.id]);
+    expect(await listIds(guardian.get('/weekly-letters', { cursor: nextCursor }))).toEqual([
+      older.id,
+    ]);
   });
 
   test('exports only the photos that every family may see', async () => {
@@ -168,7 +187,9 @@ describe('reading', () => {
       photoTags: { [restricted.id]: [fixture.child.id] },
     });
 
-    expect((await getBody(teacher.get(`/weekly-letters/${id}/export`))).mediaIds).toEqual([shared.id]);
+    expect((await getBody(teacher.get(`/weekly-letters/${id}/export`))).mediaIds).toEqual([
+      shared.id,
+    ]);
   });
 });
 
@@ -181,7 +202,9 @@ describe('templates', () => {
   test("offers the previous letter's text and reminders", async () => {
     const { body } = await insertWeeklyLetter(fixture, { reminders: ['Matsäck'] });
 
-    expect(await listTemplates()).toEqual([{ source: 'previousLetter', body, reminders: ['Matsäck'], media: [] }]);
+    expect(await listTemplates()).toEqual([
+      { source: 'previousLetter', body, reminders: ['Matsäck'], media: [] },
+    ]);
   });
 
   test("summarizes only this week's posts", async () => {

@@ -1,4 +1,8 @@
-import { hasBeenHeld, type DevelopmentTalkListItem, type TalkStatus } from '@kvist/contract/developmentTalks';
+import {
+  hasBeenHeld,
+  type DevelopmentTalkListItem,
+  type TalkStatus,
+} from '@kvist/contract/developmentTalks';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,8 +35,14 @@ function AnswerTags({ talk }: { talk: DevelopmentTalkListItem }): ReactElement {
   }
   return (
     <>
-      {school.kind === 'school' && <Tag label={t('talks.studentProgress', { answerCount: answerCounts.student, questionCount })} />}
-      <Tag label={t('talks.guardianProgress', { answerCount: answerCounts.guardian, questionCount })} />
+      {school.kind === 'school' && (
+        <Tag
+          label={t('talks.studentProgress', { answerCount: answerCounts.student, questionCount })}
+        />
+      )}
+      <Tag
+        label={t('talks.guardianProgress', { answerCount: answerCounts.guardian, questionCount })}
+      />
     </>
   );
 }
@@ -55,7 +65,11 @@ export function DevelopmentTalkRow({ talk, ...rowProps }: DevelopmentTalkRowProp
         subtitle={time ? formatDayAndTime(time) : t('talks.noTime')}
         leading={
           <View className="self-start">
-            {isStaff ? <Avatar name={talk.studentName} /> : <IconTile icon={CalendarHeart} tone="accent" />}
+            {isStaff ? (
+              <Avatar name={talk.studentName} />
+            ) : (
+              <IconTile icon={CalendarHeart} tone="accent" />
+            )}
           </View>
         }
       >

@@ -8,7 +8,11 @@ import { RowGroup } from '../ui/RowGroup';
 import { SelectRow } from '../ui/SelectRow';
 
 /** Selects the form's `groupId`. It is hidden when there is no other group to select. */
-export function GroupField<Values extends { groupId: string }>({ control }: { control: Control<Values> }): ReactElement | null {
+export function GroupField<Values extends { groupId: string }>({
+  control,
+}: {
+  control: Control<Values>;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { groups } = useScope();
   const { field } = useController({ control, name: 'groupId' as Path<Values> });

@@ -17,7 +17,11 @@ interface GroupMaterialMenuProps {
 }
 
 /** Edit and Delete for the selected letter or homework. Only staff get it. */
-export function GroupMaterialMenu({ kind, recordId, title }: GroupMaterialMenuProps): ReactElement | null {
+export function GroupMaterialMenu({
+  kind,
+  recordId,
+  title,
+}: GroupMaterialMenuProps): ReactElement | null {
   const { t } = useTranslation();
   const { isStaff } = useScope();
   const openScreen = useOpenScreen();
@@ -26,7 +30,8 @@ export function GroupMaterialMenu({ kind, recordId, title }: GroupMaterialMenuPr
   if (!isStaff) return null;
 
   const openEditor = (): void => openScreen(EDITOR_NAMES[kind], { recordId });
-  const deleteRecord = (): void => deleteMutation.mutate(recordId, { onSuccess: () => selectId(undefined) });
+  const deleteRecord = (): void =>
+    deleteMutation.mutate(recordId, { onSuccess: () => selectId(undefined) });
   return (
     <MenuButton
       title={title}

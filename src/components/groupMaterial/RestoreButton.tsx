@@ -13,5 +13,12 @@ interface RestoreButtonProps {
 export function RestoreButton({ kind, recordId }: RestoreButtonProps): ReactElement {
   const { t } = useTranslation();
   const { mutate: restoreRecord } = useRestoreMaterialMutation(kind);
-  return <IconButton icon={Undo2} variant="tinted" label={t('common.restore')} onPress={() => restoreRecord(recordId)} />;
+  return (
+    <IconButton
+      icon={Undo2}
+      variant="tinted"
+      label={t('common.restore')}
+      onPress={() => restoreRecord(recordId)}
+    />
+  );
 }

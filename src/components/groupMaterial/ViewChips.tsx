@@ -12,12 +12,21 @@ interface ViewChipsProps<Value> {
 }
 
 /** The filter above a list. */
-export function ViewChips<Value extends string>({ options, value, onChange }: ViewChipsProps<Value>): ReactElement {
+export function ViewChips<Value extends string>({
+  options,
+  value,
+  onChange,
+}: ViewChipsProps<Value>): ReactElement {
   return (
     <View className="px-4 pb-3">
       <ChipRow>
         {options.map(option => (
-          <Chip key={option.value} label={option.label} isSelected={option.value === value} onPress={() => onChange(option.value)} />
+          <Chip
+            key={option.value}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
         ))}
       </ChipRow>
     </View>

@@ -37,7 +37,9 @@ export function HomeworkRow({ homework, ...rowProps }: HomeworkRowProps): ReactE
       >
         <View className="flex-row flex-wrap gap-1.5 pt-2">
           <Tag icon={Clock} tone={isDueSoon ? 'warning' : 'muted'} label={formatDay(dueDate)} />
-          {media.length > 0 && <Tag icon={Paperclip} label={t('homework.attachmentCount', { count: media.length })} />}
+          {media.length > 0 && (
+            <Tag icon={Paperclip} label={t('homework.attachmentCount', { count: media.length })} />
+          )}
         </View>
       </ListRow>
     </Card>

@@ -13,7 +13,10 @@ interface ReadReceiptsRowProps {
 }
 
 /** How many families have read a record. It renders nothing unless the record has an audience count. */
-export function ReadReceiptsRow({ collectionPath, record }: ReadReceiptsRowProps): ReactElement | null {
+export function ReadReceiptsRow({
+  collectionPath,
+  record,
+}: ReadReceiptsRowProps): ReactElement | null {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const { id, readChildCount: readCount, audienceChildCount: count } = record;
@@ -25,7 +28,11 @@ export function ReadReceiptsRow({ collectionPath, record }: ReadReceiptsRowProps
         leading={<IconTile icon={Eye} tone="secondary" />}
         onPress={() => setIsOpen(true)}
       />
-      <ReadReceiptsSheet recordPath={`${collectionPath}/${id}`} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+      <ReadReceiptsSheet
+        recordPath={`${collectionPath}/${id}`}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
     </Card>
   );
 }

@@ -19,9 +19,19 @@ export function InstantRows({ value, onChange }: InstantRowsProps): ReactElement
   const time = useFormatters().formatPattern(value, 'HH:mm');
   return (
     <>
-      <DateTimeRow title={t('instant.date')} mode="date" value={date} onChange={newDate => onChange(toSchoolInstant(newDate, time).toISOString())} />
+      <DateTimeRow
+        title={t('instant.date')}
+        mode="date"
+        value={date}
+        onChange={newDate => onChange(toSchoolInstant(newDate, time).toISOString())}
+      />
       <View className="border-t border-border" />
-      <DateTimeRow title={t('instant.time')} mode="time" value={time} onChange={newTime => onChange(toSchoolInstant(date, newTime).toISOString())} />
+      <DateTimeRow
+        title={t('instant.time')}
+        mode="time"
+        value={time}
+        onChange={newTime => onChange(toSchoolInstant(date, newTime).toISOString())}
+      />
     </>
   );
 }

@@ -20,7 +20,13 @@ interface TextListFieldProps {
 }
 
 /** Edits a list of short texts. */
-export function TextListField({ texts, onChange, itemLabel, addLabel, showsBlankErrors = false }: TextListFieldProps): ReactElement {
+export function TextListField({
+  texts,
+  onChange,
+  itemLabel,
+  addLabel,
+  showsBlankErrors = false,
+}: TextListFieldProps): ReactElement {
   const { t } = useTranslation();
   const [addedIndex, setAddedIndex] = useState<number>();
 
@@ -63,12 +69,23 @@ export function TextListField({ texts, onChange, itemLabel, addLabel, showsBlank
               errorMessage={getErrorMessage(text)}
               className="flex-1"
             />
-            <IconButton icon={X} label={`${t('common.remove')}: ${label}`} onPress={() => removeRow(index)} />
+            <IconButton
+              icon={X}
+              label={`${t('common.remove')}: ${label}`}
+              onPress={() => removeRow(index)}
+            />
           </View>
         );
       })}
       {texts.length < MAX_TEXT_LIST_ITEM_COUNT && (
-        <Button variant="text" size="small" icon={Plus} label={addLabel} onPress={addRow} className="self-start" />
+        <Button
+          variant="text"
+          size="small"
+          icon={Plus}
+          label={addLabel}
+          onPress={addRow}
+          className="self-start"
+        />
       )}
     </View>
   );

@@ -13,7 +13,11 @@ import { useOpenScreen } from '../../hooks/navigation';
 import { useIsOnline } from '../../hooks/network';
 import { useUserRuntime } from '../../hooks/runtime';
 import { useWeekFormatters } from '../../hooks/weekFormat';
-import { useMarkWeeklyLetterReadMutation, useWeeklyLetterQuery, WEEKLY_LETTERS_PATH } from '../../hooks/weeklyLetters';
+import {
+  useMarkWeeklyLetterReadMutation,
+  useWeeklyLetterQuery,
+  WEEKLY_LETTERS_PATH,
+} from '../../hooks/weeklyLetters';
 import { GroupMaterialMenu } from '../groupMaterial/GroupMaterialMenu';
 import { DetailHeader } from '../layout/DetailHeader';
 import { ScrollContent } from '../layout/ScrollContent';
@@ -54,7 +58,12 @@ function WeeklyLetterContent({ letter }: { letter: WeeklyLetter }): ReactElement
   const isOnline = useIsOnline();
   const { id, isUnread, title, body, authorName, groupName, editedAt } = letter;
   const visibleSince = letter.isScheduled ? null : letter.publishedAt;
-  const byline = compact([authorName, groupName, visibleSince && formatDayAndTime(visibleSince), editedAt && t('common.edited')]);
+  const byline = compact([
+    authorName,
+    groupName,
+    visibleSince && formatDayAndTime(visibleSince),
+    editedAt && t('common.edited'),
+  ]);
 
   useEffect(() => {
     if (isUnread && isOnline) markRead(id);
@@ -63,7 +72,12 @@ function WeeklyLetterContent({ letter }: { letter: WeeklyLetter }): ReactElement
   return (
     <>
       {!visibleSince && <UnpublishedNotice letter={letter} />}
-      <TextListCard title={t('weeklyLetters.reminders')} icon={Pin} tone="warning" texts={letter.reminders} />
+      <TextListCard
+        title={t('weeklyLetters.reminders')}
+        icon={Pin}
+        tone="warning"
+        texts={letter.reminders}
+      />
       <Card className="gap-3 p-4">
         {title ? (
           <AppText role="heading" variant="title">

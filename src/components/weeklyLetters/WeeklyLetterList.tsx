@@ -45,16 +45,27 @@ export function WeeklyLetterList({ selectedId }: { selectedId: string | undefine
   function renderLetter(letter: WeeklyLetter): ReactElement {
     const { id, deletedAt } = letter;
     return deletedAt ? (
-      <WeeklyLetterRow letter={letter} trailing={<RestoreButton kind="weeklyLetters" recordId={id} />} />
+      <WeeklyLetterRow
+        letter={letter}
+        trailing={<RestoreButton kind="weeklyLetters" recordId={id} />}
+      />
     ) : (
-      <WeeklyLetterRow letter={letter} isSelected={id === selectedId} onPress={() => selectId(id)} />
+      <WeeklyLetterRow
+        letter={letter}
+        isSelected={id === selectedId}
+        onPress={() => selectId(id)}
+      />
     );
   }
 
   return (
     <>
       {group && (
-        <ViewChips options={VIEWS.map(value => ({ value, label: t(`weeklyLetters.views.${value}`) }))} value={view} onChange={setView} />
+        <ViewChips
+          options={VIEWS.map(value => ({ value, label: t(`weeklyLetters.views.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
       )}
       <QueryList
         query={query}

@@ -25,7 +25,12 @@ export function WeeklyLetterPrintButton({ letterId }: { letterId: string }): Rea
       schema: weeklyLetterSchema,
     });
     const name = t('weeklyLetters.name', { week: letter.week });
-    const details = compact([school.name, letter.groupName, formatWeekDates(letter.weekStartDate), letter.authorName]);
+    const details = compact([
+      school.name,
+      letter.groupName,
+      formatWeekDates(letter.weekStartDate),
+      letter.authorName,
+    ]);
     return {
       title: `${name}, ${letter.groupName}`,
       media: letter.media,

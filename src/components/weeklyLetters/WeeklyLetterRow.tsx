@@ -27,8 +27,16 @@ function WeeklyLetterTags({ letter }: { letter: WeeklyLetter }): ReactElement | 
     isUnread && { tone: 'primary', label: t('weeklyLetters.unread') },
     status === 'draft' && { label: t('weeklyLetters.draft') },
     isScheduled && { tone: 'accent', icon: Clock, label: formatDayAndTime(publishedAt!) },
-    count > 0 && { tone: 'secondary', icon: Eye, label: t('readReceipts.summary', { readCount, count }) },
-    reminders.length > 0 && { tone: 'warning', icon: Pin, label: t('weeklyLetters.reminderCount', { count: reminders.length }) },
+    count > 0 && {
+      tone: 'secondary',
+      icon: Eye,
+      label: t('readReceipts.summary', { readCount, count }),
+    },
+    reminders.length > 0 && {
+      tone: 'warning',
+      icon: Pin,
+      label: t('weeklyLetters.reminderCount', { count: reminders.length }),
+    },
   ]);
   if (tags.length === 0) return null;
   return (
@@ -44,7 +52,11 @@ interface WeeklyLetterRowProps extends Pick<ListRowProps, 'isSelected' | 'onPres
   letter: WeeklyLetter;
 }
 
-export function WeeklyLetterRow({ letter, trailing = null, ...rowProps }: WeeklyLetterRowProps): ReactElement {
+export function WeeklyLetterRow({
+  letter,
+  trailing = null,
+  ...rowProps
+}: WeeklyLetterRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatWeekDates } = useWeekFormatters();
   const name = t('weeklyLetters.name', { week: letter.week });
@@ -54,7 +66,9 @@ export function WeeklyLetterRow({ letter, trailing = null, ...rowProps }: Weekly
       <ListRow
         {...rowProps}
         title={letter.title || name}
-        subtitle={letter.title ? `${name} · ${letter.groupName}` : formatWeekDates(letter.weekStartDate)}
+        subtitle={
+          letter.title ? `${name} · ${letter.groupName}` : formatWeekDates(letter.weekStartDate)
+        }
         leading={
           <View className="self-start">
             <IconTile icon={letter.isUnread === false ? MailOpen : Mail} />

@@ -22,7 +22,8 @@ export function BookingSheet({ talk, onClose }: BookingSheetProps): ReactElement
   const selectedSlot = query.data?.find(timeSlot => timeSlot.id === selectedId);
 
   function bookSelectedSlot(): void {
-    if (selectedSlot) mutation.mutate(selectedSlot.id, { onSuccess: onClose, onError: () => query.refetch() });
+    if (selectedSlot)
+      mutation.mutate(selectedSlot.id, { onSuccess: onClose, onError: () => query.refetch() });
   }
 
   return (
@@ -31,12 +32,25 @@ export function BookingSheet({ talk, onClose }: BookingSheetProps): ReactElement
       layout="list"
       title={t('timeSlots.choose')}
       onClose={onClose}
-      footer={<SubmitFooter label={t('timeSlots.confirmBooking')} mutation={mutation} isDisabled={!selectedSlot} onSubmit={bookSelectedSlot} />}
+      footer={
+        <SubmitFooter
+          label={t('timeSlots.confirmBooking')}
+          mutation={mutation}
+          isDisabled={!selectedSlot}
+          onSubmit={bookSelectedSlot}
+        />
+      }
     >
       <TimeSlotList
         query={query}
-        emptyState={{ icon: CalendarX, title: t('timeSlots.noneFree'), message: t('timeSlots.noneFreeMessage') }}
-        renderRow={({ id }, labels) => <ChoiceRow {...labels} isChecked={id === selectedId} onPress={() => setSelectedId(id)} />}
+        emptyState={{
+          icon: CalendarX,
+          title: t('timeSlots.noneFree'),
+          message: t('timeSlots.noneFreeMessage'),
+        }}
+        renderRow={({ id }, labels) => (
+          <ChoiceRow {...labels} isChecked={id === selectedId} onPress={() => setSelectedId(id)} />
+        )}
       />
     </Sheet>
   );

@@ -29,7 +29,12 @@ function TalkContent({ talk }: { talk: DevelopmentTalk }): ReactElement {
       <TalkStatusCard talk={talk} />
       <TalkTimeSection talk={talk} />
       {isHeld && <TalkSummarySection talk={talk} />}
-      <TextListCard title={t('talks.previousGoals')} icon={Flag} tone="secondary" texts={talk.previousGoals} />
+      <TextListCard
+        title={t('talks.previousGoals')}
+        icon={Flag}
+        tone="secondary"
+        texts={talk.previousGoals}
+      />
       <TalkQuestionSection talk={talk} />
       <TalkLogEntrySection talk={talk} />
       {isStaff && !isHeld && <TalkSummarySection talk={talk} />}
@@ -52,7 +57,9 @@ export function DevelopmentTalkDetail({ talkId }: { talkId: string }): ReactElem
     <>
       <DetailHeader
         title={talk?.studentName ?? t('talks.talk')}
-        subtitle={talk?.teacherName ? t('talks.withTeacher', { name: talk.teacherName }) : undefined}
+        subtitle={
+          talk?.teacherName ? t('talks.withTeacher', { name: talk.teacherName }) : undefined
+        }
       >
         {talk && <TalkPrintButton talkId={talkId} />}
         {talk && isStaff && !hasBeenHeld(talk) && <TalkMenu talk={talk} />}

@@ -23,10 +23,18 @@ import { useStaffChildren } from '../../hooks/people';
 import { useScope } from '../../hooks/scope';
 import type { ScreenProps } from '../../types/navigation';
 
-const DEFAULT_QUESTION_KEYS = ['wellbeing', 'interests', 'relationships', 'support', 'other'] as const;
+const DEFAULT_QUESTION_KEYS = [
+  'wellbeing',
+  'interests',
+  'relationships',
+  'support',
+  'other',
+] as const;
 
 /** Creates one talk for each selected child. */
-export function DevelopmentTalkEditorScreen({ route: { params } }: ScreenProps<'DevelopmentTalkEditor'>): ReactElement {
+export function DevelopmentTalkEditorScreen({
+  route: { params },
+}: ScreenProps<'DevelopmentTalkEditor'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { school, group } = useScope();
@@ -57,7 +65,11 @@ export function DevelopmentTalkEditorScreen({ route: { params } }: ScreenProps<'
   async function submitTalks(): Promise<void> {
     const isQueued = await editor.submit({
       isDequeuedForEdit: true,
-      buildRequest: ({ id, values }) => ({ method: 'post', path: `${TALKS_PATH}/batch`, body: { id, ...values } }),
+      buildRequest: ({ id, values }) => ({
+        method: 'post',
+        path: `${TALKS_PATH}/batch`,
+        body: { id, ...values },
+      }),
     });
     if (!isQueued) return;
     showSuccess(t(isOnline ? 'talks.queued' : 'drafts.queuedOfflineToast'));
@@ -71,16 +83,32 @@ export function DevelopmentTalkEditorScreen({ route: { params } }: ScreenProps<'
       footer={
         <Button
           icon={Send}
-          label={field.value.length > 1 ? t('talks.createMany', { talkCount: field.value.length }) : t('talks.create')}
+          label={
+            field.value.length > 1
+              ? t('talks.createMany', { talkCount: field.value.length })
+              : t('talks.create')
+          }
           onPress={submitTalks}
           className="grow"
         />
       }
     >
-      <ChildSelectField title={t(`talks.participants.${school.kind}`)} options={staffChildren} selectedIds={field.value} onChange={field.onChange} />
+      <ChildSelectField
+        title={t(`talks.participants.${school.kind}`)}
+        options={staffChildren}
+        selectedIds={field.value}
+        onChange={field.onChange}
+      />
       <FieldError message={fieldState.invalid ? t('talks.selectSomeone') : undefined} />
       {field.value.length === 0 && groupChildIds.length > 1 && (
-        <Button variant="outline" size="small" icon={Users} label={t('talks.wholeGroup', { name: group?.name })} onPress={() => field.onChange(groupChildIds)} className="self-start" />
+        <Button
+          variant="outline"
+          size="small"
+          icon={Users}
+          label={t('talks.wholeGroup', { name: group?.name })}
+          onPress={() => field.onChange(groupChildIds)}
+          className="self-start"
+        />
       )}
       <Section title={t('talks.questions')}>
         <AppText variant="small" color="muted">

@@ -25,7 +25,10 @@ import { usePendingRecords } from '../../hooks/syncQueue';
 import type { ScreenParams, ScreenProps } from '../../types/navigation';
 import { sortTalks } from '../../utils/developmentTalks';
 
-function TalkListPane({ selectedId, studentId }: NonNullable<ScreenParams['DevelopmentTalks']>): ReactElement {
+function TalkListPane({
+  selectedId,
+  studentId,
+}: NonNullable<ScreenParams['DevelopmentTalks']>): ReactElement {
   const { t } = useTranslation();
   const { group, child } = useScope();
   const openScreen = useOpenScreen();
@@ -44,7 +47,13 @@ function TalkListPane({ selectedId, studentId }: NonNullable<ScreenParams['Devel
   };
 
   function renderTalk(talk: DevelopmentTalkListItem, index: number): ReactElement {
-    const row = <DevelopmentTalkRow talk={talk} isSelected={talk.id === selectedId} onPress={() => selectId(talk.id)} />;
+    const row = (
+      <DevelopmentTalkRow
+        talk={talk}
+        isSelected={talk.id === selectedId}
+        onPress={() => selectId(talk.id)}
+      />
+    );
     const previous = talks?.[index - 1];
     if (previous && hasBeenHeld(previous) === hasBeenHeld(talk)) return row;
     return <Section title={t(hasBeenHeld(talk) ? 'talks.past' : 'talks.upcoming')}>{row}</Section>;
@@ -67,7 +76,13 @@ function TalkListPane({ selectedId, studentId }: NonNullable<ScreenParams['Devel
   return (
     <>
       <ScreenHeader title={t('talks.title')} subtitle={student?.displayName ?? group?.name} />
-      <QueryList query={query} items={talks} renderItem={renderTalk} header={header} emptyState={pending.length === 0 ? emptyState : undefined} />
+      <QueryList
+        query={query}
+        items={talks}
+        renderItem={renderTalk}
+        header={header}
+        emptyState={pending.length === 0 ? emptyState : undefined}
+      />
       {group && <CreateButton label={t('talks.new')} onPress={openEditor} />}
     </>
   );
@@ -79,7 +94,12 @@ export function DevelopmentTalksScreen({ route }: ScreenProps<'DevelopmentTalks'
   return (
     <SplitView
       detail={selectedId && <DevelopmentTalkDetail key={selectedId} talkId={selectedId} />}
-      placeholder={{ icon: CalendarHeart, tone: 'accent', title: t('talks.select'), message: t('talks.selectMessage') }}
+      placeholder={{
+        icon: CalendarHeart,
+        tone: 'accent',
+        title: t('talks.select'),
+        message: t('talks.selectMessage'),
+      }}
     >
       <TalkListPane {...route.params} />
     </SplitView>

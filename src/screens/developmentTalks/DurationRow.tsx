@@ -19,7 +19,10 @@ export function DurationRow({ value, onChange }: DurationRowProps): ReactElement
     <SelectRow
       title={t('talks.duration')}
       icon={Hourglass}
-      options={union(DURATIONS_MINUTES, [value]).map(minutes => ({ value: String(minutes), label: t('talks.minutes', { minutes }) }))}
+      options={union(DURATIONS_MINUTES, [value]).map(minutes => ({
+        value: String(minutes),
+        label: t('talks.minutes', { minutes }),
+      }))}
       value={String(value)}
       onChange={minutes => onChange(Number(minutes))}
     />

@@ -28,7 +28,11 @@ interface LogEntryPickerSheetProps {
   onClose: () => void;
 }
 
-export function LogEntryPickerSheet({ talk, initialIds, onClose }: LogEntryPickerSheetProps): ReactElement {
+export function LogEntryPickerSheet({
+  talk,
+  initialIds,
+  onClose,
+}: LogEntryPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const query = useLogEntriesQuery({ ownerUserId: talk.studentId, status: 'published' });
@@ -45,7 +49,13 @@ export function LogEntryPickerSheet({ talk, initialIds, onClose }: LogEntryPicke
           role="checkbox"
           title={title || excerpt || t('talks.logEntries')}
           subtitle={compact([formatDay(occurredOn), authorName]).join(' · ')}
-          leading={photo ? <Photo photo={photo} className="h-11 w-11 rounded-control" /> : <IconTile icon={Sprout} tone="success" />}
+          leading={
+            photo ? (
+              <Photo photo={photo} className="h-11 w-11 rounded-control" />
+            ) : (
+              <IconTile icon={Sprout} tone="success" />
+            )
+          }
           isChecked={logEntryIds.includes(id)}
           onPress={() => setLogEntryIds(ids => toggleItem(ids, id))}
         />
@@ -55,14 +65,32 @@ export function LogEntryPickerSheet({ talk, initialIds, onClose }: LogEntryPicke
 
   const footer = (
     <>
-      {hasTooMany && <FieldError message={t('talks.tooManyLogEntries', { maximum: MAX_TALK_LOG_ENTRY_COUNT })} />}
-      <SubmitFooter label={t('common.save')} mutation={mutation} isDisabled={hasTooMany} onSubmit={() => mutation.mutate({ logEntryIds })} />
+      {hasTooMany && (
+        <FieldError message={t('talks.tooManyLogEntries', { maximum: MAX_TALK_LOG_ENTRY_COUNT })} />
+      )}
+      <SubmitFooter
+        label={t('common.save')}
+        mutation={mutation}
+        isDisabled={hasTooMany}
+        onSubmit={() => mutation.mutate({ logEntryIds })}
+      />
     </>
   );
 
   return (
-    <Sheet isOpen layout="list" title={t('talks.selectLogEntries')} onClose={onClose} footer={footer}>
-      <QueryList query={query} items={query.data} renderItem={renderEntry} emptyState={{ icon: Sprout, tone: 'success', title: t('talks.emptyLog') }} />
+    <Sheet
+      isOpen
+      layout="list"
+      title={t('talks.selectLogEntries')}
+      onClose={onClose}
+      footer={footer}
+    >
+      <QueryList
+        query={query}
+        items={query.data}
+        renderItem={renderEntry}
+        emptyState={{ icon: Sprout, tone: 'success', title: t('talks.emptyLog') }}
+      />
     </Sheet>
   );
 }

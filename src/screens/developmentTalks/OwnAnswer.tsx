@@ -1,4 +1,9 @@
-import { hasBeenHeld, MAX_TALK_ANSWER_LENGTH, type DevelopmentTalk, type TalkQuestion } from '@kvist/contract/developmentTalks';
+import {
+  hasBeenHeld,
+  MAX_TALK_ANSWER_LENGTH,
+  type DevelopmentTalk,
+  type TalkQuestion,
+} from '@kvist/contract/developmentTalks';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,13 +39,19 @@ function AnswerField({ talk, question, savedText }: OwnAnswerProps): ReactElemen
 
   function getErrorMessage(): string | undefined {
     if (hasStorageFailed) return t('drafts.saveStatus.failed');
-    if (text.length > MAX_TALK_ANSWER_LENGTH) return t('validation.tooLong', { maximum: MAX_TALK_ANSWER_LENGTH });
-    return queueItem?.state === 'rejected' ? translateErrorCode(t, queueItem.errorCode ?? 'unknown') : undefined;
+    if (text.length > MAX_TALK_ANSWER_LENGTH)
+      return t('validation.tooLong', { maximum: MAX_TALK_ANSWER_LENGTH });
+    return queueItem?.state === 'rejected'
+      ? translateErrorCode(t, queueItem.errorCode ?? 'unknown')
+      : undefined;
   }
 
   function getSaveStatus(): string | undefined {
-    if (!queueItem || queueItem.state === 'acknowledged') return text ? t('talks.answerStatus.saved') : undefined;
-    return t(isOnline && !queueItem.errorCode ? 'talks.answerStatus.saving' : 'drafts.queuedOfflineToast');
+    if (!queueItem || queueItem.state === 'acknowledged')
+      return text ? t('talks.answerStatus.saved') : undefined;
+    return t(
+      isOnline && !queueItem.errorCode ? 'talks.answerStatus.saving' : 'drafts.queuedOfflineToast'
+    );
   }
 
   return (

@@ -7,7 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { TextListField } from '../../components/ui/TextListField';
 
 /** Edits the form's `questions`. An edited question keeps its id, and so its answers. */
-export function QuestionListField<Values extends { questions: TalkQuestion[] }>({ control }: { control: Control<Values> }): ReactElement {
+export function QuestionListField<Values extends { questions: TalkQuestion[] }>({
+  control,
+}: {
+  control: Control<Values>;
+}): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'questions' as Path<Values> });
   const questions: TalkQuestion[] = field.value;

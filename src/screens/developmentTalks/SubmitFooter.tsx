@@ -11,11 +11,21 @@ interface SubmitFooterProps {
 }
 
 /** A sheet's main button. The error is shown here, because the sheet would cover a toast. */
-export function SubmitFooter({ label, mutation, isDisabled, onSubmit }: SubmitFooterProps): ReactElement {
+export function SubmitFooter({
+  label,
+  mutation,
+  isDisabled,
+  onSubmit,
+}: SubmitFooterProps): ReactElement {
   return (
     <>
       <ErrorNotice error={mutation.error} />
-      <Button label={label} isLoading={mutation.isPending} isDisabled={isDisabled} onPress={onSubmit} />
+      <Button
+        label={label}
+        isLoading={mutation.isPending}
+        isDisabled={isDisabled}
+        onPress={onSubmit}
+      />
     </>
   );
 }

@@ -22,7 +22,12 @@ export function TalkLogEntrySection({ talk }: { talk: DevelopmentTalk }): ReactE
   if (entries.length === 0 && !canEdit) return null;
 
   return (
-    <Section title={t('talks.logEntries')} action={canEdit ? { label: t('common.choose'), onPress: () => setIsPickerOpen(true) } : undefined}>
+    <Section
+      title={t('talks.logEntries')}
+      action={
+        canEdit ? { label: t('common.choose'), onPress: () => setIsPickerOpen(true) } : undefined
+      }
+    >
       {entries.length === 0 && (
         <AppText variant="small" color="muted">
           {t('talks.noLogEntries')}
@@ -36,7 +41,13 @@ export function TalkLogEntrySection({ talk }: { talk: DevelopmentTalk }): ReactE
           onPress={() => openScreen('LogEntry', { selectedId: entry.id })}
         />
       ))}
-      {isPickerOpen && <LogEntryPickerSheet talk={talk} initialIds={entries.map(entry => entry.id)} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <LogEntryPickerSheet
+          talk={talk}
+          initialIds={entries.map(entry => entry.id)}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
     </Section>
   );
 }

@@ -57,7 +57,13 @@ export function TalkMenu({ talk }: { talk: DevelopmentTalk }): ReactElement {
         title={t('talks.editQuestions')}
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        footer={<SubmitFooter label={t('common.save')} mutation={updateMutation} onSubmit={form.handleSubmit(values => updateMutation.mutate(values))} />}
+        footer={
+          <SubmitFooter
+            label={t('common.save')}
+            mutation={updateMutation}
+            onSubmit={form.handleSubmit(values => updateMutation.mutate(values))}
+          />
+        }
       >
         <QuestionListField control={form.control} />
       </Sheet>

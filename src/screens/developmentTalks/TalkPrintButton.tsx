@@ -1,4 +1,7 @@
-import { developmentTalkExportSchema, type DevelopmentTalk } from '@kvist/contract/developmentTalks';
+import {
+  developmentTalkExportSchema,
+  type DevelopmentTalk,
+} from '@kvist/contract/developmentTalks';
 import type { LogEntry } from '@kvist/contract/learningLog';
 import { createRichText } from '@kvist/contract/richText';
 import { compact } from 'es-toolkit/array';
@@ -23,8 +26,15 @@ function renderQuestions({ questions, answers }: DevelopmentTalk): Html[] {
   return questions.map(question => {
     const answerBlocks = answers
       .filter(answer => answer.questionId === question.id)
-      .map(({ userName, text }) => html`<div class="muted">${userName}</div>${renderParagraphs(text)}`);
-    return html`<div class="section"><h3>${question.text}</h3>${answerBlocks}</div>`;
+      .map(
+        ({ userName, text }) =>
+          html`<div class="muted">${userName}</div>
+            ${renderParagraphs(text)}`
+      );
+    return html`<div class="section">
+      <h3>${question.text}</h3>
+      ${answerBlocks}
+    </div>`;
   });
 }
 
@@ -51,7 +61,11 @@ export function TalkPrintButton({ talkId }: { talkId: string }): ReactElement {
       schema: developmentTalkExportSchema,
     });
     const time = talk.scheduledAt ?? talk.heldAt;
-    const details = compact([school.name, talk.teacherName, time && formatPattern(time, 'd MMMM yyyy')]);
+    const details = compact([
+      school.name,
+      talk.teacherName,
+      time && formatPattern(time, 'd MMMM yyyy'),
+    ]);
     const title = `${t('talks.talk')}, ${talk.studentName}`;
     return {
       title,

@@ -1,4 +1,8 @@
-import { hasBeenHeld, type DevelopmentTalk, type TalkQuestion } from '@kvist/contract/developmentTalks';
+import {
+  hasBeenHeld,
+  type DevelopmentTalk,
+  type TalkQuestion,
+} from '@kvist/contract/developmentTalks';
 import { compact, partition } from 'es-toolkit/array';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
@@ -22,12 +26,21 @@ function QuestionCard({ talk, question }: QuestionCardProps): ReactElement {
   const { t } = useTranslation();
   const { user, isStaff } = useScope();
   const answers = talk.answers.filter(answer => answer.questionId === question.id);
-  const [[ownAnswer], otherAnswers] = partition(answers, answer => !isStaff && answer.userId === user.id);
+  const [[ownAnswer], otherAnswers] = partition(
+    answers,
+    answer => !isStaff && answer.userId === user.id
+  );
   return (
     <Card className="gap-2.5 p-3.5">
       <AppText variant="strong">{question.text}</AppText>
       {otherAnswers.map(({ by, userName, text }, index) => (
-        <AnswerText key={index} author={compact([userName, t(by === 'student' ? 'roles.student' : 'roles.parent')]).join(' · ')} text={text} />
+        <AnswerText
+          key={index}
+          author={compact([userName, t(by === 'student' ? 'roles.student' : 'roles.parent')]).join(
+            ' · '
+          )}
+          text={text}
+        />
       ))}
       {answers.length === 0 && (isStaff || hasBeenHeld(talk)) && (
         <AppText variant="small" color="muted">
@@ -43,7 +56,8 @@ function QuestionCard({ talk, question }: QuestionCardProps): ReactElement {
 function AnswerNotice({ talk }: { talk: DevelopmentTalk }): ReactElement {
   const { t } = useTranslation();
   const { role, school } = useScope();
-  if (hasBeenHeld(talk)) return <Notice tone="primary" icon={Lock} message={t('talks.answersLocked')} />;
+  if (hasBeenHeld(talk))
+    return <Notice tone="primary" icon={Lock} message={t('talks.answersLocked')} />;
   const name = getFirstName(talk.studentName);
   return (
     <AppText variant="small" color="muted">

@@ -72,7 +72,12 @@ export function TalkStatusCard({ talk }: { talk: DevelopmentTalk }): ReactElemen
       >
         {TALK_STATUSES.map((status, index) => (
           <View key={status} className="grow gap-1.5">
-            <View className={clsx('h-1.5 rounded-full', index <= currentIndex ? 'bg-primary' : 'bg-border')} />
+            <View
+              className={clsx(
+                'h-1.5 rounded-full',
+                index <= currentIndex ? 'bg-primary' : 'bg-border'
+              )}
+            />
             <AppText
               variant={index === currentIndex ? 'captionStrong' : 'caption'}
               color={index === currentIndex ? 'primary' : 'muted'}

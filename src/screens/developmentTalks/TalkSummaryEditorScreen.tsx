@@ -1,4 +1,8 @@
-import { hasBeenHeld, talkSummaryFormSchema, type DevelopmentTalk } from '@kvist/contract/developmentTalks';
+import {
+  hasBeenHeld,
+  talkSummaryFormSchema,
+  type DevelopmentTalk,
+} from '@kvist/contract/developmentTalks';
 import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import Flag from 'lucide-react-native/icons/flag';
@@ -40,13 +44,17 @@ function TalkSummaryEditor({ recordId, talk }: TalkSummaryEditorProps): ReactEle
     editorRoute: { name: 'TalkSummaryEditor', params: { recordId } },
     schema: talkSummaryFormSchema,
     getSummary: values => values.summary,
-    initial: { version: talk?.version, values: { summary: talk?.summary ?? '', goals: talk?.goals ?? [] } },
+    initial: {
+      version: talk?.version,
+      values: { summary: talk?.summary ?? '', goals: talk?.goals ?? [] },
+    },
   });
   const { control } = editor.form;
 
   async function submitSummary(): Promise<void> {
     const isQueued = await editor.submit({
-      buildRequest: ({ id, values, baseVersion }) => buildRecordRequest(TALKS_PATH, { id, ...values }, baseVersion),
+      buildRequest: ({ id, values, baseVersion }) =>
+        buildRecordRequest(TALKS_PATH, { id, ...values }, baseVersion),
     });
     if (!isQueued) return;
     showSuccess(t(isOnline ? 'talks.summaryQueued' : 'drafts.queuedOfflineToast'));
@@ -64,17 +72,34 @@ function TalkSummaryEditor({ recordId, talk }: TalkSummaryEditorProps): ReactEle
       ) : (
         <Notice tone="primary" icon={Lock} message={t('talks.summaryHidden')} />
       )}
-      <FormTextField control={control} name="summary" label={t('talks.summary')} placeholder={t('talks.summaryPlaceholder')} multiline style={{ minHeight: 180 }} />
+      <FormTextField
+        control={control}
+        name="summary"
+        label={t('talks.summary')}
+        placeholder={t('talks.summaryPlaceholder')}
+        multiline
+        style={{ minHeight: 180 }}
+      />
       <Section title={t('talks.goals')}>
         <Controller
           control={control}
           name="goals"
           render={({ field }) => (
-            <TextListField texts={field.value} onChange={field.onChange} itemLabel={t('talks.goal')} addLabel={t('talks.addGoal')} />
+            <TextListField
+              texts={field.value}
+              onChange={field.onChange}
+              itemLabel={t('talks.goal')}
+              addLabel={t('talks.addGoal')}
+            />
           )}
         />
       </Section>
-      <TextListCard title={t('talks.previousGoals')} icon={Flag} tone="secondary" texts={talk?.previousGoals ?? []} />
+      <TextListCard
+        title={t('talks.previousGoals')}
+        icon={Flag}
+        tone="secondary"
+        texts={talk?.previousGoals ?? []}
+      />
     </EditorScreen>
   );
 }
@@ -83,6 +108,7 @@ export function TalkSummaryEditorScreen({ route }: ScreenProps<'TalkSummaryEdito
   const { t } = useTranslation();
   const { recordId, needsRemoteRecord } = useEditorRecord(route.params);
   const query = useDevelopmentTalkQuery(recordId);
-  if (needsRemoteRecord && !query.data) return <EditorFallback title={t('talks.summary')} query={query} />;
+  if (needsRemoteRecord && !query.data)
+    return <EditorFallback title={t('talks.summary')} query={query} />;
   return <TalkSummaryEditor recordId={recordId} talk={query.data} />;
 }

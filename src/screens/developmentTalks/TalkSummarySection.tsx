@@ -27,10 +27,15 @@ export function TalkSummarySection({ talk }: { talk: DevelopmentTalk }): ReactEl
   const openEditor = (): void => openScreen('TalkSummaryEditor', { recordId: talk.id });
 
   return (
-    <Section title={t('talks.summary')} action={canEdit && !isEmpty ? { label: t('common.edit'), onPress: openEditor } : undefined}>
+    <Section
+      title={t('talks.summary')}
+      action={canEdit && !isEmpty ? { label: t('common.edit'), onPress: openEditor } : undefined}
+    >
       {pendingRecord && <PendingRecordCard record={pendingRecord} />}
       {hasDraft && <Notice icon={FilePen} message={t('talks.summaryDraftNotice')} />}
-      {!hasBeenHeld(talk) && <Notice tone="primary" icon={Lock} message={t('talks.summaryHidden')} />}
+      {!hasBeenHeld(talk) && (
+        <Notice tone="primary" icon={Lock} message={t('talks.summaryHidden')} />
+      )}
       {talk.summary !== '' && (
         <Card className="p-4">
           <AppText selectable>{talk.summary}</AppText>
@@ -38,7 +43,12 @@ export function TalkSummarySection({ talk }: { talk: DevelopmentTalk }): ReactEl
       )}
       <TextListCard title={t('talks.goals')} icon={Target} tone="success" texts={talk.goals} />
       {isEmpty && canEdit && (
-        <Button variant={hasBeenHeld(talk) ? 'primary' : 'outline'} icon={Pencil} label={t('talks.writeSummary')} onPress={openEditor} />
+        <Button
+          variant={hasBeenHeld(talk) ? 'primary' : 'outline'}
+          icon={Pencil}
+          label={t('talks.writeSummary')}
+          onPress={openEditor}
+        />
       )}
       {isEmpty && !canEdit && <AppText color="muted">{t('talks.noSummary')}</AppText>}
     </Section>

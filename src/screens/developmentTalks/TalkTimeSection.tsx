@@ -1,4 +1,8 @@
-import { hasBeenHeld, type DevelopmentTalk, type TalkAppointment } from '@kvist/contract/developmentTalks';
+import {
+  hasBeenHeld,
+  type DevelopmentTalk,
+  type TalkAppointment,
+} from '@kvist/contract/developmentTalks';
 import { compact } from 'es-toolkit/array';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -29,15 +33,23 @@ function AppointmentRow({ appointment, isLocked }: AppointmentRowProps): ReactEl
   const { formatDayAndTime, formatPattern } = useFormatters();
   const cancelBooking = useCancelBooking();
   const { timeSlotId, guardianName, startsAt, endsAt, location } = appointment;
-  const bookedBy = isStaff ? t('timeSlots.bookedBy', { name: guardianName }) : t('timeSlots.ownBooking');
+  const bookedBy = isStaff
+    ? t('timeSlots.bookedBy', { name: guardianName })
+    : t('timeSlots.ownBooking');
   return (
     <ListRow
       title={`${formatDayAndTime(startsAt)}–${formatPattern(endsAt, 'HH:mm')}`}
       subtitle={compact([location, timeSlotId && bookedBy]).join(' · ')}
       leading={<IconTile icon={CalendarCheck} tone="accent" />}
       trailing={
-        timeSlotId !== null && !isLocked && (
-          <Button variant="text" size="small" label={t('timeSlots.cancel')} onPress={() => cancelBooking(timeSlotId)} />
+        timeSlotId !== null &&
+        !isLocked && (
+          <Button
+            variant="text"
+            size="small"
+            label={t('timeSlots.cancel')}
+            onPress={() => cancelBooking(timeSlotId)}
+          />
         )
       }
     />
@@ -67,7 +79,11 @@ export function TalkTimeSection({ talk }: { talk: DevelopmentTalk }): ReactEleme
   return (
     <Card className="py-1">
       {appointments.map(appointment => (
-        <AppointmentRow key={appointment.timeSlotId ?? talk.id} appointment={appointment} isLocked={isHeld} />
+        <AppointmentRow
+          key={appointment.timeSlotId ?? talk.id}
+          appointment={appointment}
+          isLocked={isHeld}
+        />
       ))}
       {!hasTime && (
         <ListRow
@@ -79,7 +95,13 @@ export function TalkTimeSection({ talk }: { talk: DevelopmentTalk }): ReactEleme
       {!isHeld && (hasTime || canChooseTime) && (
         <View className="flex-row flex-wrap gap-2 px-3.5 pb-2.5 pt-1">
           {canChooseTime && (
-            <Button variant={hasTime ? 'outline' : 'primary'} size="small" label={getActionLabel()} onPress={() => setIsSheetOpen(true)} className="grow" />
+            <Button
+              variant={hasTime ? 'outline' : 'primary'}
+              size="small"
+              label={getActionLabel()}
+              onPress={() => setIsSheetOpen(true)}
+              className="grow"
+            />
           )}
           {hasTime && (
             <Button

@@ -41,15 +41,33 @@ export function TalkTimeSheet({ talk, onClose }: TalkTimeSheetProps): ReactEleme
       title={t(current ? 'talks.changeTime' : 'talks.setTime')}
       onClose={onClose}
       footer={
-        <SubmitFooter label={t('common.save')} mutation={mutation} onSubmit={() => mutation.mutate({ scheduledAt, durationMinutes, location, rejectsOverlap: true })} />
+        <SubmitFooter
+          label={t('common.save')}
+          mutation={mutation}
+          onSubmit={() =>
+            mutation.mutate({ scheduledAt, durationMinutes, location, rejectsOverlap: true })
+          }
+        />
       }
     >
       <RowGroup>
         <InstantRows value={scheduledAt} onChange={setScheduledAt} />
         <DurationRow value={durationMinutes} onChange={setDurationMinutes} />
       </RowGroup>
-      <TextField label={t('talks.location')} maxLength={MAX_TITLE_LENGTH} value={location} onChangeText={setLocation} />
-      {current && <Button variant="danger" size="small" label={t('talks.removeTime')} onPress={() => mutation.mutate({ scheduledAt: null })} />}
+      <TextField
+        label={t('talks.location')}
+        maxLength={MAX_TITLE_LENGTH}
+        value={location}
+        onChangeText={setLocation}
+      />
+      {current && (
+        <Button
+          variant="danger"
+          size="small"
+          label={t('talks.removeTime')}
+          onPress={() => mutation.mutate({ scheduledAt: null })}
+        />
+      )}
     </Sheet>
   );
 }

@@ -36,5 +36,12 @@ export function TimeSlotList({ query, emptyState, renderRow }: TimeSlotListProps
     return <Section title={upperFirst(formatPattern(startsAt, 'EEEE d MMMM'))}>{row}</Section>;
   }
 
-  return <QueryList query={query} items={query.data} renderItem={renderTimeSlot} emptyState={emptyState} />;
+  return (
+    <QueryList
+      query={query}
+      items={query.data}
+      renderItem={renderTimeSlot}
+      emptyState={emptyState}
+    />
+  );
 }

@@ -32,7 +32,11 @@ export function TimeSlotOfferSheet({ groupId, onClose }: TimeSlotOfferSheetProps
   const [endTime, setEndTime] = useState('16:00');
   const [durationMinutes, setDurationMinutes] = useState(DEFAULT_TALK_DURATION_MINUTES);
   const [location, setLocation] = useState('');
-  const startTimes = listTimeSlotStarts(toSchoolInstant(date, startTime), toSchoolInstant(date, endTime), durationMinutes);
+  const startTimes = listTimeSlotStarts(
+    toSchoolInstant(date, startTime),
+    toSchoolInstant(date, endTime),
+    durationMinutes
+  );
   const batch = { id, groupId, startTimes, durationMinutes, location };
 
   return (
@@ -51,8 +55,19 @@ export function TimeSlotOfferSheet({ groupId, onClose }: TimeSlotOfferSheetProps
     >
       <RowGroup>
         <DateTimeRow title={t('instant.date')} mode="date" value={date} onChange={setDate} />
-        <DateTimeRow title={t('timeSlots.from')} mode="time" value={startTime} onChange={setStartTime} />
-        <DateTimeRow title={t('timeSlots.until')} mode="time" value={endTime} onChange={setEndTime} errorMessage={startTimes.length === 0 ? t('timeSlots.periodTooShort') : undefined} />
+        <DateTimeRow
+          title={t('timeSlots.from')}
+          mode="time"
+          value={startTime}
+          onChange={setStartTime}
+        />
+        <DateTimeRow
+          title={t('timeSlots.until')}
+          mode="time"
+          value={endTime}
+          onChange={setEndTime}
+          errorMessage={startTimes.length === 0 ? t('timeSlots.periodTooShort') : undefined}
+        />
         <DurationRow value={durationMinutes} onChange={setDurationMinutes} />
       </RowGroup>
       <View className="flex-row flex-wrap gap-1.5">
@@ -60,7 +75,12 @@ export function TimeSlotOfferSheet({ groupId, onClose }: TimeSlotOfferSheetProps
           <Tag key={startsAt} tone="accent" label={formatPattern(startsAt, 'HH:mm')} />
         ))}
       </View>
-      <TextField label={t('talks.location')} maxLength={MAX_TITLE_LENGTH} value={location} onChangeText={setLocation} />
+      <TextField
+        label={t('talks.location')}
+        maxLength={MAX_TITLE_LENGTH}
+        value={location}
+        onChangeText={setLocation}
+      />
     </Sheet>
   );
 }

@@ -20,7 +20,11 @@ import { ListRow } from '../../components/ui/ListRow';
 import { MenuButton } from '../../components/ui/MenuButton';
 import { useOpenScreen } from '../../hooks/navigation';
 import { useScope } from '../../hooks/scope';
-import { useCancelBooking, useDeleteTimeSlotMutation, useTimeSlotsQuery } from '../../hooks/timeSlots';
+import {
+  useCancelBooking,
+  useDeleteTimeSlotMutation,
+  useTimeSlotsQuery,
+} from '../../hooks/timeSlots';
 
 export function TimeSlotsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -34,11 +38,28 @@ export function TimeSlotsScreen(): ReactElement {
 
   function listActions({ id, booking }: TimeSlot): SheetAction[] {
     if (!booking) {
-      return [{ label: t('timeSlots.remove'), icon: Trash, tone: 'danger', onPress: () => deleteTimeSlot(id) }];
+      return [
+        {
+          label: t('timeSlots.remove'),
+          icon: Trash,
+          tone: 'danger',
+          onPress: () => deleteTimeSlot(id),
+        },
+      ];
     }
     return [
-      { label: t('timeSlots.openTalk'), icon: CalendarHeart, tone: 'accent', onPress: () => openScreen('DevelopmentTalks', { selectedId: booking.talkId }) },
-      { label: t('timeSlots.cancel'), icon: CalendarX, tone: 'danger', onPress: () => cancelBooking(id) },
+      {
+        label: t('timeSlots.openTalk'),
+        icon: CalendarHeart,
+        tone: 'accent',
+        onPress: () => openScreen('DevelopmentTalks', { selectedId: booking.talkId }),
+      },
+      {
+        label: t('timeSlots.cancel'),
+        icon: CalendarX,
+        tone: 'danger',
+        onPress: () => cancelBooking(id),
+      },
     ];
   }
 
@@ -48,7 +69,13 @@ export function TimeSlotsScreen(): ReactElement {
       <ListRow
         title={`${title} · ${booking?.studentName ?? t('timeSlots.free')}`}
         subtitle={subtitle}
-        leading={booking ? <Avatar name={booking.studentName} /> : <IconTile icon={CalendarClock} tone="muted" />}
+        leading={
+          booking ? (
+            <Avatar name={booking.studentName} />
+          ) : (
+            <IconTile icon={CalendarClock} tone="muted" />
+          )
+        }
         trailing={<MenuButton title={title} actions={listActions(timeSlot)} />}
       >
         {booking && (
@@ -75,7 +102,9 @@ export function TimeSlotsScreen(): ReactElement {
         }}
       />
       {group && <CreateButton {...offerAction} />}
-      {group && isOfferOpen && <TimeSlotOfferSheet groupId={group.id} onClose={() => setIsOfferOpen(false)} />}
+      {group && isOfferOpen && (
+        <TimeSlotOfferSheet groupId={group.id} onClose={() => setIsOfferOpen(false)} />
+      )}
     </View>
   );
 }

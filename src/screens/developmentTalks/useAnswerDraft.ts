@@ -31,8 +31,12 @@ export function useAnswerDraft(talkId: string, questionId: string): AnswerDraft 
   const { sync, queueRunner } = useUserRuntime();
   const scope = use(RequestScopeContext)!;
   const id = `${talkId}_${questionId}`;
-  const pendingRecord = usePendingRecords<AnswerValues>('talkAnswer').find(record => record.id === id);
-  const storedDraft = useStore(sync.drafts.store, state => state.items.find(draft => draft.id === id)) as Draft<AnswerValues> | undefined;
+  const pendingRecord = usePendingRecords<AnswerValues>('talkAnswer').find(
+    record => record.id === id
+  );
+  const storedDraft = useStore(sync.drafts.store, state =>
+    state.items.find(draft => draft.id === id)
+  ) as Draft<AnswerValues> | undefined;
   const scheduleFlush = useMemo(() => debounce(queueRunner.flush, SEND_DELAY_MS), [queueRunner]);
 
   async function saveText(text: string): Promise<void> {
@@ -51,7 +55,9 @@ export function useAnswerDraft(talkId: string, questionId: string): AnswerDraft 
     };
     if (text.length > MAX_TALK_ANSWER_LENGTH) return saveDraft(sync, draft);
     const path = `${TALKS_PATH}/${talkId}/answers/${questionId}`;
-    await submitDraft(sync, draft, { buildRequest: () => ({ method: 'put', path, body: { text } }) });
+    await submitDraft(sync, draft, {
+      buildRequest: () => ({ method: 'put', path, body: { text } }),
+    });
     scheduleFlush();
   }
 

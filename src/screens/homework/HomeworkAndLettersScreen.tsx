@@ -15,7 +15,9 @@ import { WeeklyLetterDetail } from '../../components/weeklyLetters/WeeklyLetterD
 import { WeeklyLetterList } from '../../components/weeklyLetters/WeeklyLetterList';
 import type { ScreenProps } from '../../types/navigation';
 
-export function HomeworkAndLettersScreen({ route }: ScreenProps<'HomeworkAndLetters'>): ReactElement {
+export function HomeworkAndLettersScreen({
+  route,
+}: ScreenProps<'HomeworkAndLetters'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { selectedId, section = 'homework' } = route.params ?? {};
@@ -23,7 +25,11 @@ export function HomeworkAndLettersScreen({ route }: ScreenProps<'HomeworkAndLett
   const kind = showsLetters ? 'weeklyLetters' : 'homework';
 
   function renderDetail(id: string): ReactElement {
-    return showsLetters ? <WeeklyLetterDetail key={id} letterId={id} /> : <HomeworkDetail key={id} homeworkId={id} />;
+    return showsLetters ? (
+      <WeeklyLetterDetail key={id} letterId={id} />
+    ) : (
+      <HomeworkDetail key={id} homeworkId={id} />
+    );
   }
 
   function selectSection(newSection: typeof section): void {
@@ -33,7 +39,11 @@ export function HomeworkAndLettersScreen({ route }: ScreenProps<'HomeworkAndLett
   return (
     <SplitView
       detail={selectedId && renderDetail(selectedId)}
-      placeholder={{ icon: showsLetters ? Mail : NotebookPen, title: t(`${kind}.select`), message: t(`${kind}.selectMessage`) }}
+      placeholder={{
+        icon: showsLetters ? Mail : NotebookPen,
+        title: t(`${kind}.select`),
+        message: t(`${kind}.selectMessage`),
+      }}
     >
       <ScreenHeader title={t('homework.withLetters')} />
       <ChildSwitcher />
@@ -47,7 +57,11 @@ export function HomeworkAndLettersScreen({ route }: ScreenProps<'HomeworkAndLett
           ]}
         />
       </View>
-      {showsLetters ? <WeeklyLetterList selectedId={selectedId} /> : <HomeworkList selectedId={selectedId} />}
+      {showsLetters ? (
+        <WeeklyLetterList selectedId={selectedId} />
+      ) : (
+        <HomeworkList selectedId={selectedId} />
+      )}
     </SplitView>
   );
 }

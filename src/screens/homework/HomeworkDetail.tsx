@@ -48,11 +48,20 @@ export function HomeworkDetail({ homeworkId }: { homeworkId: string }): ReactEle
   const { cache } = useUserRuntime();
   const query = useHomeworkQuery(homeworkId);
   const homework = query.data;
-  const byline = compact([homework?.authorName, homework?.groupName, homework?.editedAt && t('common.edited')]);
+  const byline = compact([
+    homework?.authorName,
+    homework?.groupName,
+    homework?.editedAt && t('common.edited'),
+  ]);
   return (
     <>
-      <DetailHeader title={homework?.title ?? t('draftKinds.homework')} subtitle={byline.join(' · ')}>
-        {homework && <GroupMaterialMenu kind="homework" recordId={homeworkId} title={homework.title} />}
+      <DetailHeader
+        title={homework?.title ?? t('draftKinds.homework')}
+        subtitle={byline.join(' · ')}
+      >
+        {homework && (
+          <GroupMaterialMenu kind="homework" recordId={homeworkId} title={homework.title} />
+        )}
       </DetailHeader>
       <ScrollContent onRefresh={cache.invalidatePaths}>
         {homework ? <HomeworkContent homework={homework} /> : <QueryFallback query={query} />}

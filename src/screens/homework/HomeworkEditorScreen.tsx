@@ -56,7 +56,8 @@ function HomeworkEditor({ recordId, homework }: HomeworkEditorProps): ReactEleme
         title: homework?.title ?? '',
         subject: homework?.subject ?? '',
         body: homework?.body ?? createRichText(''),
-        dueDate: homework?.dueDate ?? addDaysToDate(toSchoolDate(new Date()), DEFAULT_DAYS_UNTIL_DUE),
+        dueDate:
+          homework?.dueDate ?? addDaysToDate(toSchoolDate(new Date()), DEFAULT_DAYS_UNTIL_DUE),
       },
     },
   });
@@ -80,12 +81,24 @@ function HomeworkEditor({ recordId, homework }: HomeworkEditorProps): ReactEleme
     <EditorScreen
       editor={editor}
       title={t(homework ? 'homework.edit' : 'homework.new')}
-      footer={<Button icon={Send} label={t(homework ? 'common.saveChanges' : 'common.publish')} onPress={submitHomework} className="grow" />}
+      footer={
+        <Button
+          icon={Send}
+          label={t(homework ? 'common.saveChanges' : 'common.publish')}
+          onPress={submitHomework}
+          className="grow"
+        />
+      }
     >
       <GroupField control={control} />
       <Card className="px-3.5 pt-1">
         <FormTextField control={control} name="title" label={t('common.title')} variant="title" />
-        <RichTextField editor={editor} name="body" label={t('common.text')} placeholder={t('homework.bodyPlaceholder')} />
+        <RichTextField
+          editor={editor}
+          name="body"
+          label={t('common.text')}
+          placeholder={t('homework.bodyPlaceholder')}
+        />
       </Card>
       <AttachmentField picker={picker} />
       <Card>
@@ -93,7 +106,13 @@ function HomeworkEditor({ recordId, homework }: HomeworkEditorProps): ReactEleme
           control={control}
           name="dueDate"
           render={({ field, fieldState }) => (
-            <DateTimeRow title={t('homework.dueDate')} mode="date" value={field.value} onChange={field.onChange} errorMessage={fieldState.error?.message} />
+            <DateTimeRow
+              title={t('homework.dueDate')}
+              mode="date"
+              value={field.value}
+              onChange={field.onChange}
+              errorMessage={fieldState.error?.message}
+            />
           )}
         />
       </Card>
@@ -106,6 +125,7 @@ export function HomeworkEditorScreen({ route }: ScreenProps<'HomeworkEditor'>): 
   const { t } = useTranslation();
   const { recordId, needsRemoteRecord } = useEditorRecord(route.params);
   const query = useHomeworkQuery(recordId, needsRemoteRecord);
-  if (needsRemoteRecord && !query.data) return <EditorFallback title={t('homework.edit')} query={query} />;
+  if (needsRemoteRecord && !query.data)
+    return <EditorFallback title={t('homework.edit')} query={query} />;
   return <HomeworkEditor recordId={recordId} homework={query.data} />;
 }

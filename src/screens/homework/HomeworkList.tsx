@@ -70,9 +70,16 @@ export function HomeworkList({ selectedId }: { selectedId: string | undefined })
       <>
         {startsWeek && <WeekHeading date={dueDate} />}
         {deletedAt ? (
-          <HomeworkRow homework={homework} trailing={<RestoreButton kind="homework" recordId={id} />} />
+          <HomeworkRow
+            homework={homework}
+            trailing={<RestoreButton kind="homework" recordId={id} />}
+          />
         ) : (
-          <HomeworkRow homework={homework} isSelected={id === selectedId} onPress={() => selectId(id)} />
+          <HomeworkRow
+            homework={homework}
+            isSelected={id === selectedId}
+            onPress={() => selectId(id)}
+          />
         )}
       </>
     );
@@ -80,7 +87,11 @@ export function HomeworkList({ selectedId }: { selectedId: string | undefined })
 
   return (
     <>
-      <ViewChips options={views.map(value => ({ value, label: t(`homework.views.${value}`) }))} value={view} onChange={setView} />
+      <ViewChips
+        options={views.map(value => ({ value, label: t(`homework.views.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
       <QueryList
         query={query}
         items={items}

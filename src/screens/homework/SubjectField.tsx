@@ -7,7 +7,13 @@ import { Chip } from '../../components/ui/Chip';
 import { ChipRow } from '../../components/ui/ChipRow';
 import { FormTextField } from '../../components/ui/FormTextField';
 
-const SUGGESTED_SUBJECTS = ['swedish', 'mathematics', 'english', 'science', 'socialStudies'] as const;
+const SUGGESTED_SUBJECTS = [
+  'swedish',
+  'mathematics',
+  'english',
+  'science',
+  'socialStudies',
+] as const;
 
 /** Free text, with the most common subjects one tap away. */
 export function SubjectField({ form }: { form: UseFormReturn<HomeworkForm> }): ReactElement {
@@ -19,7 +25,12 @@ export function SubjectField({ form }: { form: UseFormReturn<HomeworkForm> }): R
       <FormTextField control={form.control} name="subject" label={t('homework.subject')} />
       <ChipRow>
         {suggestions.map(name => (
-          <Chip key={name} label={name} isSelected={name === subject} onPress={() => form.setValue('subject', name)} />
+          <Chip
+            key={name}
+            label={name}
+            isSelected={name === subject}
+            onPress={() => form.setValue('subject', name)}
+          />
         ))}
       </ChipRow>
     </>

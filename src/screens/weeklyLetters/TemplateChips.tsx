@@ -15,7 +15,11 @@ interface TemplateChipsProps {
 }
 
 /** Offers the content that the letter can start from. */
-export function TemplateChips({ control, appliedSources, onApply }: TemplateChipsProps): ReactElement | null {
+export function TemplateChips({
+  control,
+  appliedSources,
+  onApply,
+}: TemplateChipsProps): ReactElement | null {
   const { t } = useTranslation();
   const [groupId, year, week] = useWatch({ control, name: ['groupId', 'year', 'week'] });
   const { data = [] } = useWeeklyLetterTemplatesQuery({ groupId, year, week });
@@ -27,7 +31,13 @@ export function TemplateChips({ control, appliedSources, onApply }: TemplateChip
         {t('weeklyLetters.startFrom')}
       </AppText>
       {templates.map(template => (
-        <Chip key={template.source} role="button" isSelected label={t(`weeklyLetters.templates.${template.source}`)} onPress={() => onApply(template)} />
+        <Chip
+          key={template.source}
+          role="button"
+          isSelected
+          label={t(`weeklyLetters.templates.${template.source}`)}
+          onPress={() => onApply(template)}
+        />
       ))}
     </View>
   );

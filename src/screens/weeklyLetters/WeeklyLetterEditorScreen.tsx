@@ -55,7 +55,13 @@ function WeeklyLetterEditor({ recordId, letter }: WeeklyLetterEditorProps): Reac
 
   const footer = (
     <>
-      {!isVisible && <Button variant="outline" label={t('common.saveDraft')} onPress={() => submitLetter('draft')} />}
+      {!isVisible && (
+        <Button
+          variant="outline"
+          label={t('common.saveDraft')}
+          onPress={() => submitLetter('draft')}
+        />
+      )}
       <Button
         icon={isDeferred ? Clock : Send}
         label={isVisible ? t('common.saveChanges') : publishLabel}
@@ -66,10 +72,16 @@ function WeeklyLetterEditor({ recordId, letter }: WeeklyLetterEditorProps): Reac
   );
 
   return (
-    <EditorScreen editor={editor} title={t(letter ? 'weeklyLetters.edit' : 'weeklyLetters.new')} footer={footer}>
+    <EditorScreen
+      editor={editor}
+      title={t(letter ? 'weeklyLetters.edit' : 'weeklyLetters.new')}
+      footer={footer}
+    >
       <GroupField control={control} />
       <WeekField form={editor.form} />
-      {!isVisible && <TemplateChips control={control} appliedSources={appliedSources} onApply={applyTemplate} />}
+      {!isVisible && (
+        <TemplateChips control={control} appliedSources={appliedSources} onApply={applyTemplate} />
+      )}
       <Card className="px-3.5 pt-1">
         <FormTextField control={control} name="title" label={t('common.title')} variant="title" />
         <RichTextField
@@ -87,7 +99,12 @@ function WeeklyLetterEditor({ recordId, letter }: WeeklyLetterEditorProps): Reac
           control={control}
           name="reminders"
           render={({ field }) => (
-            <TextListField texts={field.value} onChange={field.onChange} itemLabel={t('weeklyLetters.reminder')} addLabel={t('weeklyLetters.addReminder')} />
+            <TextListField
+              texts={field.value}
+              onChange={field.onChange}
+              itemLabel={t('weeklyLetters.reminder')}
+              addLabel={t('weeklyLetters.addReminder')}
+            />
           )}
         />
       </Section>
@@ -96,10 +113,13 @@ function WeeklyLetterEditor({ recordId, letter }: WeeklyLetterEditorProps): Reac
   );
 }
 
-export function WeeklyLetterEditorScreen({ route }: ScreenProps<'WeeklyLetterEditor'>): ReactElement {
+export function WeeklyLetterEditorScreen({
+  route,
+}: ScreenProps<'WeeklyLetterEditor'>): ReactElement {
   const { t } = useTranslation();
   const { recordId, needsRemoteRecord } = useEditorRecord(route.params);
   const query = useWeeklyLetterQuery(recordId, needsRemoteRecord);
-  if (needsRemoteRecord && !query.data) return <EditorFallback title={t('weeklyLetters.edit')} query={query} />;
+  if (needsRemoteRecord && !query.data)
+    return <EditorFallback title={t('weeklyLetters.edit')} query={query} />;
   return <WeeklyLetterEditor recordId={recordId} letter={query.data} />;
 }

@@ -16,7 +16,11 @@ export function WeeklyLettersScreen({ route }: ScreenProps<'WeeklyLetters'>): Re
   return (
     <SplitView
       detail={selectedId && <WeeklyLetterDetail key={selectedId} letterId={selectedId} />}
-      placeholder={{ icon: Mail, title: t('weeklyLetters.select'), message: t('weeklyLetters.selectMessage') }}
+      placeholder={{
+        icon: Mail,
+        title: t('weeklyLetters.select'),
+        message: t('weeklyLetters.selectMessage'),
+      }}
     >
       <ScreenHeader title={t('weeklyLetters.title')} subtitle={group?.name ?? child?.displayName} />
       <WeeklyLetterList selectedId={selectedId} />

@@ -1,7 +1,12 @@
 import type { PublicationStatus } from '@kvist/contract/common';
 import { createRichText } from '@kvist/contract/richText';
 import { toSchoolDate } from '@kvist/contract/time';
-import { hasWeeklyLetterContent, weeklyLetterFormSchema, type WeeklyLetter, type WeeklyLetterForm } from '@kvist/contract/weeklyLetters';
+import {
+  hasWeeklyLetterContent,
+  weeklyLetterFormSchema,
+  type WeeklyLetter,
+  type WeeklyLetterForm,
+} from '@kvist/contract/weeklyLetters';
 import { getIsoWeek } from '@kvist/contract/weeks';
 import { useNavigation } from '@react-navigation/native';
 import { isFuture } from 'date-fns/isFuture';
@@ -29,10 +34,20 @@ export function isPublicationDeferred(publishAt: string | null): boolean {
 
 function createEmptyValues(groupId: string): WeeklyLetterForm {
   const isoWeek = getIsoWeek(toSchoolDate(new Date()));
-  return { ...isoWeek, groupId, title: '', body: createRichText(''), reminders: [], publishAt: null };
+  return {
+    ...isoWeek,
+    groupId,
+    title: '',
+    body: createRichText(''),
+    reminders: [],
+    publishAt: null,
+  };
 }
 
-export function useWeeklyLetterEditor(recordId: string, letter: WeeklyLetter | undefined): WeeklyLetterEditorActions {
+export function useWeeklyLetterEditor(
+  recordId: string,
+  letter: WeeklyLetter | undefined
+): WeeklyLetterEditorActions {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -73,14 +88,17 @@ export function useWeeklyLetterEditor(recordId: string, letter: WeeklyLetter | u
       },
       confirmSubmit({ values, attachments }) {
         if (!hasWeeklyLetterContent(values, attachments.length)) {
-          showError(new AppError('empty_content', 'The letter has no text, reminders or attachments'));
+          showError(
+            new AppError('empty_content', 'The letter has no text, reminders or attachments')
+          );
           return false;
         }
         return status === 'draft' || confirmUntaggedPhotos(attachments, getAudience(values));
       },
     });
     if (!isQueued) return;
-    const isScheduled = status === 'published' && isPublicationDeferred(editor.form.getValues('publishAt'));
+    const isScheduled =
+      status === 'published' && isPublicationDeferred(editor.form.getValues('publishAt'));
     const message = t(`weeklyLetters.queued.${isScheduled ? 'scheduled' : status}`);
     showSuccess(isOnline ? message : t('drafts.queuedOfflineToast'));
     navigation.goBack();

@@ -2,7 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import { CHILD_GUARDIANS, GROUP_ADULTS, GROUP_STAFF } from './actorGroups';
 import { getBody, listIds } from '../../support/actors';
-import { buildTalk, buildTimeSlotBatch, getFutureTime, insertTalk, insertTimeSlots, putAnswer, putBooking, updateTalk } from '../../support/factories/developmentTalks';
+import {
+  buildTalk,
+  buildTimeSlotBatch,
+  getFutureTime,
+  insertTalk,
+  insertTimeSlots,
+  putAnswer,
+  putBooking,
+  updateTalk,
+} from '../../support/factories/developmentTalks';
 
 const PARTICIPANTS = [...GROUP_STAFF, ...CHILD_GUARDIANS];
 const SCHOOL_FAMILY = ['student', 'studentGuardian'];
@@ -55,14 +64,26 @@ function createAnswerCase(allowed, insertRecord) {
 export const CASES = [
   createCase('get', '/feed', PARTICIPANTS, insertScheduledTalk),
   createCase('get', '/development-talks', PARTICIPANTS, insertScheduledTalk),
-  createCase('get', '/development-talks/{id}', ['schoolTeacher', ...SCHOOL_FAMILY], insertSchoolTalk),
+  createCase(
+    'get',
+    '/development-talks/{id}',
+    ['schoolTeacher', ...SCHOOL_FAMILY],
+    insertSchoolTalk
+  ),
   ...['', '/export', '/log-entries', '/calendar'].map(suffix =>
     createCase('get', `/development-talks/{id}${suffix}`, PARTICIPANTS, insertScheduledTalk)
   ),
-  createCase('patch', '/development-talks/{id}', GROUP_STAFF, insertScheduledTalk, { version: 2, summary: 'Bra' }),
+  createCase('patch', '/development-talks/{id}', GROUP_STAFF, insertScheduledTalk, {
+    version: 2,
+    summary: 'Bra',
+  }),
   createCase('delete', '/development-talks/{id}', GROUP_STAFF, insertScheduledTalk),
   createPostCase('/development-talks', ({ child }) => buildTalk(child)),
-  createPostCase('/development-talks/batch', ({ child }) => ({ id: randomUUID(), studentIds: [child.id], questions: [] })),
+  createPostCase('/development-talks/batch', ({ child }) => ({
+    id: randomUUID(),
+    studentIds: [child.id],
+    questions: [],
+  })),
   createAnswerCase(CHILD_GUARDIANS, insertScheduledTalk),
   createAnswerCase(SCHOOL_FAMILY, insertSchoolTalk),
 
@@ -70,7 +91,9 @@ export const CASES = [
   createCase('get', '/time-slots', GROUP_STAFF, insertBookedSlot),
   createCase('delete', '/time-slots/{id}', GROUP_STAFF, insertFreeSlot),
   createCase('delete', '/time-slots/{id}/booking', [...GROUP_STAFF, 'guardian'], insertBookedSlot),
-  createPostCase('/time-slots/batch', async fixture => buildTimeSlotBatch(fixture.groupIds.group, [await getUnusedTime(fixture)])),
+  createPostCase('/time-slots/batch', async fixture =>
+    buildTimeSlotBatch(fixture.groupIds.group, [await getUnusedTime(fixture)])
+  ),
   {
     route: 'PUT /development-talks/{id}/booking',
     allowed: CHILD_GUARDIANS,

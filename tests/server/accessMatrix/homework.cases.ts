@@ -16,7 +16,10 @@ export const CASES = [
   ...['/feed', '/homework'].map(path => ({
     route: `GET ${path}`,
     allowed: READERS,
-    prepare: async fixture => ({ secret: (await insertHomework(fixture)).id, send: actor => actor.get(path) }),
+    prepare: async fixture => ({
+      secret: (await insertHomework(fixture)).id,
+      send: actor => actor.get(path),
+    }),
   })),
   {
     route: 'POST /homework',

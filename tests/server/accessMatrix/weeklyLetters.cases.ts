@@ -1,6 +1,10 @@
 import { GROUP_ADULTS, GROUP_GUARDIANS, GROUP_STAFF } from './actorGroups';
 import { insertPhoto } from '../../support/factories/media';
-import { buildWeeklyLetter, getRelativeWeek, insertWeeklyLetter } from '../../support/factories/weeklyLetters';
+import {
+  buildWeeklyLetter,
+  getRelativeWeek,
+  insertWeeklyLetter,
+} from '../../support/factories/weeklyLetters';
 
 function createLetterCase(method, suffix, allowed, body?) {
   async function prepare(fixture) {
@@ -19,8 +23,10 @@ function createListCase(path, allowed, insertLetter, query = {}) {
 }
 
 const insertDraft = fixture => insertWeeklyLetter(fixture, { status: 'draft' });
-const insertScheduled = fixture => insertWeeklyLetter(fixture, { publishAt: '2100-01-01T00:00:00Z' });
-const insertForClass = fixture => insertWeeklyLetter(fixture, { groupId: fixture.groupIds.class }, fixture.schoolTeacher);
+const insertScheduled = fixture =>
+  insertWeeklyLetter(fixture, { publishAt: '2100-01-01T00:00:00Z' });
+const insertForClass = fixture =>
+  insertWeeklyLetter(fixture, { groupId: fixture.groupIds.class }, fixture.schoolTeacher);
 
 async function insertDeleted(fixture) {
   const letter = await insertWeeklyLetter(fixture);
@@ -34,17 +40,24 @@ export const CASES = [
   createListCase('/weekly-letters', GROUP_STAFF, insertDraft),
   createListCase('/weekly-letters', GROUP_STAFF, insertScheduled),
   createListCase('/weekly-letters', GROUP_STAFF, insertDeleted, { status: 'deleted' }),
-  createListCase('/weekly-letters', ['schoolTeacher', 'student', 'studentGuardian', 'classmate', 'classmateGuardian'], insertForClass),
+  createListCase(
+    '/weekly-letters',
+    ['schoolTeacher', 'student', 'studentGuardian', 'classmate', 'classmateGuardian'],
+    insertForClass
+  ),
   {
     route: 'POST /weekly-letters',
     allowed: GROUP_STAFF,
-    prepare: fixture => ({ send: actor => actor.post('/weekly-letters', buildWeeklyLetter(fixture)) }),
+    prepare: fixture => ({
+      send: actor => actor.post('/weekly-letters', buildWeeklyLetter(fixture)),
+    }),
   },
   {
     route: 'GET /weekly-letter-templates',
     allowed: GROUP_STAFF,
     prepare: ({ groupIds }) => ({
-      send: actor => actor.get('/weekly-letter-templates', { groupId: groupIds.group, ...getRelativeWeek(0) }),
+      send: actor =>
+        actor.get('/weekly-letter-templates', { groupId: groupIds.group, ...getRelativeWeek(0) }),
     }),
   },
   {

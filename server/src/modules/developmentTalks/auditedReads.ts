@@ -26,13 +26,19 @@ async function recordTalkRead(context: RequestContext, talkId: string): Promise<
   if (recentEvents.length === 0) await recordAuditEvent(context, READ_ACTION, talkId);
 }
 
-export async function readDevelopmentTalk(context: RequestContext, id: string): Promise<DevelopmentTalk> {
+export async function readDevelopmentTalk(
+  context: RequestContext,
+  id: string
+): Promise<DevelopmentTalk> {
   const talk = await getDevelopmentTalk(context, id);
   await recordTalkRead(context, id);
   return talk;
 }
 
-export async function exportDevelopmentTalk(context: RequestContext, id: string): Promise<DevelopmentTalkExport> {
+export async function exportDevelopmentTalk(
+  context: RequestContext,
+  id: string
+): Promise<DevelopmentTalkExport> {
   const talk = await getDevelopmentTalk(toTalkExportContext(context), id);
   const logEntries = await listTalkLogEntries(toPortfolioContext(context, talk.studentId), id);
   await recordAuditEvent(context, 'developmentTalk.export', id);

@@ -12,7 +12,10 @@ import { NotFoundError } from '../../http/errors';
 import { selectLogEntries } from '../learningLog/queries';
 
 /** Selecting an entry for a talk gives nobody access to it: the log's own read filter decides. */
-export async function listTalkLogEntries(context: RequestContext, talkId: string): Promise<LogEntry[]> {
+export async function listTalkLogEntries(
+  context: RequestContext,
+  talkId: string
+): Promise<LogEntry[]> {
   if (!(await isRecordReadable(context, developmentTalkAccess, talkId))) {
     throw new NotFoundError('id', talkId);
   }
@@ -41,5 +44,7 @@ export async function replaceTalkLogEntries(
 
   await db('developmentTalkLogEntries').where({ talkId }).delete();
   if (logEntryIds.length === 0) return;
-  await db('developmentTalkLogEntries').insert(logEntryIds.map(logEntryId => ({ talkId, logEntryId })));
+  await db('developmentTalkLogEntries').insert(
+    logEntryIds.map(logEntryId => ({ talkId, logEntryId }))
+  );
 }

@@ -11,7 +11,10 @@ async function findFamilyAudience(
   dependencies: Dependencies,
   id: string
 ): Promise<NotificationAudience | undefined> {
-  const talk = await dependencies.db('developmentTalks').where({ id }).first('schoolId', 'studentId');
+  const talk = await dependencies
+    .db('developmentTalks')
+    .where({ id })
+    .first('schoolId', 'studentId');
   if (!talk) return undefined;
   const { schoolId, studentId } = talk;
   const recipients = await listChildRecipients(dependencies, {

@@ -21,8 +21,10 @@ import { buildKeysetFilter, toPage } from '../../db/pagination';
 import { buildSql, joinFilters, queryRows } from '../../db/query';
 import { NotFoundError } from '../../http/errors';
 
-export interface DevelopmentTalkRow
-  extends Pick<DevelopmentTalk, 'id' | 'studentId' | 'teacherId' | 'status' | 'questions' | 'summary' | 'goals' | 'version'> {
+export interface DevelopmentTalkRow extends Pick<
+  DevelopmentTalk,
+  'id' | 'studentId' | 'teacherId' | 'status' | 'questions' | 'summary' | 'goals' | 'version'
+> {
   /** The time that staff set. */
   scheduledAt: string | null;
   durationMinutes: number;

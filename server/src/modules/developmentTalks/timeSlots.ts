@@ -1,4 +1,8 @@
-import { MAX_TIME_SLOT_BATCH_SIZE, type TimeSlot, type TimeSlotBatch } from '@kvist/contract/timeSlots';
+import {
+  MAX_TIME_SLOT_BATCH_SIZE,
+  type TimeSlot,
+  type TimeSlotBatch,
+} from '@kvist/contract/timeSlots';
 import { addMinutes } from 'date-fns/addMinutes';
 import { isAfter } from 'date-fns/isAfter';
 import type { Knex } from 'knex';
@@ -43,7 +47,10 @@ export async function requireNoOverlappingTalk(
     .whereRaw("scheduled_at + duration_minutes * interval '1 minute' > ?", [scheduledAt])
     .first('id');
   if (otherTalk) {
-    throw new ConflictError('talk_time_taken', `scheduledAt (${scheduledAt}) overlaps another talk`);
+    throw new ConflictError(
+      'talk_time_taken',
+      `scheduledAt (${scheduledAt}) overlaps another talk`
+    );
   }
 }
 

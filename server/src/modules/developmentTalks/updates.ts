@@ -88,7 +88,8 @@ async function applyTalkUpdate(
   if (logEntryIds) await replaceTalkLogEntries(transaction, row, logEntryIds);
 
   const hasTimeChanged = !isSameInstant(talk.scheduledAt ?? 0, row.scheduledAt ?? 0);
-  if (hasTimeChanged && !hasBeenHeld(talk)) await enqueueNotification(transaction, talkScheduled, id);
+  if (hasTimeChanged && !hasBeenHeld(talk))
+    await enqueueNotification(transaction, talkScheduled, id);
   if (isSummaryShared(talk) && !isSummaryShared(row)) {
     await enqueueNotification(transaction, talkSummarized, id);
   }

@@ -29,7 +29,9 @@ function describeAction(
 }
 
 export const developmentTalkHomeSource: HomeSource = {
-  listShortcuts: ({ t }) => [{ ...LINK_STYLE, title: t('talks.shortTitle'), route: { name: 'DevelopmentTalks' } }],
+  listShortcuts: ({ t }) => [
+    { ...LINK_STYLE, title: t('talks.shortTitle'), route: { name: 'DevelopmentTalks' } },
+  ],
 
   listActions(context, feed) {
     const openTalks = feed.developmentTalks.filter(talk => !hasBeenHeld(talk));
@@ -45,6 +47,12 @@ export const developmentTalkHomeSource: HomeSource = {
   listNews: ({ openScreen }, feed) =>
     feed.developmentTalks.filter(hasBeenHeld).map(talk => ({
       sortAt: talk.heldAt ?? talk.createdAt,
-      element: <DevelopmentTalkRow key={talk.id} talk={talk} onPress={() => openScreen('DevelopmentTalks', { selectedId: talk.id })} />,
+      element: (
+        <DevelopmentTalkRow
+          key={talk.id}
+          talk={talk}
+          onPress={() => openScreen('DevelopmentTalks', { selectedId: talk.id })}
+        />
+      ),
     })),
 };

@@ -9,7 +9,14 @@ export const homeworkHomeSource: HomeSource = {
   // Guardians have the screen as a tab.
   listShortcuts: ({ scope: { role }, t }) =>
     role === 'teacher' || role === 'student'
-      ? [{ title: t('homework.withLettersShort'), icon: NotebookPen, tone: 'primary', route: { name: 'HomeworkAndLetters' } }]
+      ? [
+          {
+            title: t('homework.withLettersShort'),
+            icon: NotebookPen,
+            tone: 'primary',
+            route: { name: 'HomeworkAndLetters' },
+          },
+        ]
       : [],
 
   listActions({ scope, t, formatters }, feed) {
@@ -17,7 +24,9 @@ export const homeworkHomeSource: HomeSource = {
     return feed.homework.map(({ id, title, subject, dueDate }) => ({
       ...getSubjectStyle(subject),
       title,
-      subtitle: compact([t('draftKinds.homework'), subject, formatters.formatDay(dueDate)]).join(' · '),
+      subtitle: compact([t('draftKinds.homework'), subject, formatters.formatDay(dueDate)]).join(
+        ' · '
+      ),
       route: { name: 'HomeworkAndLetters', params: { section: 'homework', selectedId: id } },
     }));
   },
@@ -26,7 +35,13 @@ export const homeworkHomeSource: HomeSource = {
     if (!scope.isStaff) return [];
     return feed.homework.map(homework => ({
       sortAt: homework.createdAt,
-      element: <HomeworkRow key={homework.id} homework={homework} onPress={() => openScreen('HomeworkAndLetters', { selectedId: homework.id })} />,
+      element: (
+        <HomeworkRow
+          key={homework.id}
+          homework={homework}
+          onPress={() => openScreen('HomeworkAndLetters', { selectedId: homework.id })}
+        />
+      ),
     }));
   },
 };

@@ -11,7 +11,14 @@ function openLetter({ scope, openScreen }: HomeContext, selectedId: string): voi
 export const weeklyLetterHomeSource: HomeSource = {
   listShortcuts: ({ scope, t }) =>
     scope.school.kind === 'preschool'
-      ? [{ title: t('weeklyLetters.shortTitle'), icon: Mail, tone: 'primary', route: { name: 'WeeklyLetters' } }]
+      ? [
+          {
+            title: t('weeklyLetters.shortTitle'),
+            icon: Mail,
+            tone: 'primary',
+            route: { name: 'WeeklyLetters' },
+          },
+        ]
       : [],
 
   listNews: (context, feed) =>
@@ -19,6 +26,12 @@ export const weeklyLetterHomeSource: HomeSource = {
       .filter((letter, index) => index === 0 || letter.isUnread)
       .map(letter => ({
         sortAt: letter.publishedAt ?? letter.createdAt,
-        element: <WeeklyLetterRow key={letter.id} letter={letter} onPress={() => openLetter(context, letter.id)} />,
+        element: (
+          <WeeklyLetterRow
+            key={letter.id}
+            letter={letter}
+            onPress={() => openLetter(context, letter.id)}
+          />
+        ),
       })),
 };
