@@ -1,5 +1,5 @@
 import { extractPlainText } from '@kvist/contract/richText';
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { getBody, listIds } from '../support/actors';
 import { createFixture } from '../support/app/appServer';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { getBody, listIds } from '../support/actors';
+import { listIds } from '../support/actors';
 import {
   getFutureTime,
   getTalk,

@@ -14,11 +14,11 @@ import {
 import { logEntryPageSchema } from '@kvist/contract/learningLog';
 
 import { saveTalkAnswer } from './answers';
+import { exportDevelopmentTalk, readDevelopmentTalk } from './auditedReads';
 import { createTalkCalendar } from './calendar';
 import { createDevelopmentTalk, createDevelopmentTalkBatch } from './creation';
 import { listTalkLogEntries } from './logEntries';
 import { listDevelopmentTalks } from './queries';
-import { exportDevelopmentTalk, readDevelopmentTalk } from './auditedReads';
 import { registerTimeSlotRoutes } from './timeSlotRoutes';
 import { deleteDevelopmentTalk, updateDevelopmentTalk } from './updates';
 import { DEVELOPMENT_TALK_PERMISSIONS } from '../../access/developmentTalks';
