@@ -10,6 +10,7 @@ import {
   titleSchema,
   versionSchema,
 } from './common';
+import { goalIdsSchema, linkedGoalSchema } from './goals';
 import { attachmentDetailsSchema, childIdsSchema, mediaIdsSchema, mediaSchema } from './media';
 import { richTextInputSchema, richTextSchema } from './richText';
 
@@ -28,6 +29,8 @@ export const blogPostSchema = z
     body: richTextSchema,
     mediaIds: z.array(idSchema),
     media: z.array(mediaSchema),
+    goalIds: z.array(idSchema),
+    goals: z.array(linkedGoalSchema),
     commentCount: z.number(),
     version: z.number(),
     canEdit: z.boolean(),
@@ -39,6 +42,8 @@ export const blogPostSchema = z
     isUnread: z.boolean().optional(),
     /** Staff only. */
     childIds: z.array(idSchema).optional(),
+    /** Staff only. */
+    copyToLogs: z.boolean().optional(),
     /** Staff only. Children in the caller's groups with a guardian who has read the post. */
     readChildCount: z.number().optional(),
     /** Staff only. Children in the caller's groups whom the post was published to. */
@@ -53,6 +58,11 @@ export const blogPostFormSchema = z.object({
   title: titleSchema,
   body: richTextInputSchema,
   childIds: childIdsSchema,
+  /** Puts the published post in the learning logs of `childIds`. */
+  copyToLogs: z.boolean(),
+  goalIds: goalIdsSchema,
+  /** On an edit: repeats the changes in the copies that the logs already have. */
+  applyToCopies: z.boolean().optional(),
 });
 
 export const blogPostCreateSchema = blogPostFormSchema.extend({
@@ -60,6 +70,8 @@ export const blogPostCreateSchema = blogPostFormSchema.extend({
   id: idSchema,
   title: titleSchema.default(''),
   childIds: childIdsSchema.default([]),
+  copyToLogs: z.boolean().default(false),
+  goalIds: goalIdsSchema.default([]),
   mediaIds: mediaIdsSchema.default([]),
   status: publicationStatusSchema.default('published'),
 });

@@ -1,3 +1,72 @@
 import { defineTranslations } from '../defineTranslations';
 
-export const goals = defineTranslations({ sv: {}, en: {} });
+export const goals = defineTranslations({
+  sv: {
+    goals: {
+      title: 'Läroplansmål',
+      choose: 'Välj mål',
+      noneSelected: 'Inga mål valda.',
+      search: 'Sök bland målen',
+      recent: 'Nyligen använda',
+      summaryNotice: 'Målen är korta sammanfattningar av Lpfö 18, inte Skolverkets ordalydelse.',
+      section: 'Avsnitt {{section}}',
+      local: 'Eget mål',
+      empty: 'Inga mål här',
+      emptyMessage: 'Sök på något annat, eller lägg till egna mål.',
+      add: 'Lägg till egna mål',
+      area: 'Område eller ämne',
+      lines: 'Mål, ett per rad',
+      linesHint: 'Klistra gärna in flera rader. Dina kollegor kan också använda målen.',
+      save: 'Spara målen',
+      saved: 'Målen går nu att välja',
+      own: 'Mål som du har lagt till',
+      delete: 'Ta bort {{label}}',
+      deleteQuestion: 'Ta bort målet?',
+      deleteMessage: 'Inlägg som redan har målet behåller det.',
+      limit: 'Välj högst {{maximum}} mål.',
+    },
+    draftKinds: {
+      goals: 'Egna mål',
+    },
+    errors: {
+      goal_not_found: 'Ett av målen gick inte att hitta. Försök igen, eller välj målen på nytt.',
+      too_many_goal_lines: 'Lägg till högst 100 mål åt gången.',
+      goal_line_too_long: 'Ett mål kan ha högst 1 000 tecken.',
+      no_goal_lines: 'Skriv minst ett mål.',
+    },
+  },
+  en: {
+    goals: {
+      title: 'Curriculum goals',
+      choose: 'Choose goals',
+      noneSelected: 'No goals chosen.',
+      search: 'Search the goals',
+      recent: 'Recently used',
+      summaryNotice: 'The goals are short summaries of Lpfö 18, not Skolverket’s wording.',
+      section: 'Section {{section}}',
+      local: 'Local goal',
+      empty: 'No goals here',
+      emptyMessage: 'Search for something else, or add your own goals.',
+      add: 'Add your own goals',
+      area: 'Area or subject',
+      lines: 'Goals, one per line',
+      linesHint: 'You can paste several lines. Your colleagues can use the goals too.',
+      save: 'Save the goals',
+      saved: 'The goals can now be chosen',
+      own: 'Goals that you have added',
+      delete: 'Remove {{label}}',
+      deleteQuestion: 'Remove the goal?',
+      deleteMessage: 'Entries that already have the goal keep it.',
+      limit: 'Choose at most {{maximum}} goals.',
+    },
+    draftKinds: {
+      goals: 'Local goals',
+    },
+    errors: {
+      goal_not_found: 'One of the goals was not found. Try again, or choose the goals anew.',
+      too_many_goal_lines: 'Add at most 100 goals at a time.',
+      goal_line_too_long: 'A goal can have at most 1,000 characters.',
+      no_goal_lines: 'Write at least one goal.',
+    },
+  },
+});

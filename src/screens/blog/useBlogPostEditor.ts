@@ -51,6 +51,9 @@ export function useBlogPostEditor(
         title: post?.title ?? '',
         body: post?.body ?? createRichText(''),
         childIds: post?.childIds ?? [],
+        goalIds: post?.goalIds ?? [],
+        copyToLogs: post?.copyToLogs ?? false,
+        applyToCopies: true,
       },
     },
   });

@@ -1,5 +1,16 @@
-import type { ListParams } from './common';
+import type { CoverageRecordQuery } from '@kvist/contract/learningLog';
+import type { Media } from '@kvist/contract/media';
+
+import type { EditorParams, ListParams } from './common';
 
 export type LearningLogScreenParams = {
+  /** `selectedId` is a child or student. For a guardian or student it can also be an entry. */
   LearningLog: ListParams;
+  LogEntry: { selectedId: string };
+  LogEntryEditor: EditorParams & { ownerUserIds?: string[]; initialMedia?: Media[] };
+  LogApprovals: undefined;
+  CoverageRecords: Pick<CoverageRecordQuery, 'groupId' | 'area' | 'month'> & { areaName: string };
+  Portfolio: { ownerUserId: string; ownerName: string };
+  GoalEditor: EditorParams;
+  ChildModeStart: { childId?: string };
 };

@@ -11,6 +11,7 @@ import type { RequestContext } from '../../context';
 import { buildKeysetFilter, toPage } from '../../db/pagination';
 import { buildSql, joinFilters, queryRows } from '../../db/query';
 import { NotFoundError } from '../../http/errors';
+import { addGoalIds, buildGoalsColumn } from '../goals/recordGoals';
 import { buildAttachmentsColumn } from '../media/queries';
 import { signRecordMedia, type WithUnsignedMedia } from '../media/signedUrls';
 import { getRestoreCutoff } from '../records/deletion';
@@ -29,7 +30,7 @@ function buildRoleColumns(context: RequestContext): Knex.Raw {
   return buildSql(
     db,
     `to_json(array(select id from unnest(blog_posts.child_ids) as id where id = any(:childIds)))
-       as child_ids,
+       as child_ids, copy_to_logs,
      (select count(distinct child_id) from read_receipts
       where record_id = blog_posts.id and child_id = any(:childIds)) as read_child_count,
      (select count(distinct user_id) from active_child_memberships(blog_posts.published_at)
@@ -44,13 +45,13 @@ async function selectBlogPosts(
   filter: Knex.Raw,
   rowLimit: number
 ): Promise<BlogPost[]> {
-  const rows = await queryRows<WithUnsignedMedia<BlogPost>>(
+  const rows = await queryRows<WithUnsignedMedia<Omit<BlogPost, 'goalIds'>>>(
     context.db,
     `select blog_posts.id, blog_posts.group_id, groups.name as group_name,
        author.id as author_id, author.display_name as author_name,
        audience, status, title, body, version,
        blog_posts.created_at, published_at, edited_at, deleted_at,
-       :editFilter as can_edit, :attachmentsColumn as media, :roleColumns,
+       :editFilter as can_edit, :attachmentsColumn as media, :goalsColumn as goals, :roleColumns,
        (select count(*) from comments
         where comments.parent_id = blog_posts.id and :commentFilter) as comment_count
      from (
@@ -64,12 +65,13 @@ async function selectBlogPosts(
       rowLimit,
       editFilter: blogPostAccess.buildEditFilter(context),
       attachmentsColumn: buildAttachmentsColumn(context, 'blog_posts.id'),
+      goalsColumn: buildGoalsColumn(context.db, 'blog_posts.id'),
       roleColumns: buildRoleColumns(context),
       commentFilter: buildCommentFilter(context),
       identityFilter: buildIdentityFilter(context, 'author'),
     }
   );
-  return rows.map(row => signRecordMedia(context, row));
+  return rows.map(row => addGoalIds(signRecordMedia(context, row)));
 }
 
 function buildDeletedFilter(context: RequestContext): Knex.Raw {

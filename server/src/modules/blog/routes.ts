@@ -6,6 +6,7 @@ import {
   blogPostUpdateSchema,
 } from '@kvist/contract/blog';
 import { idParamsSchema } from '@kvist/contract/common';
+import { copyScopeQuerySchema } from '@kvist/contract/documentation';
 import { readReceiptPageSchema } from '@kvist/contract/readReceipts';
 
 import { getBlogPost, getBlogPostPublication, listBlogPosts } from './queries';
@@ -13,7 +14,7 @@ import { createBlogPost, updateBlogPost } from './service';
 import { BLOG_PERMISSIONS, blogPostAccess } from '../../access/blog';
 import { toSinglePage } from '../../db/pagination';
 import { applyCreateStatus, registerRoute, type ApiRouter } from '../../http/router';
-import { restoreRecord, softDeleteRecord } from '../records/deletion';
+import { deleteDocumentation, restoreDocumentation } from '../learningLog/copies';
 import { listReadReceipts, markRecordRead } from '../records/readReceipts';
 
 export function registerBlogRoutes(router: ApiRouter): void {
@@ -68,9 +69,10 @@ export function registerBlogRoutes(router: ApiRouter): void {
       method: 'delete',
       path: '/blog-posts/:id',
       permission: BLOG_PERMISSIONS.write,
-      schemas: { params: idParamsSchema },
+      schemas: { params: idParamsSchema, query: copyScopeQuerySchema },
     },
-    (context, { params }) => softDeleteRecord(context, blogPostAccess, params.id)
+    (context, { params, query }) =>
+      deleteDocumentation(context, blogPostAccess, { ...params, ...query })
   );
 
   registerRoute(
@@ -79,10 +81,10 @@ export function registerBlogRoutes(router: ApiRouter): void {
       method: 'post',
       path: '/blog-posts/:id/restore',
       permission: BLOG_PERMISSIONS.write,
-      schemas: { params: idParamsSchema, response: blogPostSchema },
+      schemas: { params: idParamsSchema, query: copyScopeQuerySchema, response: blogPostSchema },
     },
-    async (context, { params }) => {
-      await restoreRecord(context, blogPostAccess, params.id);
+    async (context, { params, query }) => {
+      await restoreDocumentation(context, blogPostAccess, { ...params, ...query });
       return getBlogPost(context, params.id);
     }
   );

@@ -3,6 +3,8 @@ import type { PublicationStatus } from '@kvist/contract/common';
 import { hasContent } from '@kvist/contract/documentation';
 import { difference } from 'es-toolkit';
 
+import { loadPostSource, syncLogCopies } from './logCopies';
+import { blogPostNotification } from './notifications';
 import { getBlogPost, listDepartmentGroupIds } from './queries';
 import { blogPostAccess } from '../../access/blog';
 import { lockEditableRecord } from '../../access/recordAccess';
@@ -12,7 +14,9 @@ import { runInTransaction } from '../../db/query';
 import { ConflictError, NotFoundError, ValidationError } from '../../http/errors';
 import type { CreateResult } from '../../http/router';
 import { recordAuditEvent } from '../audit/events';
+import { saveRecordGoals } from '../goals/recordGoals';
 import { saveAttachments } from '../media/attachments';
+import { enqueueNotification } from '../notifications/enqueueNotification';
 import { claimRecordId, claimRecordVersion } from '../records/idempotency';
 
 interface BlogPostRow extends BlogPostForm {
@@ -43,7 +47,7 @@ async function getNonEmptyBlogPost(transaction: RequestContext, id: string): Pro
 
 async function insertBlogPost(transaction: RequestContext, input: BlogPostCreate): Promise<void> {
   const { db, clock, principal } = transaction;
-  const { id, groupId, audience, status, title, body, childIds } = input;
+  const { id, groupId, audience, status, title, body, childIds, copyToLogs } = input;
   const audienceGroupIds = await resolveAudienceGroupIds(transaction, input);
   for (const childId of childIds) requireChildAccess(principal, childId);
 
@@ -60,6 +64,7 @@ async function insertBlogPost(transaction: RequestContext, input: BlogPostCreate
     title,
     body,
     childIds,
+    copyToLogs,
     createdAt,
     publishedAt: isPublished ? createdAt : null,
   });
@@ -67,6 +72,9 @@ async function insertBlogPost(transaction: RequestContext, input: BlogPostCreate
     ...input,
     audienceGroupIds: isPublished ? audienceGroupIds : [],
   });
+  if (input.goalIds.length > 0) await saveRecordGoals(transaction, [id], input.goalIds);
+  if (copyToLogs) await syncLogCopies(transaction, id);
+  if (isPublished) await enqueueNotification(transaction, blogPostNotification, id);
   await recordAuditEvent(transaction, 'blog.create', id);
 }
 
@@ -101,6 +109,7 @@ async function applyBlogPostUpdate(
     ? row.audienceGroupIds
     : await resolveAudienceGroupIds(transaction, { groupId, audience });
 
+  const before = await loadPostSource(transaction, row.id);
   const now = clock.getCurrentTime();
   await db('blogPosts')
     .where({ id: row.id })
@@ -112,6 +121,7 @@ async function applyBlogPostUpdate(
       title: update.title,
       body: update.body,
       childIds: update.childIds,
+      copyToLogs: update.copyToLogs,
       version: row.version + 1,
       publishedAt: row.publishedAt ?? (isPublished ? now : null),
       editedAt: wasPublished ? now : null,
@@ -120,6 +130,11 @@ async function applyBlogPostUpdate(
     ...update,
     audienceGroupIds: isPublished ? audienceGroupIds : [],
   });
+  await saveRecordGoals(transaction, [row.id], update.goalIds);
+  await syncLogCopies(transaction, row.id, { before, applyToCopies: update.applyToCopies });
+  if (isPublished && !wasPublished) {
+    await enqueueNotification(transaction, blogPostNotification, row.id);
+  }
   await recordAuditEvent(transaction, 'blog.update', row.id);
 }
 

@@ -7,7 +7,16 @@ import { runInTransaction } from '../../db/query';
 import { ForbiddenError } from '../../http/errors';
 import type { CreateResult } from '../../http/router';
 import { recordAuditEvent } from '../audit/events';
+import { blogCommentNotification } from '../blog/notifications';
+import { logCommentNotification } from '../learningLog/notifications';
+import { enqueueNotification } from '../notifications/enqueueNotification';
+import type { NotificationType } from '../notifications/notificationType';
 import { claimRecordId, claimRecordVersion } from '../records/idempotency';
+
+const COMMENT_NOTIFICATIONS: Partial<Record<Comment['parentType'], NotificationType>> = {
+  blog: blogCommentNotification,
+  log: logCommentNotification,
+};
 
 export function createComment(
   context: RequestContext,
@@ -24,6 +33,8 @@ export function createComment(
         isAuthorStaff: isStaffRole(principal.role),
         createdAt: clock.getCurrentTime(),
       });
+      const notification = COMMENT_NOTIFICATIONS[input.parentType];
+      if (notification) await enqueueNotification(transaction, notification, input.id);
       await recordAuditEvent(transaction, 'comment.create', input.id);
     }
     return { record: await getComment(transaction, input.id), isNew };

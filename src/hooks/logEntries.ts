@@ -1,0 +1,87 @@
+import type { CopyScope } from '@kvist/contract/documentation';
+import {
+  logEntryPageSchema,
+  logEntrySchema,
+  logOverviewSchema,
+  type LogEntry,
+  type LogFilter,
+  type LogOverview,
+} from '@kvist/contract/learningLog';
+import { useTranslation } from 'react-i18next';
+
+import {
+  useApiListQuery,
+  useApiMutation,
+  useApiQuery,
+  useListedRecordQuery,
+  type ApiMutation,
+  type ListQueryResult,
+  type RecordQueryResult,
+} from './api';
+import { useFeedQuery } from './feed';
+import { useFeedback } from './feedback';
+import { useScope } from './scope';
+
+export const LOG_ENTRIES_PATH = '/log-entries';
+
+type DeletionTarget = { id: string } & Partial<CopyScope>;
+
+/** Reads the log of `ownerUserId`, or the logs of `groupId`, newest entry first. */
+export function useLogEntriesQuery(
+  params: LogFilter & { ownerUserId?: string; groupId?: string }
+): ListQueryResult<LogEntry> {
+  return useApiListQuery({ path: LOG_ENTRIES_PATH, params, schema: logEntryPageSchema });
+}
+
+export function useLogEntryQuery(id: string, enabled: boolean = true): RecordQueryResult<LogEntry> {
+  const otherItems = useFeedQuery().data?.logEntries;
+  return useListedRecordQuery({
+    collectionPath: LOG_ENTRIES_PATH,
+    id,
+    schema: logEntrySchema,
+    enabled,
+    otherItems,
+  });
+}
+
+/** The active group's overview. `month` is the chart's last month; the current one by default. */
+export function useLogOverviewQuery(month?: string): RecordQueryResult<LogOverview> {
+  const { group } = useScope();
+  return useApiQuery({
+    path: '/log-overview',
+    params: { groupId: group?.id, month },
+    schema: logOverviewSchema,
+    enabled: group !== undefined,
+  });
+}
+
+export function useRestoreLogEntryMutation(): ApiMutation<DeletionTarget> {
+  const { t } = useTranslation();
+  const { showSuccess } = useFeedback();
+  return useApiMutation({
+    buildRequest: ({ id, ...params }) => ({
+      method: 'post',
+      path: `${LOG_ENTRIES_PATH}/${id}/restore`,
+      params,
+    }),
+    onSuccess: () => showSuccess(t('learningLog.restored')),
+  });
+}
+
+export function useDeleteLogEntryMutation(): ApiMutation<DeletionTarget> {
+  const { t } = useTranslation();
+  const { showSuccess } = useFeedback();
+  const restoreMutation = useRestoreLogEntryMutation();
+  return useApiMutation({
+    buildRequest: ({ id, ...params }) => ({
+      method: 'delete',
+      path: `${LOG_ENTRIES_PATH}/${id}`,
+      params,
+    }),
+    onSuccess: (_, target) =>
+      showSuccess(t('learningLog.deleted'), {
+        label: t('common.undo'),
+        onPress: () => restoreMutation.mutate(target),
+      }),
+  });
+}
