@@ -17,7 +17,8 @@ import { attachmentDetailsSchema, childIdsSchema, mediaIdsSchema, mediaSchema } 
 import { richTextInputSchema, richTextSchema } from './richText';
 
 export const MAX_LOG_NOTE_LENGTH = 2000;
-export const LOG_REMINDER_DAYS = 14;
+export const CHART_MONTH_COUNT = 5;
+const LOG_REMINDER_DAYS = 14;
 
 /** `owner` is the child or student whose log it is. */
 const logAuthorKindSchema = z.enum(['staff', 'guardian', 'owner']);

@@ -4,7 +4,6 @@ import {
   type BlogPost,
   type BlogPostQuery,
 } from '@kvist/contract/blog';
-import { useTranslation } from 'react-i18next';
 
 import {
   useApiListQuery,
@@ -15,7 +14,6 @@ import {
   type RecordQueryResult,
 } from './api';
 import { useFeedQuery } from './feed';
-import { useFeedback } from './feedback';
 import { useScope } from './scope';
 
 export const BLOG_POSTS_PATH = '/blog-posts';
@@ -48,30 +46,5 @@ export function useMarkBlogPostReadMutation(): ApiMutation<string> {
     buildRequest: id => ({ method: 'post', path: `${BLOG_POSTS_PATH}/${id}/read` }),
     invalidatedPaths: INVALIDATED_PATHS,
     showsErrorToast: false,
-  });
-}
-
-export function useRestoreBlogPostMutation(): ApiMutation<string> {
-  const { t } = useTranslation();
-  const { showSuccess } = useFeedback();
-  return useApiMutation({
-    buildRequest: id => ({ method: 'post', path: `${BLOG_POSTS_PATH}/${id}/restore` }),
-    invalidatedPaths: INVALIDATED_PATHS,
-    onSuccess: () => showSuccess(t('blog.restored')),
-  });
-}
-
-export function useDeleteBlogPostMutation(): ApiMutation<string> {
-  const { t } = useTranslation();
-  const { showSuccess } = useFeedback();
-  const restoreMutation = useRestoreBlogPostMutation();
-  return useApiMutation({
-    buildRequest: id => ({ method: 'delete', path: `${BLOG_POSTS_PATH}/${id}` }),
-    invalidatedPaths: INVALIDATED_PATHS,
-    onSuccess: (_, id) =>
-      showSuccess(t('blog.deleted'), {
-        label: t('common.undo'),
-        onPress: () => restoreMutation.mutate(id),
-      }),
   });
 }

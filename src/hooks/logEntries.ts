@@ -1,4 +1,3 @@
-import type { CopyScope } from '@kvist/contract/documentation';
 import {
   logEntryPageSchema,
   logEntrySchema,
@@ -23,8 +22,6 @@ import { useFeedback } from './feedback';
 import { useScope } from './scope';
 
 export const LOG_ENTRIES_PATH = '/log-entries';
-
-type DeletionTarget = { id: string } & Partial<CopyScope>;
 
 /** Reads the log of `ownerUserId`, or the logs of `groupId`, newest entry first. */
 export function useLogEntriesQuery(
@@ -55,33 +52,16 @@ export function useLogOverviewQuery(month?: string): RecordQueryResult<LogOvervi
   });
 }
 
-export function useRestoreLogEntryMutation(): ApiMutation<DeletionTarget> {
+/** Sends the version that the user has looked at, so that a newer photo is not approved unseen. */
+export function useApproveLogEntryMutation(): ApiMutation<LogEntry> {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
   return useApiMutation({
-    buildRequest: ({ id, ...params }) => ({
-      method: 'post',
-      path: `${LOG_ENTRIES_PATH}/${id}/restore`,
-      params,
-    }),
-    onSuccess: () => showSuccess(t('learningLog.restored')),
-  });
-}
-
-export function useDeleteLogEntryMutation(): ApiMutation<DeletionTarget> {
-  const { t } = useTranslation();
-  const { showSuccess } = useFeedback();
-  const restoreMutation = useRestoreLogEntryMutation();
-  return useApiMutation({
-    buildRequest: ({ id, ...params }) => ({
-      method: 'delete',
+    buildRequest: ({ id, version }) => ({
+      method: 'patch',
       path: `${LOG_ENTRIES_PATH}/${id}`,
-      params,
+      body: { version, isApproved: true },
     }),
-    onSuccess: (_, target) =>
-      showSuccess(t('learningLog.deleted'), {
-        label: t('common.undo'),
-        onPress: () => restoreMutation.mutate(target),
-      }),
+    onSuccess: () => showSuccess(t('learningLog.approval.approved')),
   });
 }

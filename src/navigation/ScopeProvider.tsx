@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Button } from '../components/ui/Button';
 import { QueryFallback } from '../components/ui/QueryFallback';
 import { usePurgeOnAccessLoss } from '../hooks/accessLoss';
+import { useGoalPreload } from '../hooks/goals';
 import { useGroupsQuery, useLinkedChildrenQuery } from '../hooks/people';
 import { useAppRuntime, usePreferences, useUserRuntime } from '../hooks/runtime';
 import { ScopeContext, type Scope } from '../hooks/scope';
@@ -36,6 +37,7 @@ export function ScopeProvider({
   const childrenQuery = useLinkedChildrenQuery(isGuardian);
   const query = isGuardian ? childrenQuery : groupsQuery;
   usePurgeOnAccessLoss(query.data);
+  useGoalPreload(isStaffRole(role));
 
   const scope = useMemo((): Scope => {
     const isStaff = isStaffRole(role);

@@ -3,16 +3,15 @@ import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import X from 'lucide-react-native/icons/x';
 import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { AttachmentPicker } from '../../hooks/attachmentPicker';
+import { useCameraCapture } from '../../hooks/cameraCapture';
 import { useServices } from '../../hooks/runtime';
-import type { CameraHandle } from '../../services/device/camera';
 import { isImage } from '../../utils/attachments';
-import { AppError } from '../../utils/errors';
 import { Photo } from '../media/Photo';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -31,29 +30,15 @@ interface CameraModalProps {
 export function CameraModal({ picker, secondaryAction }: CameraModalProps): ReactElement {
   const { t } = useTranslation();
   const { Preview } = useServices().camera;
-  const cameraRef = useRef<CameraHandle>(null);
   const { attachments, preparingCount } = useStore(picker.editor.store);
-  const [facing, setFacing] = useState<'back' | 'front'>('back');
   const [isFlashOn, setIsFlashOn] = useState(false);
-  const [status, setStatus] = useState<'starting' | 'ready' | 'capturing'>('starting');
-  const [error, setError] = useState<AppError | null>(null);
+  const { status, error, previewProps, flipCamera, takePhoto } = useCameraCapture(file =>
+    picker.importFiles([file], 'camera')
+  );
   const photos = attachments.filter(isImage);
   const isCapturing = status === 'capturing';
   const canCapture = status === 'ready' && picker.remainingCount > 0;
   const closeCamera = (): void => picker.setOverlay(null);
-
-  function showCameraError(): void {
-    setError(new AppError('camera_failed', 'The camera failed to start or to take a picture'));
-  }
-
-  async function takePhoto(): Promise<void> {
-    setStatus('capturing');
-    setError(null);
-    await cameraRef.current
-      ?.takePhoto()
-      .then(file => picker.importFiles([file], 'camera'), showCameraError);
-    setStatus('ready');
-  }
 
   return (
     <FullScreenModal label={t('camera.title')} onClose={closeCamera}>
@@ -76,13 +61,7 @@ export function CameraModal({ picker, secondaryAction }: CameraModalProps): Reac
         />
       </View>
       <View className="flex-1 overflow-hidden">
-        <Preview
-          ref={cameraRef}
-          facing={facing}
-          isFlashOn={isFlashOn}
-          onReady={() => setStatus('ready')}
-          onError={showCameraError}
-        />
+        <Preview {...previewProps} isFlashOn={isFlashOn} />
         <View className="absolute inset-x-4 bottom-3 gap-3">
           <ErrorNotice error={error} />
           {photos.length > 0 && !isCapturing && secondaryAction}
@@ -103,7 +82,7 @@ export function CameraModal({ picker, secondaryAction }: CameraModalProps): Reac
             icon={SwitchCamera}
             variant="overlay"
             label={t('camera.flip')}
-            onPress={() => setFacing(facing === 'back' ? 'front' : 'back')}
+            onPress={flipCamera}
           />
         </View>
         <Pressable

@@ -12,6 +12,7 @@ import { BlogPostMenu } from './BlogPostMenu';
 import { BlogPostTags } from './BlogPostTags';
 import { useBlogPostText } from '../../hooks/blogPostText';
 import { isImage } from '../../utils/attachments';
+import { AreaTags } from '../goals/AreaTags';
 import { PhotoMosaic } from '../media/PhotoMosaic';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
@@ -60,6 +61,11 @@ export function BlogPostCard({
         <View className="gap-1">
           {post.title ? <AppText variant="heading">{post.title}</AppText> : null}
           {excerpt ? <AppText numberOfLines={3}>{excerpt}</AppText> : null}
+          {post.goals.length > 0 && (
+            <View className="flex-row flex-wrap gap-1.5 pt-1">
+              <AreaTags goals={post.goals} />
+            </View>
+          )}
           <BlogPostTags post={post} />
         </View>
         <View className="flex-row flex-wrap gap-x-4 gap-y-1">

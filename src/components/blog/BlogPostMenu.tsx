@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteBlogPostMutation } from '../../hooks/blogPosts';
+import { useDeleteDocumentationMutation } from '../../hooks/documentationDeletion';
 import { useBlogPostText } from '../../hooks/blogPostText';
 import { useOpenScreen } from '../../hooks/navigation';
 import { MenuButton } from '../ui/MenuButton';
@@ -19,7 +19,7 @@ export function BlogPostMenu({ post, variant, onDeleted }: BlogPostMenuProps): R
   const { t } = useTranslation();
   const { title } = useBlogPostText(post);
   const openScreen = useOpenScreen();
-  const deleteMutation = useDeleteBlogPostMutation();
+  const deleteMutation = useDeleteDocumentationMutation('blog');
   return (
     <MenuButton
       title={title}
@@ -34,8 +34,16 @@ export function BlogPostMenu({ post, variant, onDeleted }: BlogPostMenuProps): R
           label: t('common.delete'),
           icon: Trash,
           tone: 'danger',
-          onPress: () => deleteMutation.mutate(post.id, { onSuccess: onDeleted }),
+          onPress: () => deleteMutation.mutate({ id: post.id }, { onSuccess: onDeleted }),
         },
+        post.status === 'published' &&
+          post.copyToLogs === true && {
+            label: t('blog.deleteWithCopies'),
+            icon: Trash,
+            tone: 'danger',
+            onPress: () =>
+              deleteMutation.mutate({ id: post.id, applyToCopies: true }, { onSuccess: onDeleted }),
+          },
       ]}
     />
   );

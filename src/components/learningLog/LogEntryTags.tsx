@@ -1,7 +1,7 @@
 import type { LogEntry } from '@kvist/contract/learningLog';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import House from 'lucide-react-native/icons/house';
-import Smile from 'lucide-react-native/icons/smile';
+import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,7 @@ export function LogEntryTags({ entry }: { entry: LogEntry }): ReactElement | nul
       )}
       {authorKind === 'owner' && (
         <Tag
-          icon={Smile}
+          icon={FaceSlightlySmiling}
           tone="warning"
           label={t('learningLog.ownEntry', { name: getFirstName(entry.ownerName) })}
         />

@@ -61,7 +61,6 @@ export const learningLog = defineTranslations({
       },
       staffNote: 'Bara för personalen',
       staffNoteHint: 'Visas aldrig för hemmet och skrivs inte ut.',
-      perChildNotes: 'Personliga rader',
       perChildNote: 'Personlig rad för {{name}}',
       addPerChildNotes: 'Skriv personliga rader',
       ownerRequired: 'Välj vems lärlogg inlägget ska till.',
@@ -84,6 +83,8 @@ export const learningLog = defineTranslations({
       approval: {
         notice: 'Hemmet ser bilden först när ni har godkänt den. Tagga andra barn som syns på den.',
         approve: 'Godkänn',
+        approved: 'Bilden är godkänd',
+        empty: 'Inga bilder väntar',
         tag: 'Tagga barn',
         saveAndApprove: 'Spara och godkänn',
         prompt_one: '{{name}} har tagit {{count}} bild',
@@ -103,7 +104,6 @@ export const learningLog = defineTranslations({
     portfolio: {
       title: 'Portfolio',
       open: 'Skriv ut lärloggen',
-      documentTitle: 'Lärlogg {{name}}',
       notice:
         'Portfolion har omslag, bilder och mål, och visar det som hemmet får se. Personalens anteckningar är inte med.',
       attachment: 'Bilaga: {{fileName}}',
@@ -178,7 +178,6 @@ export const learningLog = defineTranslations({
       },
       staffNote: 'Staff only',
       staffNoteHint: 'Never shown to the family, and never printed.',
-      perChildNotes: 'Personal lines',
       perChildNote: 'Personal line for {{name}}',
       addPerChildNotes: 'Write personal lines',
       ownerRequired: 'Choose whose log the entry is for.',
@@ -202,6 +201,8 @@ export const learningLog = defineTranslations({
         notice:
           'The family sees the photo only after you approve it. Tag any other children in it.',
         approve: 'Approve',
+        approved: 'The photo is approved',
+        empty: 'No photos are waiting',
         tag: 'Tag children',
         saveAndApprove: 'Save and approve',
         prompt_one: '{{name}} has taken {{count}} photo',
@@ -221,7 +222,6 @@ export const learningLog = defineTranslations({
     portfolio: {
       title: 'Portfolio',
       open: 'Print the log',
-      documentTitle: 'Learning log {{name}}',
       notice:
         'The portfolio has a cover, photos and goals, and shows what the family may see. Staff notes are left out.',
       attachment: 'Attachment: {{fileName}}',

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BlogPostMenu } from '../../components/blog/BlogPostMenu';
 import { CommentSection } from '../../components/comments/CommentSection';
+import { GoalList } from '../../components/goals/GoalList';
 import { DetailHeader } from '../../components/layout/DetailHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { MediaGallery } from '../../components/media/MediaGallery';
@@ -90,6 +91,7 @@ function LoadedBlogPost({ post }: { post: BlogPost }): ReactElement {
           </Card>
         )}
         <MediaGallery media={post.media} />
+        <GoalList goals={post.goals} />
         {post.audienceChildCount ? <ReadReceiptsRow post={post} /> : null}
         {post.status === 'published' && (
           <CommentSection

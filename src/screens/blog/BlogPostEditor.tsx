@@ -103,7 +103,7 @@ export function BlogPostEditor({ params, post }: BlogPostEditorProps): ReactElem
           placeholder={t('blog.bodyPlaceholder')}
         />
       </Card>
-      <BlogPostOptions control={editor.form.control} />
+      <BlogPostOptions control={editor.form.control} post={post} />
       <Sheet
         title={t('blog.previewTitle')}
         isOpen={isPreviewOpen}

@@ -11,11 +11,8 @@ import { PendingRecordList } from '../../components/sync/PendingRecordList';
 import type { EmptyStateProps } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { QueryList } from '../../components/ui/QueryList';
-import {
-  useBlogPostsQuery,
-  useRestoreBlogPostMutation,
-  type BlogPostFilter,
-} from '../../hooks/blogPosts';
+import { useBlogPostsQuery, type BlogPostFilter } from '../../hooks/blogPosts';
+import { useRestoreDocumentationMutation } from '../../hooks/documentationDeletion';
 import { useIsTablet } from '../../hooks/layout';
 import { useSelectId } from '../../hooks/navigation';
 import { useScope } from '../../hooks/scope';
@@ -35,7 +32,7 @@ export function BlogPostList({ filter, selectedId, onCreate }: BlogPostListProps
   const isTablet = useIsTablet();
   const selectId = useSelectId();
   const query = useBlogPostsQuery(filter);
-  const restoreMutation = useRestoreBlogPostMutation();
+  const restoreMutation = useRestoreDocumentationMutation('blog');
   const pendingPosts = usePendingRecords<BlogPostForm>('blogPost').filter(
     ({ draft }) => draft.values.groupId === group?.id
   );
@@ -64,7 +61,7 @@ export function BlogPostList({ filter, selectedId, onCreate }: BlogPostListProps
               icon={Undo2}
               variant="tinted"
               label={t('common.restore')}
-              onPress={() => restoreMutation.mutate(post.id)}
+              onPress={() => restoreMutation.mutate({ id: post.id })}
             />
           }
         />

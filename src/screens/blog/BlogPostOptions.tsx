@@ -1,23 +1,31 @@
-import type { BlogAudience, BlogPostForm } from '@kvist/contract/blog';
+import type { BlogAudience, BlogPost, BlogPostForm } from '@kvist/contract/blog';
 import House from 'lucide-react-native/icons/house';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { LogCopyFields } from './LogCopyFields';
+import { GoalField } from '../../components/goals/GoalField';
 import { ChildSelectField } from '../../components/people/ChildSelectField';
 import type { Option } from '../../components/ui/OptionSheet';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { SelectRow } from '../../components/ui/SelectRow';
 import { useScope } from '../../hooks/scope';
 
-/** The editor's fields under the text: children, group and audience. */
-export function BlogPostOptions({ control }: { control: Control<BlogPostForm> }): ReactElement {
+interface BlogPostOptionsProps {
+  control: Control<BlogPostForm>;
+  post: BlogPost | undefined;
+}
+
+/** The editor's fields under the text: children, their logs, goals, group and audience. */
+export function BlogPostOptions({ control, post }: BlogPostOptionsProps): ReactElement {
   const { t } = useTranslation();
   const { groups } = useScope();
   const { field: groupField } = useController({ control, name: 'groupId' });
   const { field: audienceField } = useController({ control, name: 'audience' });
   const { field: childIdsField } = useController({ control, name: 'childIds' });
+  const { field: goalIdsField } = useController({ control, name: 'goalIds' });
   const group = groups.find(({ id }) => id === groupField.value);
 
   const audienceOptions: Option<BlogAudience>[] = [
@@ -42,6 +50,16 @@ export function BlogPostOptions({ control }: { control: Control<BlogPostForm> })
         options={group?.children ?? []}
         selectedIds={childIdsField.value}
         onChange={childIdsField.onChange}
+      />
+      <LogCopyFields
+        control={control}
+        groupChildren={group?.children ?? []}
+        hasCopies={post?.status === 'published' && post.copyToLogs === true}
+      />
+      <GoalField
+        selectedIds={goalIdsField.value}
+        onChange={goalIdsField.onChange}
+        linkedGoals={post?.goals}
       />
       <RowGroup>
         {(groups.length > 1 || !group) && (

@@ -1,4 +1,5 @@
 import type { LinkedChild } from '@kvist/contract/people';
+import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,8 +9,10 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { AppText } from '../../components/ui/AppText';
 import { Avatar } from '../../components/ui/Avatar';
 import { Card } from '../../components/ui/Card';
+import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
+import { useOpenScreen } from '../../hooks/navigation';
 import { useSavePhotoPermissionMutation } from '../../hooks/photoPermissions';
 import { useUserRuntime } from '../../hooks/runtime';
 import { useScope } from '../../hooks/scope';
@@ -34,6 +37,20 @@ function GuardianPhotoPermission({ child }: { child: LinkedChild }): ReactElemen
   );
 }
 
+function ChildModeRow({ child }: { child: LinkedChild }): ReactElement {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  return (
+    <Card>
+      <ListRow
+        title={t('childMode.title')}
+        leading={<IconTile icon={FaceSlightlySmiling} tone="secondary" />}
+        onPress={() => openScreen('ChildModeStart', { childId: child.id })}
+      />
+    </Card>
+  );
+}
+
 export function ChildProfileScreen(): ReactElement | null {
   const { t } = useTranslation();
   const { cache } = useUserRuntime();
@@ -52,6 +69,7 @@ export function ChildProfileScreen(): ReactElement | null {
             leading={<Avatar name={child.displayName} size="large" />}
           />
         </Card>
+        {child.schoolKind === 'preschool' && <ChildModeRow child={child} />}
         {child.schoolKind === 'preschool' && <GuardianPhotoPermission child={child} />}
       </ScrollContent>
     </>

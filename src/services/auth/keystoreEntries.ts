@@ -1,9 +1,17 @@
-import type { AuthState, SavedSignIn, SharedAccount } from '../../store/authStore';
+import type {
+  ChildMode,
+  ChildModePin,
+  KeystoreState,
+  SavedSignIn,
+  SharedAccount,
+} from '../../store/authStore';
 import type { SecureStorage } from '../../types/storage';
 
 const SAVED_SIGN_IN_KEY = 'savedSignIn';
 const SHARED_USER_IDS_KEY = 'sharedUserIds';
 const ENDED_TOKENS_KEY = 'endedTokens';
+const CHILD_MODE_KEY = 'childMode';
+const CHILD_MODE_PIN_KEY = 'childModePin';
 
 // One entry per account, because some iOS releases refuse keystore values over 2 KB.
 function getSharedAccountKey(userId: string): string {
@@ -20,9 +28,7 @@ function writeEntry(keystore: SecureStorage, key: string, value: object | null):
   return isEmpty ? keystore.removeItem(key) : keystore.setItem(key, JSON.stringify(value));
 }
 
-export async function readKeystoreState(
-  keystore: SecureStorage
-): Promise<Pick<AuthState, 'savedSignIn' | 'sharedAccounts'>> {
+export async function readKeystoreState(keystore: SecureStorage): Promise<KeystoreState> {
   const userIds = (await readEntry<string[]>(keystore, SHARED_USER_IDS_KEY)) ?? [];
   const accounts = await Promise.all(
     userIds.map(userId => readEntry<SharedAccount>(keystore, getSharedAccountKey(userId)))
@@ -30,7 +36,23 @@ export async function readKeystoreState(
   return {
     savedSignIn: await readEntry<SavedSignIn>(keystore, SAVED_SIGN_IN_KEY),
     sharedAccounts: accounts.filter(account => account !== null),
+    childMode: await readEntry<ChildMode>(keystore, CHILD_MODE_KEY),
+    childModePin: await readEntry<ChildModePin>(keystore, CHILD_MODE_PIN_KEY),
   };
+}
+
+export function writeChildMode(
+  keystore: SecureStorage,
+  childMode: ChildMode | null
+): Promise<void> {
+  return writeEntry(keystore, CHILD_MODE_KEY, childMode);
+}
+
+export function writeChildModePin(
+  keystore: SecureStorage,
+  pin: ChildModePin | null
+): Promise<void> {
+  return writeEntry(keystore, CHILD_MODE_PIN_KEY, pin);
 }
 
 export function writeSavedSignIn(

@@ -22,7 +22,10 @@ export async function setSharedAccount(
   authStore.setState({ sharedAccounts: account ? [...otherAccounts, account] : otherAccounts });
 }
 
-async function signOutSharedAccount(runtime: AppRuntime, account: SharedAccount): Promise<void> {
+export async function signOutSharedAccount(
+  runtime: AppRuntime,
+  account: SharedAccount
+): Promise<void> {
   await setSharedAccount(runtime, account.userId, null);
   await endToken(runtime, account.token);
   await clearUserCache(runtime.services, account.userId);

@@ -1,4 +1,5 @@
 import type { AppRuntime } from '../appRuntime';
+import { writeChildModePin } from './keystoreEntries';
 import { setSavedSignIn } from './savedSignIn';
 import { setSharedAccount } from './sharedAccounts';
 import { endToken } from './tokenRevocation';
@@ -24,10 +25,12 @@ export async function signOut(
     session: null,
     credentials: undefined,
     savedSignIn: remainingSignIn,
+    childModePin: null,
     signOutReason: reason ?? null,
   });
   await setSavedSignIn(runtime, remainingSignIn);
   await setSharedAccount(runtime, userId, null);
+  await writeChildModePin(runtime.services.keystore, null);
   await endToken(runtime, session.token);
   await clearUserCache(runtime.services, userId);
 }

@@ -1,10 +1,11 @@
 import type { Page } from '@kvist/contract/common';
-import type {
-  CoverageRecord,
-  CoverageRecordQuery,
-  LogOverview,
-  LogOverviewQuery,
-  LogSummary,
+import {
+  CHART_MONTH_COUNT,
+  type CoverageRecord,
+  type CoverageRecordQuery,
+  type LogOverview,
+  type LogOverviewQuery,
+  type LogSummary,
 } from '@kvist/contract/learningLog';
 import { addMonthsToMonth, toSchoolMonth } from '@kvist/contract/months';
 import { getStartOfSchoolDate, toSchoolDate } from '@kvist/contract/time';
@@ -21,8 +22,6 @@ import { buildSql, queryRows } from '../../db/query';
 import { buildAreaFilter } from '../goals/recordGoals';
 import { buildAttachmentsColumn } from '../media/queries';
 import { signRecordMedia, type WithUnsignedMedia } from '../media/signedUrls';
-
-const CHART_MONTH_COUNT = 5;
 
 function getMonthStart(month: string, monthOffset: number): Date {
   return getStartOfSchoolDate(`${addMonthsToMonth(month, monthOffset)}-01`);

@@ -1,0 +1,140 @@
+import type { PublicationStatus } from '@kvist/contract/common';
+import { hasContent, isAttachmentForChild } from '@kvist/contract/documentation';
+import type { LogEntry } from '@kvist/contract/learningLog';
+import { toSchoolDate } from '@kvist/contract/time';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useLogOwners } from './logOwner';
+import { useDraftEditor, type DraftEditor } from '../../hooks/draftEditor';
+import { useFeedback } from '../../hooks/feedback';
+import { LOG_ENTRIES_PATH } from '../../hooks/logEntries';
+import { useIsOnline } from '../../hooks/network';
+import { usePhotoPermissionCheck, type PhotoAudienceGroups } from '../../hooks/photoPermissions';
+import { useScope } from '../../hooks/scope';
+import { buildRecordRequest } from '../../services/sync/drafts';
+import type { ScreenParams } from '../../types/navigation';
+import type { Draft, SyncRequest } from '../../types/sync';
+import { toAttachmentDetails } from '../../utils/attachments';
+import { AppError } from '../../utils/errors';
+import {
+  createLogEntryValues,
+  logEntryValuesSchema,
+  summarizeLogEntry,
+  toLogEntryValues,
+  type LogEntryValues,
+} from '../../utils/logEntryValues';
+
+export type LogEntryEditorProps = ScreenParams['LogEntryEditor'] & {
+  recordId: string;
+  /** The server's version, when the entry exists there. */
+  entry: LogEntry | undefined;
+};
+
+interface LogEntryEditorActions {
+  editor: DraftEditor<LogEntryValues>;
+  submitEntry(status: PublicationStatus): Promise<void>;
+}
+
+const editorSchema = logEntryValuesSchema.refine(
+  values => values.occurredOn <= toSchoolDate(new Date()),
+  {
+    path: ['occurredOn'],
+    params: { errorCode: 'occurred_in_future' },
+  }
+);
+
+function findContentError({ values, attachments }: Draft<LogEntryValues>): AppError | undefined {
+  const { ownerUserIds, perChildNotes } = values;
+  const emptyOwnerIds = ownerUserIds.filter(ownerId => {
+    const attachmentCount = attachments.filter(
+      item => values.editScope === 'entry' || isAttachmentForChild(item, ownerId)
+    ).length;
+    return !hasContent({ ...values, attachmentCount, perChildNote: perChildNotes[ownerId] });
+  });
+  if (emptyOwnerIds.length === 0) return undefined;
+  const code = emptyOwnerIds.length === ownerUserIds.length ? 'empty_content' : 'empty_copy';
+  return new AppError(code, `The entry for ownerUserId (${emptyOwnerIds[0]}) is empty`);
+}
+
+export function useLogEntryEditor({
+  recordId,
+  entry,
+  ownerUserIds: initialOwnerIds = [],
+}: LogEntryEditorProps): LogEntryEditorActions {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { isStaff, groups } = useScope();
+  const owners = useLogOwners();
+  const { showSuccess, showError } = useFeedback();
+  const { confirmUntaggedPhotos, getKnownRestrictedChildIds } = usePhotoPermissionCheck();
+  const newValues = isStaff
+    ? createLogEntryValues(initialOwnerIds, 'batch')
+    : createLogEntryValues([owners[0].id], 'entry');
+  const editor = useDraftEditor({
+    recordId,
+    kind: 'logEntry',
+    editorRoute: { name: 'LogEntryEditor', params: { recordId } },
+    schema: editorSchema,
+    getSummary: summarizeLogEntry,
+    initial: {
+      version: entry?.version,
+      media: entry?.media,
+      values: entry ? toLogEntryValues(entry) : newValues,
+    },
+  });
+
+  function getAudience({ ownerUserIds }: LogEntryValues): PhotoAudienceGroups {
+    return {
+      groups: groups.filter(group => group.children?.some(({ id }) => ownerUserIds.includes(id))),
+    };
+  }
+
+  function buildRequest(
+    { id, values, attachments, baseVersion }: Draft<LogEntryValues>,
+    status: PublicationStatus
+  ): SyncRequest {
+    const { editScope, ownerUserIds, perChildNotes, ...content } = values;
+    const isNew = baseVersion === null;
+    const fields = {
+      ...content,
+      ...toAttachmentDetails(attachments),
+      id,
+      mediaIds: attachments.map(attachment => attachment.id),
+      // An edit never asks for status draft: a colleague may have published the entry meanwhile.
+      status: !isNew && status === 'draft' ? undefined : status,
+      ...(editScope === 'batch' ? { ownerUserIds } : { ownerUserId: ownerUserIds[0] }),
+      ...(isStaff && {
+        perChildNotes,
+        applyToCopies: editScope === 'copies',
+        isApproved: entry?.isAwaitingApproval || undefined,
+        knownRestrictedChildIds: getKnownRestrictedChildIds(getAudience(values)),
+      }),
+    };
+    const path = isNew && editScope === 'batch' ? `${LOG_ENTRIES_PATH}/batch` : LOG_ENTRIES_PATH;
+    return buildRecordRequest(path, fields, baseVersion);
+  }
+
+  async function submitEntry(status: PublicationStatus): Promise<void> {
+    const isQueued = await editor.submit({
+      buildRequest: draft => buildRequest(draft, status),
+      confirmSubmit(draft) {
+        const { values, attachments } = draft;
+        const contentError = findContentError(draft);
+        if (contentError) {
+          showError(contentError);
+          return false;
+        }
+        const reachesOneFamily = values.ownerUserIds.length === 1 && values.editScope !== 'copies';
+        if (status === 'draft' || reachesOneFamily) return true;
+        return confirmUntaggedPhotos(attachments, getAudience(values));
+      },
+    });
+    if (!isQueued) return;
+    showSuccess(isOnline ? t(`learningLog.queued.${status}`) : t('drafts.queuedOfflineToast'));
+    navigation.goBack();
+  }
+
+  return { editor, submitEntry };
+}
