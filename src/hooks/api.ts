@@ -32,6 +32,8 @@ interface ApiQueryOptions<Data> {
 interface RecordQueryOptions<Data> extends ApiQueryOptions<Data> {
   /** False when only a response fetched for this screen will do. */
   isCached?: boolean;
+  /** Milliseconds for which a response counts as fresh, for data that rarely changes. */
+  staleTime?: number;
 }
 
 export type RecordQueryResult<Data> = Pick<
@@ -65,6 +67,7 @@ export function useApiQuery<Data>({
   enabled,
   isScoped,
   isCached = true,
+  staleTime,
 }: RecordQueryOptions<Data>): RecordQueryResult<Data> {
   const sendRequest = useSendRequest();
   const queryKey = useQueryKey(path, params, isScoped);
@@ -72,6 +75,7 @@ export function useApiQuery<Data>({
     queryKey: [...queryKey, isCached ? 'record' : 'uncached'],
     queryFn: () => sendRequest({ path, params, schema }),
     enabled,
+    ...(staleTime !== undefined && { staleTime }),
     ...(!isCached && { persister: undefined, gcTime: 0 }),
   });
   return { data, error, isPaused, refetch };

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import type { CameraHandle, CameraPreviewProps } from '../services/device/camera';
-import type { PickedFile } from '../services/device/pickers';
+import type { PickedFile } from '../services/device/files';
 import { AppError } from '../utils/errors';
 
 interface CameraCapture {

@@ -1,8 +1,8 @@
-import { isStaffRole } from '@kvist/contract/roles';
+import { isStaffRole, type Role } from '@kvist/contract/roles';
 import { difference } from 'es-toolkit';
 import type { Knex } from 'knex';
 
-import type { RequestContext } from '../context';
+import type { Principal, RequestContext } from '../context';
 import { getRecordAccess } from './recordTypes';
 import { buildSql, queryRows } from '../db/query';
 import { NotFoundError } from '../http/errors';
@@ -33,12 +33,23 @@ export function buildPhotoFilter({ db, principal }: RequestContext): Knex.Raw {
   return buildGuardianPhotoFilter(db, principal.childIds);
 }
 
-/** The role matters: what a teacher uploaded is not theirs to read when they act as a guardian. */
+interface MediaOwner {
+  schoolId: string;
+  ownerId: string;
+  ownerRole: Role;
+  ownerAdultRole: Role | null;
+}
+
+/**
+ * The columns of `media` that identify an uploader. What a teacher uploaded is not theirs when they
+ * act as a guardian, and what a child uploaded on a staff device is not theirs at home.
+ */
+export function getMediaOwner({ schoolId, userId, role, adultRole }: Principal): MediaOwner {
+  return { schoolId, ownerId: userId, ownerRole: role, ownerAdultRole: adultRole };
+}
+
 function listUploadedMediaIds({ db, principal }: RequestContext, ids: string[]): Promise<string[]> {
-  return db('media')
-    .whereIn('id', ids)
-    .where({ schoolId: principal.schoolId, ownerId: principal.userId, ownerRole: principal.role })
-    .pluck('id');
+  return db('media').whereIn('id', ids).where(getMediaOwner(principal)).pluck('id');
 }
 
 async function listMediaIdsOnReadableRecords(

@@ -11,6 +11,7 @@ import type { ScreenDefinitions } from '../screenDefinition';
 export const BLOG_SCREENS = {
   Blog: {
     component: BlogScreen,
+    notificationKinds: ['blog'],
     tab: { labelKey: 'blog.title', icon: Images, getBadgeCount: feed => feed.unreadBlogPostCount },
   },
   BlogPostEditor: {

@@ -5,7 +5,7 @@ import { compact, uniq } from 'es-toolkit/array';
 import { isImage } from '../attachments';
 import { html, type Html } from './html';
 import type { PrintDocument, RenderPhotos } from './printDocument';
-import { renderRichText } from './richTextHtml';
+import { renderRichTextHtml } from './richTextHtml';
 
 /** The portfolio's texts, in the user's language. */
 interface PortfolioText {
@@ -36,7 +36,7 @@ function renderEntry(entry: LogEntry, text: PortfolioText, renderPhotos: RenderP
     <p class="muted">
       ${compact([title && text.formatDate(entry.occurredOn), entry.authorName]).join(' · ')}
     </p>
-    ${renderRichText(entry.body)} ${perChildNote && html`<p>${perChildNote}</p>`}
+    ${renderRichTextHtml(entry.body)} ${perChildNote && html`<p>${perChildNote}</p>`}
     ${childQuote && html`<blockquote>”${childQuote}”</blockquote>`} ${renderPhotos(media)}
     ${documents.map(({ fileName }) => html`<p class="muted">${text.formatAttachment(fileName)}</p>`)}
     <div>${goals.map(goal => html`<span class="tag">${text.formatGoal(goal)}</span>`)}</div>
