@@ -8,7 +8,7 @@ import { createImageContent, readMediaContent, type MediaContent } from './conte
 import { processImage } from './images';
 import { listMedia } from './queries';
 import { signMedia, type MediaVariant, type UnsignedMedia } from './signedUrls';
-import { requireAttachableMedia, requireReadableMedia } from '../../access/media';
+import { getMediaOwner, requireAttachableMedia, requireReadableMedia } from '../../access/media';
 import type { Dependencies, RequestContext } from '../../context';
 import { buildSql, runInTransaction } from '../../db/query';
 import { ConflictError, NotFoundError } from '../../http/errors';
@@ -48,11 +48,7 @@ async function storeMedia(
     thumbnail && mediaStorage.putObject(thumbnailKey, thumbnail),
   ]);
 
-  const owner = {
-    schoolId: principal.schoolId,
-    ownerId: principal.userId,
-    ownerRole: principal.role,
-  };
+  const owner = getMediaOwner(principal);
   const insertedRows = await db('media')
     .insert({ id, source, storageRef, createdAt: clock.getCurrentTime(), ...owner, ...metadata })
     .onConflict('id')
