@@ -8,6 +8,7 @@ export interface DemoBlogPost extends DemoActor {
   audience?: BlogAudience;
   status?: PublicationStatus;
   title: string;
+  goalCodes?: string[];
   text: string;
   /** Illustration name → roster ids of the tagged children. */
   photos: Record<string, string[]>;
@@ -22,6 +23,7 @@ export const DEMO_BLOG_POSTS: DemoBlogPost[] = [
     time: '14:20',
     group: 'Ekorren',
     title: 'Vem har gått i snön?',
+    goalCodes: ['lpfo18-2.2-22', 'lpfo18-2.2-11'],
     text: 'Vi hittade spår bakom förrådet. Barnen mätte dem med pinnar och gissade på hare.\nI morgon tar vi med spårboken ut och jämför.',
     photos: {
       'animal-tracks': [],
@@ -43,6 +45,7 @@ export const DEMO_BLOG_POSTS: DemoBlogPost[] = [
     group: 'Ekorren',
     audience: 'department',
     title: 'Is som smälter',
+    goalCodes: ['lpfo18-2.2-23'],
     text: 'Vad händer om vi droppar varmt vatten på isen? Barnen gissade först och testade sedan.',
     photos: { 'ice-experiment': ['elsa', 'mira'], 'finger-painting': ['nora'] },
     comments: { 'hodan.warsame': 'Nu vill Aisha frysa in alla sina leksaker.' },
@@ -63,6 +66,7 @@ export const DEMO_BLOG_POSTS: DemoBlogPost[] = [
     time: '11:30',
     group: 'Ugglan',
     title: 'Mönster med pärlor',
+    goalCodes: ['lpfo18-2.2-18'],
     text: 'Röd, gul, röd, gul. Vad kommer sedan? Barnen hittade på mönster åt varandra.',
     photos: { 'bead-pattern': [] },
   },
@@ -81,6 +85,7 @@ export const DEMO_BLOG_POSTS: DemoBlogPost[] = [
     time: '09:45',
     group: 'Sälen',
     title: 'Färg på fingrarna',
+    goalCodes: ['lpfo18-2.2-9'],
     text: 'De yngsta blandade blått och gult och blev mycket förvånade.',
     photos: { 'finger-painting': [] },
   },
@@ -90,6 +95,7 @@ export const DEMO_BLOG_POSTS: DemoBlogPost[] = [
     time: '14:40',
     group: 'Ekorren',
     title: 'Bakdag',
+    goalCodes: ['lpfo18-2.2-18', 'lpfo18-2.2-2'],
     text: 'Vi räknade decilitrar, kavlade och turades om. Hela huset luktade gott.',
     photos: { baking: [], 'child-drawing': [] },
     comments: { 'karin.ek': 'Tack för smakprovet!' },

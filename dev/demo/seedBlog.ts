@@ -36,6 +36,10 @@ async function seedPost(dependencies: Dependencies, post: DemoBlogPost): Promise
     body: createRichText(post.text),
     mediaIds: Object.keys(photoTags),
     childIds: Object.values(photoTags).flat(),
+    goalIds: await context
+      .db('goals')
+      .whereIn('code', post.goalCodes ?? [])
+      .pluck('id'),
     photoTags,
   });
   await createBlogPost(context, input);

@@ -67,6 +67,34 @@ describe('writing', () => {
     expect(await updateLogEntry(teacher, entry, { title: 'Ny' })).toMatchObject(fields);
   });
 
+  test.each([
+    ['student', 200],
+    ['schoolTeacher', 404],
+  ])(
+    "after a delete by %s, answers the student's restore with %i",
+    async (actorKey, expectedStatus) => {
+      const fixture = await createFixture();
+      const { id } = await insertLogEntry(fixture.student, fixture.student);
+
+      await getBody(fixture[actorKey].delete(`/log-entries/${id}`));
+
+      expect((await fixture.student.post(`/log-entries/${id}/restore`)).status).toBe(
+        expectedStatus
+      );
+    }
+  );
+
+  test('keeps the staff note when the child sends an empty one', async () => {
+    const { teacher, childMode, child } = await createFixture();
+    const entry = await updateLogEntry(teacher, await insertLogEntry(childMode, child), {
+      staffNote: 'Skrev själv',
+    });
+
+    await updateLogEntry(childMode, entry, { staffNote: '' });
+
+    expect(await listLogEntries(teacher, child)).toMatchObject([{ staffNote: 'Skrev själv' }]);
+  });
+
   test('purges an entry 30 days after its deletion', async () => {
     const { teacher, child } = await createFixture();
     const { id } = await insertLogEntry(teacher, child);

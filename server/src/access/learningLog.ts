@@ -86,14 +86,22 @@ function buildReadFilter(context: RequestContext): Knex.Raw {
   );
 }
 
-/** Staff delete and restore any entry in their children's logs; others only their own. */
+/**
+ * Staff delete and restore any entry in their children's logs. Others do so with their own entries,
+ * except those that staff have deleted.
+ */
 function buildEditFilter(context: RequestContext): Knex.Raw {
   const visibilityFilter = buildVisibilityFilter(context);
   if (isStaffRole(context.principal.role)) return visibilityFilter;
-  return buildSql(context.db, '(:ownEntryFilter and :visibilityFilter)', {
-    visibilityFilter,
-    ownEntryFilter: buildOwnEntryFilter(context),
-  });
+  return buildSql(
+    context.db,
+    `(:ownEntryFilter and :visibilityFilter
+      and (log_entries.deleted_at is null or not log_entries.is_deleted_by_staff))`,
+    {
+      visibilityFilter,
+      ownEntryFilter: buildOwnEntryFilter(context),
+    }
+  );
 }
 
 export const logEntryAccess: EditableRecordAccess = {

@@ -22,8 +22,8 @@ export function UnassignedPhotosScreen(): ReactElement {
   const deleteMutation = useDeleteUnassignedMediaMutation();
   const [selected, setSelected] = useState<Media[]>([]);
 
-  function createPost(): void {
-    openScreen('BlogPostEditor', { initialMedia: selected });
+  function openEditor(name: 'BlogPostEditor' | 'LogEntryEditor'): void {
+    openScreen(name, { initialMedia: selected });
     setSelected([]);
   }
 
@@ -56,9 +56,19 @@ export function UnassignedPhotosScreen(): ReactElement {
         />
       )}
       {selected.length > 0 && (
-        <View className="flex-row gap-3 p-4">
+        <View className="flex-row flex-wrap gap-3 p-4">
           <Button variant="danger" label={t('common.delete')} onPress={deleteSelected} />
-          <Button label={t('blog.createPost')} onPress={createPost} className="flex-1" />
+          <Button
+            variant="outline"
+            label={t('learningLog.title')}
+            onPress={() => openEditor('LogEntryEditor')}
+            className="grow"
+          />
+          <Button
+            label={t('blog.createPost')}
+            onPress={() => openEditor('BlogPostEditor')}
+            className="grow"
+          />
         </View>
       )}
     </View>

@@ -80,7 +80,7 @@ export function CoverageChart({ groupId, months, areas }: CoverageChartProps): R
         const areaName = getAreaName(row);
         return (
           <View key={row.area} className="flex-row flex-wrap items-center justify-end">
-            <AppText variant="small" className="grow basis-[92px]">
+            <AppText variant="small" className="grow basis-[92px] pr-2">
               {areaName}
             </AppText>
             <View className="flex-row">

@@ -116,7 +116,17 @@ export function useLogEntryEditor({
     return buildRecordRequest(path, fields, baseVersion);
   }
 
+  /** A child who has left the staff member's groups is no longer shown, and cannot be deselected. */
+  function dropDepartedOwners(): void {
+    const { editScope, ownerUserIds } = editor.form.getValues();
+    const presentIds = ownerUserIds.filter(ownerId => owners.some(({ id }) => id === ownerId));
+    if (editScope === 'batch' && presentIds.length < ownerUserIds.length) {
+      editor.form.setValue('ownerUserIds', presentIds);
+    }
+  }
+
   async function submitEntry(status: PublicationStatus): Promise<void> {
+    dropDepartedOwners();
     const isQueued = await editor.submit({
       buildRequest: draft => buildRequest(draft, status),
       confirmSubmit(draft) {

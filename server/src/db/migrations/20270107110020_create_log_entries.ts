@@ -24,6 +24,7 @@ export async function up(db: Knex): Promise<void> {
       published_at timestamptz(3),
       edited_at timestamptz(3),
       deleted_at timestamptz(3),
+      is_deleted_by_staff boolean not null default false,
       -- The date it happened, at the time of day it was written.
       sort_at timestamptz(3) not null generated always as (
         (occurred_on + (created_at at time zone 'Europe/Stockholm')::time)

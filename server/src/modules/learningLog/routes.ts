@@ -15,10 +15,10 @@ import {
 } from '@kvist/contract/learningLog';
 
 import { exportPortfolio, readLog, readLogEntry, recordLogRead } from './auditedReads';
-import { deleteDocumentation, restoreDocumentation } from './copies';
+import { restoreDocumentation } from './copies';
 import { getLogOverview, listCoverageRecords } from './overview';
 import { getLogEntry } from './queries';
-import { createLogEntry, createLogEntryBatch, updateLogEntry } from './service';
+import { createLogEntry, createLogEntryBatch, deleteLogEntry, updateLogEntry } from './service';
 import { LEARNING_LOG_PERMISSIONS, logEntryAccess } from '../../access/learningLog';
 import { toSinglePage } from '../../db/pagination';
 import { applyCreateStatus, registerRoute, type ApiRouter } from '../../http/router';
@@ -91,8 +91,7 @@ function registerEntryRoutes(router: ApiRouter): void {
       permission,
       schemas: { params: idParamsSchema, query: copyScopeQuerySchema },
     },
-    (context, { params, query }) =>
-      deleteDocumentation(context, logEntryAccess, { ...params, ...query })
+    (context, { params, query }) => deleteLogEntry(context, { ...params, ...query })
   );
 
   registerRoute(

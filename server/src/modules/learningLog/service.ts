@@ -1,9 +1,11 @@
+import type { CopyScope } from '@kvist/contract/documentation';
 import type {
   LogEntry,
   LogEntryBatchCreate,
   LogEntryCreate,
   LogEntryUpdate,
 } from '@kvist/contract/learningLog';
+import { isStaffRole } from '@kvist/contract/roles';
 import { addDaysToDate, toSchoolDate } from '@kvist/contract/time';
 import { difference, sortBy } from 'es-toolkit';
 
@@ -14,6 +16,7 @@ import {
   loadEntrySource,
   requireContent,
 } from './batches';
+import { deleteDocumentation } from './copies';
 import { insertEntryRow, pickSharedContent, updateEntryRow, type LogEntryRow } from './entryRows';
 import { logEntryNotification } from './notifications';
 import { getLogEntry } from './queries';
@@ -141,7 +144,7 @@ async function applyLogEntryUpdate(
     status,
     title,
     body,
-    staffNote,
+    staffNote: isStaffRole(transaction.principal.role) ? staffNote : undefined,
     occurredOn,
     childQuote,
     perChildNote: update.perChildNotes?.[row.ownerUserId],
@@ -174,5 +177,18 @@ export function updateLogEntry(
       await applyLogEntryUpdate(transaction, row, update);
     }
     return getLogEntry(transaction, id, logEntryAccess.buildEditFilter(context));
+  });
+}
+
+export function deleteLogEntry(
+  context: RequestContext,
+  target: { id: string } & CopyScope
+): Promise<void> {
+  return runInTransaction(context, async transaction => {
+    await deleteDocumentation(transaction, logEntryAccess, target);
+    await transaction
+      .db('logEntries')
+      .where({ id: target.id })
+      .update({ isDeletedByStaff: isStaffRole(context.principal.role) });
   });
 }

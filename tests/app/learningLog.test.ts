@@ -1,0 +1,213 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createFixture } from '../support/app/appServer';
+import { startPost } from '../support/app/blogActions';
+import { openChildLog, waitForLogEntries } from '../support/app/logActions';
+import {
+  fillField,
+  openTab,
+  pressControl,
+  renderSignedInApp,
+  setSwitch,
+  waitUntilTextIsGone,
+} from '../support/app/renderApp';
+import {
+  findGoal,
+  insertLogBatch,
+  insertLogEntry,
+  insertUnapprovedEntry,
+  listLogEntries,
+} from '../support/factories/learningLog';
+import { insertPhoto } from '../support/factories/media';
+
+async function startGroupEntry(title) {
+  await openTab('Learning log');
+  await pressControl('New log entry');
+  await pressControl('Choose');
+  await pressControl('Select all');
+  await pressControl('Done');
+  await fillField('Title', title);
+}
+
+describe('writing', () => {
+  test('sends a group entry written offline to each child, with their personal line', async () => {
+    const { teacher, child, otherChild } = await createFixture();
+    const device = await renderSignedInApp(teacher);
+    device.setOnline(false);
+    await startGroupEntry('Bak');
+    await pressControl('Write personal lines');
+    await fillField('Personal line for Nora Ek', 'Knådade');
+    await pressControl('Publish');
+
+    device.setOnline(true);
+
+    expect(await waitForLogEntries(teacher, child, 1)).toMatchObject([
+      { title: 'Bak', perChildNote: '' },
+    ]);
+    expect(await listLogEntries(teacher, otherChild)).toMatchObject([
+      { title: 'Bak', perChildNote: 'Knådade' },
+    ]);
+  });
+
+  test('links a goal that was pasted while offline', async () => {
+    const { teacher, child } = await createFixture();
+    const device = await renderSignedInApp(teacher);
+    await startGroupEntry('Lunch');
+    await pressControl('Choose goals');
+    await screen.findByText(/short summaries of Lpfö 18/);
+    device.setOnline(false);
+    await pressControl('Add your own goals');
+    await fillField('Area or subject', 'Måltid');
+    await fillField('Goals, one per line', '- Duka\n- Diska');
+    await pressControl('Save the goals');
+    await pressControl('Choose goals');
+    await fillField('Search the goals', 'diska');
+    await pressControl(/Diska/, 'checkbox');
+    await pressControl('Done');
+    await pressControl('Publish');
+
+    device.setOnline(true);
+
+    expect(await waitForLogEntries(teacher, child, 1)).toMatchObject([
+      { goals: [{ area: 'Måltid', label: 'Diska' }] },
+    ]);
+  });
+
+  test('keeps a group entry that the server refuses because a child has moved', async () => {
+    const { teacher, child, changeRoster } = await createFixture();
+    await renderSignedInApp(teacher);
+    await startGroupEntry('Bak');
+    await changeRoster({ otherChild: { group: 'departmentGroup' } });
+    await pressControl('Publish');
+
+    await openChildLog(child);
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(screen.getByText('Bak')).toBeOnTheScreen();
+    expect(await listLogEntries(teacher, child)).toEqual([]);
+  });
+
+  test('says why an empty entry is not sent', async () => {
+    const { teacher } = await createFixture();
+    await renderSignedInApp(teacher);
+    await startGroupEntry('');
+
+    await pressControl('Publish');
+
+    expect(await screen.findByText(/Write something/)).toBeOnTheScreen();
+  });
+
+  test('copies a post to the logs with one switch', async () => {
+    const { teacher, guardian, child } = await createFixture();
+    await renderSignedInApp(teacher);
+    await startPost('Skogen');
+    await setSwitch('Also add to the learning logs', true);
+
+    await pressControl('Publish');
+
+    expect(await waitForLogEntries(guardian, child, 1)).toMatchObject([{ title: 'Skogen' }]);
+  });
+
+  test('applies an edit to every copy', async () => {
+    const fixture = await createFixture();
+    await insertLogBatch(fixture, { title: 'Bak' });
+    await renderSignedInApp(fixture.teacher);
+    await openChildLog(fixture.child);
+    await pressControl(/Bak/);
+    await pressControl('Actions for Bak');
+    await pressControl('Edit');
+    await fillField('Title', 'Bröd');
+    await setSwitch('Change it in all 2 logs', true);
+
+    await pressControl('Save changes');
+
+    await waitFor(async () =>
+      expect(await listLogEntries(fixture.teacher, fixture.otherChild)).toMatchObject([
+        { title: 'Bröd' },
+      ])
+    );
+  });
+
+  test.each([
+    ['student', 'student', 'owner'],
+    ['guardian', 'child', 'guardian'],
+  ])('lets a %s write an entry', async (authorKey, ownerKey, authorKind) => {
+    const fixture = await createFixture();
+    await renderSignedInApp(fixture[authorKey]);
+    await openTab('Learning log');
+    await pressControl('Write an entry');
+    await fillField('Title', 'I helgen');
+
+    await pressControl('Publish');
+
+    expect(await waitForLogEntries(fixture[authorKey], fixture[ownerKey], 1)).toMatchObject([
+      { authorKind },
+    ]);
+  });
+
+  test("approves a child's photo from Home", async () => {
+    const fixture = await createFixture();
+    const { id } = await insertUnapprovedEntry(fixture);
+    await renderSignedInApp(fixture.teacher);
+    await pressControl(/Elsa has taken 1 photo/);
+
+    await pressControl('Approve');
+
+    expect(await waitForLogEntries(fixture.guardian, fixture.child, 1)).toMatchObject([{ id }]);
+  });
+});
+
+describe('reading', () => {
+  test('filters the timeline by area', async () => {
+    const { teacher, child } = await createFixture();
+    await insertLogEntry(teacher, child, {
+      title: 'Rim',
+      goalIds: [(await findGoal(teacher, 'Språk')).id],
+    });
+    await insertLogEntry(teacher, child, { title: 'Torn' });
+    await renderSignedInApp(teacher);
+    await openChildLog(child);
+    await screen.findByText('Torn');
+
+    await pressControl('Language', 'checkbox');
+
+    await waitUntilTextIsGone('Torn');
+    expect(await screen.findByText('Rim')).toBeOnTheScreen();
+  });
+
+  test("stores no staff note in a guardian's cache", async () => {
+    const { teacher, guardian, child } = await createFixture();
+    await insertLogEntry(teacher, child, { title: 'Torn', staffNote: 'Hemlig' });
+    const device = await renderSignedInApp(guardian);
+    const readStorage = () => [...device.storage.values.values()].join();
+
+    await openTab('Learning log');
+    await pressControl(/Torn/);
+
+    await waitFor(() => expect(readStorage()).toContain('/log-entries/'));
+    expect(readStorage()).not.toContain('Hemlig');
+  });
+
+  test('prints a portfolio with goals and thumbnails, and without the staff note', async () => {
+    const { teacher, child } = await createFixture();
+    const [photo, goal] = [await insertPhoto(teacher), await findGoal(teacher, 'Språk')];
+    await insertLogEntry(teacher, child, {
+      staffNote: 'Hemlig',
+      mediaIds: [photo.id],
+      goalIds: [goal.id],
+    });
+    const { printer, documents } = await renderSignedInApp(teacher);
+    await openChildLog(child);
+    await pressControl('Print the log');
+
+    await pressControl('Share as PDF');
+
+    await waitFor(() => expect(printer.sharePdf).toHaveBeenCalled());
+    const [[markup]] = printer.sharePdf.mock.calls;
+    expect(markup).toContain(goal.labelEn);
+    expect(markup).not.toContain('Hemlig');
+    expect(documents.readPhotoDataUri.mock.calls).toEqual([
+      [{ id: photo.id, url: expect.stringContaining('/thumbnail') }],
+    ]);
+  });
+});
