@@ -22,6 +22,8 @@ export const submissionStatusSchema = stateFieldsSchema.extend({
   submissionId: idSchema.nullable(),
   /** The assignment's `dueAt`, or the student's extension if that is later. */
   dueAt: instantSchema,
+  /** By the server's clock, because the device's may be wrong. */
+  isPastDue: z.boolean(),
   isExtended: z.boolean(),
   isExcused: z.boolean(),
   /** Students and guardians only. */
@@ -124,32 +126,36 @@ export type SubmissionQuery = z.infer<typeof submissionQuerySchema>;
 export type ReturnInput = z.infer<typeof returnInputSchema>;
 export type AssignmentOverride = z.infer<typeof assignmentOverrideSchema>;
 
-type SubmitBlockReason = 'assignment_closed' | 'past_due' | 'empty_submission';
+type DeadlineBlockReason = 'assignment_closed' | 'past_due';
 
-interface SubmitConditions {
+interface DeadlineConditions {
   isClosed: boolean;
   allowLate: boolean;
-  /** The student's own deadline. */
-  dueAt: string;
-  text: string;
-  attachmentCount: number;
+  isPastDue: boolean;
 }
 
-export function isPastDue(dueAt: string, now: Date): boolean {
-  return now > new Date(dueAt);
+interface SubmitConditions extends DeadlineConditions {
+  text: string;
+  attachmentCount: number;
 }
 
 export function isSubmitted({ state }: Pick<SubmissionStatus, 'state'>): boolean {
   return state === 'submitted' || state === 'assessed';
 }
 
+export function getDeadlineBlockReason({
+  isClosed,
+  allowLate,
+  isPastDue,
+}: DeadlineConditions): DeadlineBlockReason | undefined {
+  if (isClosed) return 'assignment_closed';
+  return isPastDue && !allowLate ? 'past_due' : undefined;
+}
+
 /** The server refuses a hand-in, and the app disables it, for the same reason. */
 export function getSubmitBlockReason(
-  { isClosed, allowLate, dueAt, text, attachmentCount }: SubmitConditions,
-  now: Date
-): SubmitBlockReason | undefined {
-  if (isClosed) return 'assignment_closed';
-  if (!allowLate && isPastDue(dueAt, now)) return 'past_due';
-  if (text.trim() === '' && attachmentCount === 0) return 'empty_submission';
-  return undefined;
+  conditions: SubmitConditions
+): DeadlineBlockReason | 'empty_submission' | undefined {
+  const isEmpty = conditions.text.trim() === '' && conditions.attachmentCount === 0;
+  return getDeadlineBlockReason(conditions) ?? (isEmpty ? 'empty_submission' : undefined);
 }

@@ -31,8 +31,11 @@ export function useAssessmentsQuery(
   return useApiListQuery({ path: ASSESSMENTS_PATH, params, schema: assessmentPageSchema, enabled });
 }
 
-export function useAssessmentQuery(id: string): RecordQueryResult<Assessment> {
-  return useApiQuery({ path: `${ASSESSMENTS_PATH}/${id}`, schema: assessmentSchema });
+export function useAssessmentQuery(
+  id: string,
+  options?: { isCached: boolean }
+): RecordQueryResult<Assessment> {
+  return useApiQuery({ path: `${ASSESSMENTS_PATH}/${id}`, schema: assessmentSchema, ...options });
 }
 
 export function useDeleteAssessmentMutation(): ApiMutation<string> {

@@ -1,4 +1,8 @@
-import { classOverviewPageSchema, type ClassOverviewRow } from '@kvist/contract/assessments';
+import {
+  classOverviewPageSchema,
+  type ClassOverviewRow,
+  type Marks,
+} from '@kvist/contract/assessments';
 import { MAX_PAGE_SIZE } from '@kvist/contract/limits';
 import { matrixPageSchema, matrixSchema, type Matrix } from '@kvist/contract/matrices';
 import { useTranslation } from 'react-i18next';
@@ -15,22 +19,23 @@ import { useFeedback } from './feedback';
 
 export const MATRICES_PATH = '/matrices';
 
-export function useMatricesQuery(enabled: boolean = true): ListQueryResult<Matrix> {
+export function useMatricesQuery(): ListQueryResult<Matrix> {
   return useApiListQuery({
     path: MATRICES_PATH,
     params: { limit: MAX_PAGE_SIZE },
     schema: matrixPageSchema,
-    enabled,
   });
 }
 
-/** Sends no request without an `id`. */
-export function useMatrixQuery(id: string | null | undefined): RecordQueryResult<Matrix> {
+export function useMatrixQuery(
+  id: string | null,
+  enabled: boolean = id !== null
+): RecordQueryResult<Matrix> {
   return useListedRecordQuery({
     collectionPath: MATRICES_PATH,
     id: id ?? '',
     schema: matrixSchema,
-    enabled: Boolean(id),
+    enabled,
   });
 }
 
@@ -44,6 +49,15 @@ export function useClassOverviewQuery(
     schema: classOverviewPageSchema,
     enabled: matrixId !== null,
   });
+}
+
+/** One student's latest marks. They are loaded for the whole group, once for all its students. */
+export function useLatestMarks(
+  matrixId: string | null,
+  groupId: string,
+  studentId: string
+): Marks | undefined {
+  return useClassOverviewQuery(matrixId, groupId).data?.find(({ id }) => id === studentId)?.marks;
 }
 
 export function useDeleteMatrixMutation(): ApiMutation<string> {

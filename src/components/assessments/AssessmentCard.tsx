@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AssessmentMenu } from './AssessmentMenu';
 import { MarkList } from './MarkList';
 import { useFormatters } from '../../hooks/format';
 import { getSubjectStyle } from '../../theme/subjects';
@@ -22,6 +23,7 @@ export function AssessmentCard({ assessment }: { assessment: Assessment }): Reac
       <ListRow
         title={title || subject}
         subtitle={details.join(' · ')}
+        trailing={<AssessmentMenu assessment={assessment} />}
         leading={<IconTile {...getSubjectStyle(subject)} />}
       />
       {hasFeedback(assessment) && (

@@ -20,7 +20,7 @@ function buildStatusesColumn(scope: RequestContext): Knex.Raw {
          'studentId', own.student_id, 'submissionId', own.submission_id, 'state', own.state,
          'isReturned', own.is_returned, 'submittedAt', own.submitted_at, 'late', own.late,
          'dueAt', own.due_at, 'isExtended', own.is_extended, 'isExcused', own.is_excused,
-         'hasUnreadFeedback',
+         'isPastDue', own.due_at < :now, 'hasUnreadFeedback',
            :isFamily and (own.is_returned or own.state = 'assessed') and :unreadFilter
        )), '[]')
       from (select distinct user_id from memberships
@@ -29,6 +29,7 @@ function buildStatusesColumn(scope: RequestContext): Knex.Raw {
      ) as student_statuses`,
     {
       childIds: scope.principal.childIds,
+      now: scope.clock.getCurrentTime(),
       isFamily: scope.principal.role !== 'teacher',
       unreadFilter: buildUnreadFilter(scope, 'own.submission_id'),
     }

@@ -34,12 +34,16 @@ export async function listSubmissionTable(
   }
   return queryRows<SubmissionTableRow>(
     context.db,
-    `select users.id, users.display_name as student_name, own.*
+    `select users.id, users.display_name as student_name, own.*, own.due_at < :now as is_past_due
      from assignments, lateral (:studentIdsQuery) student
      join users on users.id = student.student_id,
        submission_status(assignments.id, assignments.due_at, users.id) own
      where assignments.id = :assignmentId order by users.display_name, users.id`,
-    { assignmentId, studentIdsQuery: buildStudentIdsQuery(context) }
+    {
+      assignmentId,
+      now: context.clock.getCurrentTime(),
+      studentIdsQuery: buildStudentIdsQuery(context),
+    }
   );
 }
 

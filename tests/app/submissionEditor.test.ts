@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFixture, runServerCommand } from '../support/app/appServer';
+import { openAssignment, waitForItems } from '../support/app/assignmentActions';
+import { fillField, pressControl, renderSignedInApp } from '../support/app/renderApp';
+import {
+  getInstantInDays,
+  insertAssignment,
+  insertDraftSubmission,
+} from '../support/factories/assignments';
+
+let student, assignment, device;
+
+beforeEach(async () => {
+  const fixture = await createFixture();
+  student = fixture.student;
+  assignment = await insertAssignment(fixture);
+  device = await renderSignedInApp(student);
+  await openAssignment();
+  await pressControl('Hand in');
+  await fillField('Your answer', 'Mitt svar');
+});
+
+test('disables Hand in while offline and says why', async () => {
+  device.setOnline(false);
+
+  await screen.findByText(/You need a connection to hand in/);
+  expect(screen.getByRole('button', { name: 'Hand in' })).toBeDisabled();
+});
+
+test('sends a draft saved offline on reconnect, without handing it in', async () => {
+  device.setOnline(false);
+  await pressControl('Save draft');
+  await screen.findByText('will be sent when you are online');
+
+  device.setOnline(true);
+
+  await waitForItems(student, '/submissions', [{ state: 'draft', text: 'Mitt svar' }]);
+});
+
+test('hands in an edit of a saved draft', async () => {
+  await pressControl('Save draft');
+  await waitForItems(student, '/submissions', [{ state: 'draft' }]);
+  await pressControl('Continue your answer');
+  await fillField('Your answer', 'Mitt färdiga svar');
+
+  await pressControl('Hand in');
+
+  await waitForItems(student, '/submissions', [{ state: 'submitted', text: 'Mitt färdiga svar' }]);
+});
+
+test('keeps the work when the deadline passes while the editor is open', async () => {
+  await runServerCommand('setTime', getInstantInDays(2));
+
+  await pressControl('Hand in');
+
+  await screen.findByText(/The deadline has passed.*Your work is kept/);
+  await waitForItems(student, '/submissions', [{ state: 'draft', text: 'Mitt svar' }]);
+});
+
+test('offers both versions when another device has saved first', async () => {
+  await insertDraftSubmission(student, assignment, { text: 'Från plattan' });
+  await pressControl('Save draft');
+
+  await pressControl('Compare the versions');
+
+  expect(await screen.findByText('Från plattan')).toBeOnTheScreen();
+  expect(screen.getByText('Mitt svar')).toBeOnTheScreen();
+});
