@@ -88,6 +88,12 @@ describe('invalid assessments', () => {
   });
 });
 
+test("leaves a classmate's assessments out of an unfiltered list", async () => {
+  await assessLevels([1]);
+
+  expect(await listIds(fixture.classmateGuardian.get('/assessments'))).toEqual([]);
+});
+
 describe('progress', () => {
   test('holds the latest and the previous level of each criterion', async () => {
     await assessLevels([0, 1]);

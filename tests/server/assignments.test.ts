@@ -136,6 +136,23 @@ describe('Home', () => {
     expect(await listFeedAssignments(student)).toMatchObject([{ id: dueSoon.id }]);
   });
 
+  test('shows a student their extended deadline after the original one', async () => {
+    const { id } = await insertAssignment(fixture);
+    const dueAt = getInstantInDays(5);
+    await getBody(schoolTeacher.patch(`/assignments/${id}/students/${student.id}`, { dueAt }));
+    server.clock.advanceDays(3);
+
+    expect(await listFeedAssignments(student)).toMatchObject([{ id, dueAt }]);
+  });
+
+  test('shows a student returned work that is due later than in 7 days', async () => {
+    const assignment = await insertAssignment(fixture, { dueAt: getInstantInDays(20) });
+    const { id } = await insertSubmittedSubmission(student, assignment);
+    await getBody(schoolTeacher.post(`/submissions/${id}/return`, { comment: 'Utveckla.' }));
+
+    expect(await listFeedAssignments(student)).toMatchObject([{ isReturned: true }]);
+  });
+
   test('shows a teacher the work that waits for review after the deadline', async () => {
     const assignment = await insertAssignment(fixture);
     await insertSubmittedSubmission(student, assignment);

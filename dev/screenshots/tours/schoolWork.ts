@@ -12,7 +12,7 @@ export const TOURS: Record<string, Tour> = {
     await tapControl(page, 'Tillbaka');
     await tapControl(page, /Vattnets kretslopp/);
     await tapControl(page, 'Fortsätt med ditt svar');
-    await tapControl(page, 'Ta foto');
+    await tapControl(page, 'Ta bild');
     await takePhotos(page, 1);
     await tapControl(page, 'Klar');
     await capture('submission-editor');
@@ -71,6 +71,7 @@ export const TOURS: Record<string, Tour> = {
     await tapControl(page, 'Ny bedömning');
     await tapControl(page, /Läsa och skriva/, 'radio');
     await tapControl(page, /Läsförståelse, Nivå 4/, 'checkbox');
+    await fillField(page, 'Respons till eleven', 'Du resonerar klokt om bokens budskap.');
     await capture('assessment-editor');
     await tapControl(page, 'Spara bedömningen');
     await tapControl(page, 'Tillbaka');

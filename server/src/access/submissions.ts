@@ -15,12 +15,7 @@ export const SUBMISSION_PERMISSIONS = {
 function buildReadFilter({ db, principal }: RequestContext): Knex.Raw {
   const { role, schoolId, groupIds, childIds } = principal;
   if (role === 'teacher') {
-    return buildSql(
-      db,
-      `exists (select from assignments parent
-         where parent.id = submissions.assignment_id and parent.group_id = any(:groupIds))`,
-      { groupIds }
-    );
+    return buildSql(db, 'submissions.group_id = any(:groupIds)', { groupIds });
   }
   if (role !== 'student' && role !== 'parent') return buildSql(db, 'false');
   return buildSql(

@@ -85,7 +85,7 @@ export function StudentAssignmentList({
               <DueTag dueAt={status.dueAt} isOverdue={status.isPastDue} />
               {displayStatus === 'draft' && <Tag label={t('submissions.statuses.draft')} />}
               {displayStatus === 'returned' && (
-                <Tag icon={Undo2} tone="danger" label={t('submissions.statuses.returned')} />
+                <Tag icon={Undo2} tone="warning" label={t('submissions.statuses.returned')} />
               )}
             </View>
           )}

@@ -50,7 +50,7 @@ export const CASES = [
   createCase(
     'GET /assessments',
     ASSESSMENT_READERS,
-    actor => actor.get('/assessments'),
+    (actor, { student }) => actor.get('/assessments', { studentId: student.id }),
     'assessment'
   ),
   createCase('POST /assessments', TEACHER, (actor, fixture) =>

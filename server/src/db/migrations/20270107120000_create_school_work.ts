@@ -35,6 +35,7 @@ export async function up(db: Knex): Promise<void> {
       published_at timestamptz(3),
       reminded_at timestamptz(3),
       deleted_at timestamptz(3),
+      unique (group_id, id),
       foreign key (school_id, group_id) references groups (school_id, id),
       foreign key (school_id, matrix_id) references matrices (school_id, id),
       check ((status = 'draft') = (published_at is null))
@@ -57,7 +58,8 @@ export async function up(db: Knex): Promise<void> {
 
     create table submissions (
       id uuid primary key references records on delete cascade,
-      assignment_id uuid not null references assignments,
+      assignment_id uuid not null,
+      group_id uuid not null,
       student_id uuid not null references users on delete cascade,
       state text not null check (state in ('draft', 'submitted', 'assessed')),
       -- Counts changes to the working copy only, so a teacher's action causes no version conflict.
@@ -68,10 +70,12 @@ export async function up(db: Knex): Promise<void> {
       is_returned boolean not null
         generated always as (state = 'draft' and submitted_at is not null) stored,
       unique (assignment_id, student_id),
+      foreign key (group_id, assignment_id) references assignments (group_id, id),
       check (state = 'draft' or submitted_at is not null)
     );
     create index on submissions (student_id, created_at, id);
-    create index on submissions (assignment_id) where state = 'submitted';
+    create index on submissions (group_id, assignment_id) where state = 'submitted';
+    create index on submissions (student_id) where is_returned;
 
     -- The row without submitted_at is the student's working copy. Every other row is immutable.
     -- Attachments belong to a version, so that they share its read filter.

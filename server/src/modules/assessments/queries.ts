@@ -8,7 +8,7 @@ import { requireChildAccess } from '../../access/scope';
 import type { RequestContext } from '../../context';
 import { buildKeysetFilter, toPage } from '../../db/pagination';
 import { buildSql, joinFilters, queryRows } from '../../db/query';
-import { NotFoundError } from '../../http/errors';
+import { NotFoundError, ValidationError } from '../../http/errors';
 import { recordAuditEvent } from '../audit/events';
 
 /** A null `rowLimit` means no limit. */
@@ -41,6 +41,8 @@ export async function listAssessments(
   const { db, principal } = context;
   const { childId, studentId = childId, subject, cursor, limit } = query;
   if (studentId) requireChildAccess(principal, studentId);
+  else if (principal.role === 'teacher')
+    throw new ValidationError({ studentId: 'Required for role teacher' });
   const filter = joinFilters(db, [
     studentId && buildSql(db, 'student_id = :studentId', { studentId }),
     subject && buildSql(db, 'subject = :subject', { subject }),

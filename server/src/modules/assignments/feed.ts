@@ -10,13 +10,19 @@ import { queryRows } from '../../db/query';
 
 const DUE_SOON_DAYS = 7;
 
+const DUE_SOON_IDS_QUERY = `
+  select id from assignments
+  where group_id = any(:groupIds) and status = 'published' and due_at >= :now and due_at < :endsAt`;
+
+// Both queries collect their ids from indexes first, so that neither scans the group's history.
 const TEACHER_QUERY = `
-  select id, subject, title, due_at, review_count
-  from assignments, lateral (
-    select count(*) as review_count from submissions
-    where assignment_id = assignments.id and state = 'submitted') review
-  where :readFilter
-    and (review_count > 0 or (status = 'published' and due_at >= :now and due_at < :endsAt))
+  select id, subject, title, due_at,
+    (select count(*) from submissions
+     where assignment_id = assignments.id and state = 'submitted') as review_count
+  from assignments
+  where :readFilter and id = any(array(${DUE_SOON_IDS_QUERY}
+    union all
+    select assignment_id from submissions where group_id = any(:groupIds) and state = 'submitted'))
   order by due_at, id`;
 
 const FAMILY_QUERY = `
@@ -26,7 +32,13 @@ const FAMILY_QUERY = `
   join active_child_memberships(:now) member
     on member.group_id = assignments.group_id and member.user_id = any(:childIds),
     submission_status(assignments.id, assignments.due_at, member.user_id) own
-  where :readFilter and status = 'published' and own.is_missing
+  where assignments.id = any(array(${DUE_SOON_IDS_QUERY}
+      union all
+      select assignment_id from assignment_overrides
+      where student_id = any(:childIds) and due_at >= :now
+      union all
+      select assignment_id from submissions where student_id = any(:childIds) and is_returned))
+    and :readFilter and status = 'published' and own.is_missing
     and case when own.is_returned then allow_late or own.due_at >= :now
       else own.due_at >= :now and own.due_at < :endsAt end
   group by assignments.id order by due_at, assignments.id`;
@@ -46,6 +58,7 @@ export async function getAssignmentFeed(
     {
       now,
       endsAt: getStartOfSchoolDate(addDaysToDate(toSchoolDate(now), DUE_SOON_DAYS + 1)),
+      groupIds: scope.principal.groupIds,
       childIds: scope.principal.childIds,
       readFilter: assignmentAccess.buildReadFilter(scope),
     }

@@ -19,7 +19,7 @@ function findSubmissionScope(
   return db('submissions')
     .join('assignments', 'assignments.id', 'submissions.assignmentId')
     .where('submissions.id', id)
-    .first('schoolId', 'groupId', 'studentId');
+    .first('schoolId', 'submissions.groupId', 'studentId');
 }
 
 export const submissionReceived: NotificationType = {

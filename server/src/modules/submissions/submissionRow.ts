@@ -78,21 +78,22 @@ export async function insertEmptySubmission(
 ): Promise<boolean> {
   const { db, clock } = transaction;
   // The lock keeps the assignment from being deleted before this transaction commits.
-  const assignments = await queryRows(
+  const [assignment] = await queryRows<{ groupId: string }>(
     db,
-    'select id from assignments where id = :assignmentId and :readFilter for share',
+    'select group_id from assignments where id = :assignmentId and :readFilter for share',
     {
       assignmentId,
       readFilter: assignmentAccess.buildReadFilter(transaction),
     }
   );
-  if (assignments.length === 0) throw new NotFoundError('assignmentId', assignmentId);
+  if (!assignment) throw new NotFoundError('assignmentId', assignmentId);
 
   const insertedRows = await db('submissions')
     .insert({
       id,
       assignmentId,
       studentId,
+      groupId: assignment.groupId,
       state: 'draft',
       version: 0,
       createdAt: clock.getCurrentTime(),
