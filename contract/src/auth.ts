@@ -21,8 +21,15 @@ export const activationSchema = z.object({
 });
 
 export const passwordChangeSchema = z.object({
-  currentPassword: passwordSchema,
+  /** Required unless the session has just signed in with e-ID. */
+  currentPassword: passwordSchema.optional(),
   newPassword: newPasswordSchema,
+});
+
+export const passwordStatusSchema = z.object({
+  /** Null for a person who uses only e-ID, and so can have no password. */
+  username: z.string().nullable(),
+  requiresCurrentPassword: z.boolean(),
 });
 
 const schoolSchema = z.object({
@@ -56,6 +63,7 @@ export type Locale = z.infer<typeof localeSchema>;
 export type PasswordSignIn = z.infer<typeof passwordSignInSchema>;
 export type Activation = z.infer<typeof activationSchema>;
 export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+export type PasswordStatus = z.infer<typeof passwordStatusSchema>;
 export type School = z.infer<typeof schoolSchema>;
 export type Profile = z.infer<typeof profileSchema>;
 export type Session = z.infer<typeof sessionSchema>;

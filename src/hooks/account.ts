@@ -1,11 +1,15 @@
-import type { PasswordChange, Profile } from '@kvist/contract/auth';
+import { passwordStatusSchema, type PasswordChange, type PasswordStatus, type Profile } from '@kvist/contract/auth';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useApiMutation, type ApiMutation } from './api';
+import { useApiMutation, useApiQuery, type ApiMutation, type RecordQueryResult } from './api';
 import { useIsOnline } from './network';
 import { useAppRuntime } from './runtime';
 import { updateSavedPassword } from '../services/auth/savedSignIn';
+
+export function usePasswordStatusQuery(): RecordQueryResult<PasswordStatus> {
+  return useApiQuery({ path: '/me/password', schema: passwordStatusSchema, isCached: false });
+}
 
 export function useChangePasswordMutation(): ApiMutation<PasswordChange> {
   const runtime = useAppRuntime();

@@ -1,16 +1,22 @@
+import type { DriveItem, DriveProviderName } from '@kvist/contract/drives';
 import { MAX_ATTACHMENT_COUNT } from '@kvist/contract/limits';
 import type { MediaSource } from '@kvist/contract/media';
 import { useEffect, useRef, useState } from 'react';
 
 import type { DraftEditorBase } from './draftEditor';
+import { useImportDriveFile } from './drives';
 import { useServices } from './runtime';
 import type { PickedFile } from '../services/device/files';
 import { createLocalAttachment } from '../services/sync/localFiles';
+import type { Attachment } from '../types/sync';
+import { toAttachment } from '../utils/attachments';
 import { AppError, getErrorCode } from '../utils/errors';
 
 interface ImportTask {
-  file: PickedFile;
-  source: MediaSource;
+  file: Pick<PickedFile, 'fileName'>;
+  /** Set for a file that the server copies from a cloud drive. */
+  driveProvider?: DriveProviderName;
+  createAttachment(): Promise<Attachment>;
 }
 
 interface ImportFailure extends ImportTask {
@@ -21,6 +27,7 @@ export interface AttachmentImport {
   failures: ImportFailure[];
   /** Adds the files to the draft one at a time, in order. A failed file does not stop the rest. */
   importFiles(files: PickedFile[], source: MediaSource): void;
+  importDriveFiles(provider: DriveProviderName, files: DriveItem[]): void;
   cancelRemaining(): void;
   retryFailures(): void;
   dismissFailures(): void;
@@ -28,6 +35,7 @@ export interface AttachmentImport {
 
 export function useAttachmentImport(editor: DraftEditorBase): AttachmentImport {
   const services = useServices();
+  const importDriveFile = useImportDriveFile();
   const [failures, setFailures] = useState<ImportFailure[]>([]);
   const waitingTasks = useRef<ImportTask[]>([]);
   const lastImport = useRef(Promise.resolve());
@@ -46,7 +54,7 @@ export function useAttachmentImport(editor: DraftEditorBase): AttachmentImport {
       if (store.getState().attachments.length >= MAX_ATTACHMENT_COUNT) {
         throw new AppError('too_many_attachments', `Exceeds ${MAX_ATTACHMENT_COUNT} attachments`);
       }
-      const attachment = await createLocalAttachment(services, task.file, task.source);
+      const attachment = await task.createAttachment();
       editor.updateAttachments(attachments => [...attachments, attachment]);
     } catch (error) {
       setFailures(previous => [...previous, { ...task, errorCode: getErrorCode(error) }]);
@@ -64,7 +72,15 @@ export function useAttachmentImport(editor: DraftEditorBase): AttachmentImport {
 
   return {
     failures,
-    importFiles: (files, source) => enqueueTasks(files.map(file => ({ file, source }))),
+    importFiles: (files, source) => enqueueTasks(files.map(file => ({ file, createAttachment: () => createLocalAttachment(services, file, source) }))),
+    importDriveFiles: (driveProvider, files) =>
+      enqueueTasks(
+        files.map(({ id, name }) => ({
+          driveProvider,
+          file: { fileName: name },
+          createAttachment: () => importDriveFile(driveProvider, id).then(toAttachment),
+        }))
+      ),
     cancelRemaining() {
       waitingTasks.current = [];
     },

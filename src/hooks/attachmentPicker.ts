@@ -1,3 +1,4 @@
+import type { DriveProviderName } from '@kvist/contract/drives';
 import { MAX_ATTACHMENT_COUNT } from '@kvist/contract/limits';
 import type { Media } from '@kvist/contract/media';
 import { uniqBy } from 'es-toolkit/array';
@@ -12,7 +13,7 @@ import type { PickedFile } from '../services/device/files';
 import { toAttachment } from '../utils/attachments';
 import { AppError } from '../utils/errors';
 
-type PickerOverlay = 'sources' | 'camera' | 'unassignedMedia' | null;
+type PickerOverlay = 'sources' | 'camera' | 'unassignedMedia' | DriveProviderName | null;
 
 export interface AttachmentPicker extends AttachmentImport {
   editor: DraftEditorBase;

@@ -9,7 +9,6 @@ import {
   type ApiMutation,
   type ListQueryResult,
 } from './api';
-import { useFeedback } from './feedback';
 import { useServices } from './runtime';
 import { createLocalAttachment } from '../services/sync/localFiles';
 import type { Attachment } from '../types/sync';
@@ -38,15 +37,7 @@ export function useFetchMedia(): (id: string) => Promise<Media> {
   return id => sendRequest({ path: `/media/${id}`, schema: mediaSchema });
 }
 
-export function useOpenDocumentMutation(): ApiMutation<Media> {
-  const { documents } = useServices();
-  const fetchMedia = useFetchMedia();
-  const { showError } = useFeedback();
-  return useMutation({
-    mutationFn: async media => documents.shareDocument(await fetchMedia(media.id)),
-    onError: (error: Error) => showError(error),
-  });
-}
+
 
 /** Rotates a photo a quarter turn into a new attachment. Uploaded photos need a connection. */
 export function useRotatePhotoMutation(): ApiMutation<Attachment, Attachment> {

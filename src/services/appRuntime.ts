@@ -6,6 +6,7 @@ import { createAuthStore, type AuthState } from '../store/authStore';
 import { createSettingsStore, type SettingsState } from '../store/settingsStore';
 import { createToastStore, type ToastState } from '../store/toastStore';
 import { readKeystoreState } from './auth/keystoreEntries';
+import { findSavedSession } from './auth/savedSignIn';
 import { withValueLimit } from './cache/valueLimit';
 import type { DeviceServices } from './device/deviceServices';
 
@@ -19,14 +20,24 @@ export interface AppRuntime {
   toastStore: StoreApi<ToastState>;
 }
 
+async function loadAuthStore(services: DeviceServices): Promise<StoreApi<AuthState>> {
+  const authStore = createAuthStore(await readKeystoreState(services.keystore));
+  const { savedSignIn } = authStore.getState();
+  // A remembered password pre-fills the sign-in form. e-ID has none, so its session resumes.
+  if (savedSignIn && !savedSignIn.credentials) {
+    authStore.setState({ session: (await findSavedSession(services, savedSignIn)) ?? null });
+  }
+  return authStore;
+}
+
 export async function createAppRuntime(
   apiUrl: string,
   deviceServices: DeviceServices
 ): Promise<AppRuntime> {
   const services = { ...deviceServices, storage: withValueLimit(deviceServices.storage) };
-  const [settingsStore, keystoreState] = await Promise.all([
+  const [settingsStore, authStore] = await Promise.all([
     createSettingsStore(services.storage),
-    readKeystoreState(services.keystore),
+    loadAuthStore(services),
   ]);
   const language =
     settingsStore.getState().language ?? selectLanguage(services.system.listLanguageCodes());
@@ -35,7 +46,7 @@ export async function createAppRuntime(
     services,
     i18n: await createI18n(language),
     settingsStore,
-    authStore: createAuthStore(keystoreState),
+    authStore,
     toastStore: createToastStore(),
   };
 }

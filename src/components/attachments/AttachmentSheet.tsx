@@ -7,10 +7,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CameraModal } from './CameraModal';
+import { DriveSheet } from './DriveSheet';
 import { UnassignedMediaSheet } from './UnassignedMediaSheet';
 import type { AttachmentPicker } from '../../hooks/attachmentPicker';
+import { useDrives } from '../../hooks/drives';
 import { useServices } from '../../hooks/runtime';
 import { useScope } from '../../hooks/scope';
+import { DRIVE_ICONS } from '../drives/driveIcons';
 import { ActionSheet } from '../ui/ActionSheet';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -26,6 +29,7 @@ export function AttachmentSheet({ picker, cameraAction }: AttachmentSheetProps):
   const { system } = useServices();
   const { group } = useScope();
   const { overlay, setOverlay, deniedPermission } = picker;
+  const drives = useDrives(overlay !== null && overlay !== 'camera');
 
   return (
     <>
@@ -53,6 +57,11 @@ export function AttachmentSheet({ picker, cameraAction }: AttachmentSheetProps):
             tone: 'secondary',
             onPress: picker.pickDocuments,
           },
+          ...drives.map(({ provider }) => ({
+            ...DRIVE_ICONS[provider],
+            label: t(`drives.names.${provider}`),
+            onPress: () => setOverlay(provider),
+          })),
         ]}
       >
         {deniedPermission && (
@@ -68,6 +77,9 @@ export function AttachmentSheet({ picker, cameraAction }: AttachmentSheetProps):
       </ActionSheet>
       {overlay === 'camera' && <CameraModal picker={picker} secondaryAction={cameraAction} />}
       {group && <UnassignedMediaSheet picker={picker} groupId={group.id} />}
+      {drives.map(drive => (
+        <DriveSheet key={drive.provider} picker={picker} drive={drive} />
+      ))}
     </>
   );
 }

@@ -1,39 +1,41 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useEditorAttachments, type DraftEditorBase } from '../../hooks/draftEditor';
-import { useFormatters } from '../../hooks/format';
+import type { DocumentReference } from '../../types/screenParams/documents';
+import type { Attachment } from '../../types/sync';
 import { isImage } from '../../utils/attachments';
+import { DocumentRow } from '../media/DocumentRow';
 import { IconButton } from '../ui/IconButton';
-import { IconTile } from '../ui/IconTile';
-import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
+
+function toDocumentReference(attachment: Attachment): DocumentReference {
+  const { id, fileName, bytes, localFile, media } = attachment;
+  const mime = (localFile ?? media)?.mime ?? 'application/octet-stream';
+  return { id, fileName, bytes, mime, relativePath: localFile?.relativePath };
+}
 
 export function DraftDocumentList({ editor }: { editor: DraftEditorBase }): ReactElement | null {
   const { t } = useTranslation();
-  const { formatBytes } = useFormatters();
   const documents = useEditorAttachments(editor).filter(attachment => !isImage(attachment));
   if (documents.length === 0) return null;
   return (
     <RowGroup>
-      {documents.map(({ id, fileName, bytes }) => (
-        <ListRow
-          key={id}
-          title={fileName}
-          subtitle={formatBytes(bytes)}
-          leading={<IconTile icon={FileText} tone="secondary" />}
-          trailing={
-            <IconButton
-              icon={X}
-              label={t('attachments.removeFile', { fileName })}
-              onPress={() =>
-                editor.updateAttachments(items => items.filter(item => item.id !== id))
-              }
-            />
-          }
-        />
+      {documents.map(document => (
+        <View key={document.id} className="flex-row items-center pr-2">
+          <View className="flex-1">
+            <DocumentRow document={toDocumentReference(document)} hasChevron={false} />
+          </View>
+          <IconButton
+            icon={X}
+            label={t('attachments.removeFile', { fileName: document.fileName })}
+            onPress={() =>
+              editor.updateAttachments(items => items.filter(item => item.id !== document.id))
+            }
+          />
+        </View>
       ))}
     </RowGroup>
   );

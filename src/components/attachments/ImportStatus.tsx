@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import type { AttachmentPicker } from '../../hooks/attachmentPicker';
 import { translateErrorCode } from '../../i18n/translateErrorCode';
+import { DriveReconnectButton } from '../drives/DriveReconnectButton';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
@@ -16,6 +17,7 @@ export function ImportStatus({ picker }: { picker: AttachmentPicker }): ReactEle
   const failureLines = picker.failures.map(
     ({ file, errorCode }) => `${file.fileName}: ${translateErrorCode(t, errorCode)}`
   );
+  const refusedProvider = picker.failures.find(({ errorCode }) => errorCode === 'reconnect_required')?.driveProvider;
 
   return (
     <>
@@ -35,12 +37,12 @@ export function ImportStatus({ picker }: { picker: AttachmentPicker }): ReactEle
       )}
       {failureLines.length > 0 && (
         <Notice tone="danger" icon={CircleAlert} message={failureLines.join('\n')}>
-          <Button
+          {refusedProvider ? <DriveReconnectButton provider={refusedProvider} onReconnected={picker.retryFailures} /> : <Button
             variant="outline"
             size="small"
             label={t('common.retry')}
             onPress={picker.retryFailures}
-          />
+          />}
           <Button
             variant="outline"
             size="small"

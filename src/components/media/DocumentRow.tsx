@@ -1,24 +1,28 @@
-import type { Media } from '@kvist/contract/media';
-import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 
 import { useFormatters } from '../../hooks/format';
-import { useOpenDocumentMutation } from '../../hooks/media';
-import { IconTile } from '../ui/IconTile';
+import { useOpenScreen } from '../../hooks/navigation';
+import type { DocumentReference } from '../../types/screenParams/documents';
+import { DocumentIcon } from '../documents/DocumentIcon';
 import { ListRow } from '../ui/ListRow';
-import { Spinner } from '../ui/Spinner';
+
+interface DocumentRowProps {
+  document: DocumentReference;
+  hasChevron?: boolean;
+}
 
 /** Every attached document is shown and opened through this row. */
-export function DocumentRow({ document }: { document: Media }): ReactElement {
+export function DocumentRow({ document, hasChevron = true }: DocumentRowProps): ReactElement {
   const { formatBytes } = useFormatters();
-  const openMutation = useOpenDocumentMutation();
+  const openScreen = useOpenScreen();
+  const { id, fileName, mime, bytes, relativePath } = document;
   return (
     <ListRow
-      title={document.fileName}
-      subtitle={formatBytes(document.bytes)}
-      leading={<IconTile icon={FileText} tone="secondary" />}
-      trailing={openMutation.isPending ? <Spinner /> : undefined}
-      onPress={() => openMutation.mutate(document)}
+      title={fileName}
+      subtitle={formatBytes(bytes)}
+      leading={<DocumentIcon fileName={fileName} mime={mime} />}
+      trailing={hasChevron ? undefined : null}
+      onPress={() => openScreen('DocumentViewer', { id, fileName, mime, bytes, relativePath })}
     />
   );
 }

@@ -1,3 +1,6 @@
+import { DocumentViewerScreen } from '../../screens/documents/DocumentViewerScreen';
 import type { ScreenDefinitions } from '../screenDefinition';
 
-export const DOCUMENT_SCREENS = {} satisfies Partial<ScreenDefinitions>;
+export const DOCUMENT_SCREENS = {
+  DocumentViewer: { component: DocumentViewerScreen },
+} satisfies Partial<ScreenDefinitions>;

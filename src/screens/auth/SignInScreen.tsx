@@ -2,6 +2,7 @@ import { passwordSignInSchema, type PasswordSignIn } from '@kvist/contract/auth'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useMutation } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import User from 'lucide-react-native/icons/user';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,8 @@ import { FormTextField } from '../../components/ui/FormTextField';
 import { Toggle } from '../../components/ui/Toggle';
 import { useSchemaForm } from '../../hooks/form';
 import { useAppRuntime, useAuthState, useSettings } from '../../hooks/runtime';
-import { signInWithPassword } from '../../services/auth/signIn';
+import { useIsEidOffered } from '../../hooks/serverConfig';
+import { signInWithEid, signInWithPassword } from '../../services/auth/signIn';
 import type { AuthScreenParams } from '../../types/navigation';
 
 export function SignInScreen({
@@ -36,12 +38,42 @@ export function SignInScreen({
     mutationFn: (credentials: PasswordSignIn) =>
       signInWithPassword(runtime, credentials, rememberMe),
   });
-  const submitForm = form.handleSubmit(credentials => signInMutation.mutate(credentials));
+  const isEidOffered = useIsEidOffered();
+  const eidMutation = useMutation({ mutationFn: () => signInWithEid(runtime, rememberMe) });
+
+  const submitForm = form.handleSubmit(credentials => {
+    eidMutation.reset();
+    signInMutation.mutate(credentials);
+  });
+
+  function startEidSignIn(): void {
+    signInMutation.reset();
+    eidMutation.mutate();
+  }
 
   return (
     <AuthLayout title="Kvist" subtitle={t('auth.tagline')}>
       <SignOutReasonNotice />
       <Card className="gap-4 p-5">
+        {isEidOffered && (
+          <>
+            <Button
+              icon={ShieldCheck}
+              label={t('eid.signIn')}
+              isLoading={eidMutation.isPending}
+              isDisabled={signInMutation.isPending}
+              onPress={startEidSignIn}
+            />
+            <ErrorNotice error={eidMutation.error} onRetry={startEidSignIn} />
+            <View className="flex-row items-center gap-3">
+              <View className="h-px flex-1 bg-border" />
+              <AppText variant="small" color="muted">
+                {t('eid.or')}
+              </AppText>
+              <View className="h-px flex-1 bg-border" />
+            </View>
+          </>
+        )}
         <FormTextField
           control={form.control}
           name="username"
@@ -76,7 +108,9 @@ export function SignInScreen({
         )}
         <ErrorNotice error={signInMutation.error} onRetry={submitForm} />
         <Button
+          variant={isEidOffered ? 'outline' : 'primary'}
           label={t('auth.signIn')}
+          isDisabled={eidMutation.isPending}
           isLoading={signInMutation.isPending}
           onPress={submitForm}
         />

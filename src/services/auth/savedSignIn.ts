@@ -1,6 +1,20 @@
+import type { Session } from '@kvist/contract/auth';
+
 import type { SavedSignIn } from '../../store/authStore';
 import type { AppRuntime } from '../appRuntime';
 import { writeSavedSignIn } from './keystoreEntries';
+import { findCachedProfile } from '../cache/userCache';
+import type { DeviceServices } from '../device/deviceServices';
+
+/** Rebuilds the session from the saved token and the cached profile, without a request. */
+export async function findSavedSession(
+  services: DeviceServices,
+  { userId, token }: SavedSignIn
+): Promise<Session | undefined> {
+  if (!token) return undefined;
+  const profile = await findCachedProfile(services, userId);
+  return profile && { ...profile, token };
+}
 
 export async function setSavedSignIn(
   runtime: AppRuntime,

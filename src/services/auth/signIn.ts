@@ -9,9 +9,10 @@ import { isEqual } from 'es-toolkit/predicate';
 import { isTransientError } from '../../utils/errors';
 import { createApiClient } from '../api/client';
 import type { AppRuntime } from '../appRuntime';
-import { setSavedSignIn } from './savedSignIn';
+import { authorizeInBrowser } from './authorizeInBrowser';
+import { findSavedSession, setSavedSignIn } from './savedSignIn';
 import { endToken } from './tokenRevocation';
-import { clearUserCache, findCachedProfile, saveCachedProfile } from '../cache/userCache';
+import { clearUserCache, saveCachedProfile } from '../cache/userCache';
 
 interface SignInOptions {
   rememberMe: boolean;
@@ -44,9 +45,8 @@ async function findOfflineSession(
   credentials: PasswordSignIn
 ): Promise<Session | undefined> {
   const { savedSignIn } = authStore.getState();
-  if (!savedSignIn?.token || !isEqual(savedSignIn.credentials, credentials)) return undefined;
-  const profile = await findCachedProfile(services, savedSignIn.userId);
-  return profile && { ...profile, token: savedSignIn.token };
+  if (!savedSignIn || !isEqual(savedSignIn.credentials, credentials)) return undefined;
+  return findSavedSession(services, savedSignIn);
 }
 
 function requestSession({ apiUrl }: AppRuntime, path: string, body: object): Promise<Session> {
@@ -73,6 +73,14 @@ export async function signInWithPassword(
     }
   );
   await startSession(runtime, session, { rememberMe, credentials });
+}
+
+export async function signInWithEid(runtime: AppRuntime, rememberMe: boolean): Promise<void> {
+  const { apiUrl, services } = runtime;
+  const { sendRequest } = createApiClient({ apiUrl });
+  const completion = await authorizeInBrowser(services.authSession, sendRequest, '/auth/eid/start');
+  const session = await requestSession(runtime, '/auth/eid/complete', completion);
+  await startSession(runtime, session, { rememberMe });
 }
 
 export async function activateAccount(runtime: AppRuntime, activation: Activation): Promise<void> {

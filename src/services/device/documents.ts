@@ -1,10 +1,29 @@
 import type { Media } from '@kvist/contract/media';
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
 import * as Sharing from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import { AppError } from '../../utils/errors';
+
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
+// File systems allow 255 bytes, and a character takes up to four.
+const MAX_CACHED_NAME_LENGTH = 63;
 
 export type RemoteDocument = Pick<Media, 'id' | 'url' | 'fileName' | 'mime'>;
 
+export interface LocalDocument extends Pick<Media, 'fileName' | 'mime'> {
+  uri: string;
+}
+
 export interface DocumentService {
+  /** Returns the URI of the file that `downloadDocument` stored, if it still exists. */
+  findCachedDocument(document: Pick<Media, 'id' | 'fileName'>): Promise<string | undefined>;
+  /** Stores the document in the cache and returns its URI. */
+  downloadDocument(document: RemoteDocument): Promise<string>;
+  readBase64(uri: string): Promise<string>;
+  openInAnotherApp(document: LocalDocument): Promise<void>;
   /** Downloads the document and opens the system's share sheet for it. */
   shareDocument(document: RemoteDocument): Promise<void>;
   /** Opens the share sheet for a file made of `text`, such as a calendar event. */
@@ -22,15 +41,40 @@ function getCacheDirectory(): Directory {
 export function createCachedFile(directoryName: string, fileName: string): File {
   const directory = new Directory(getCacheDirectory(), directoryName);
   directory.create({ intermediates: true, idempotent: true });
-  return new File(directory, fileName.replace(/[/\\:*?"<>|%#[\]]|^\.+/g, '_'));
+  const shortName = Array.from(fileName).slice(-MAX_CACHED_NAME_LENGTH).join('');
+  return new File(directory, shortName.replace(/[/\\:*?"<>|%#[\]]|^\.+/g, '_'));
+}
+
+async function downloadDocument({ id, url, fileName }: RemoteDocument): Promise<string> {
+  // On Android an interrupted download leaves a partial file, which must not count as cached.
+  const partialFile = await File.downloadFileAsync(url, createCachedFile('partial', randomUUID())).catch(error => {
+    throw new AppError('network', `Cannot download id (${id}): ${error}`);
+  });
+  const file = createCachedFile(id, fileName);
+  await partialFile.move(file, { overwrite: true });
+  return file.uri;
 }
 
 export const expoDocuments: DocumentService = {
-  async shareDocument({ id, url, fileName }) {
-    const file = await File.downloadFileAsync(url, createCachedFile(id, fileName), {
-      idempotent: true,
-    });
-    await Sharing.shareAsync(file.uri, { dialogTitle: fileName });
+  async findCachedDocument({ id, fileName }) {
+    const file = createCachedFile(id, fileName);
+    return file.exists ? file.uri : undefined;
+  },
+  downloadDocument,
+  readBase64: uri => new File(uri).base64(),
+  async openInAnotherApp({ uri, fileName, mime }) {
+    const openShareSheet = (): Promise<void> => Sharing.shareAsync(uri, { dialogTitle: fileName });
+    if (Platform.OS !== 'android') return openShareSheet();
+    // Rejects when no installed app can view the type.
+    await startActivityAsync('android.intent.action.VIEW', {
+      data: new File(uri).contentUri,
+      // Without a type, Android derives one from the file's extension.
+      type: mime === 'application/octet-stream' ? undefined : mime,
+      flags: FLAG_GRANT_READ_URI_PERMISSION,
+    }).catch(openShareSheet);
+  },
+  async shareDocument(document) {
+    await Sharing.shareAsync(await downloadDocument(document), { dialogTitle: document.fileName });
   },
   async shareTextFile({ fileName, mime, text }) {
     const file = createCachedFile('text', fileName);

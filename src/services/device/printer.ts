@@ -14,6 +14,8 @@ const PAGE_OPTIONS = {
 export interface PrinterService {
   /** Opens the system print dialog. */
   printHtml(html: string): Promise<void>;
+  /** Opens the system print dialog for a PDF file on the device. */
+  printPdf(uri: string): Promise<void>;
   /** Renders the HTML to a PDF named `title` and opens the share sheet. */
   sharePdf(html: string, title: string): Promise<void>;
 }
@@ -25,6 +27,7 @@ function ignoreCancellation(error: Error & { code?: string }): void {
 
 export const expoPrinter: PrinterService = {
   printHtml: html => Print.printAsync({ html, ...PAGE_OPTIONS }).catch(ignoreCancellation),
+  printPdf: uri => Print.printAsync({ uri }).catch(ignoreCancellation),
   async sharePdf(html, title) {
     const { uri } = await Print.printToFileAsync({ html, ...PAGE_OPTIONS });
     const file = createCachedFile('pdf', `${title}.pdf`);

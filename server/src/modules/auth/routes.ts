@@ -3,6 +3,7 @@ import {
   activationSchema,
   passwordChangeSchema,
   passwordSignInSchema,
+  passwordStatusSchema,
   profileSchema,
   profileUpdateSchema,
   sessionSchema,
@@ -10,7 +11,7 @@ import {
 import { idParamsSchema } from '@kvist/contract/common';
 
 import { activateAccount, issueActivationCode } from './activationCodes';
-import { changePassword, signInWithPassword } from './passwords';
+import { changePassword, getPasswordStatus, signInWithPassword } from './passwords';
 import { getProfile } from './queries';
 import { deleteSession } from './sessions';
 import { createThrottle } from './throttle';
@@ -72,6 +73,17 @@ export function registerAuthRoutes(router: ApiRouter): void {
       await context.db('users').where({ id: context.session.userId }).update(body);
       return getProfile(context, context.session.userId);
     }
+  );
+
+  registerRoute(
+    router,
+    {
+      method: 'get',
+      path: '/me/password',
+      permission: 'signedIn',
+      schemas: { response: passwordStatusSchema },
+    },
+    getPasswordStatus
   );
 
   registerRoute(

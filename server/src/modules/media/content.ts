@@ -4,7 +4,7 @@ import type { Readable } from 'node:stream';
 
 import { fileTypeFromFile } from 'file-type';
 
-import { processImage, type ProcessedImage } from './images';
+import { processHeicImage, processImage, type ProcessedImage } from './images';
 import type { UnsignedMedia } from './signedUrls';
 import { HttpError } from '../../http/errors';
 
@@ -37,8 +37,11 @@ export async function readMediaContent(filePath: string, fileName: string): Prom
   if (DECODABLE_IMAGE_MIME.test(mime)) {
     return createImageContent(await processImage(filePath), fileName);
   }
-  // An image that cannot be re-encoded would keep its GPS position and bypass photo tags.
-  if (HEIC_MIME.test(mime) || EXECUTABLE_EXTENSIONS.includes(fileType?.ext ?? '')) {
+  if (HEIC_MIME.test(mime)) {
+    const jpegFileName = fileName.replace(/\.hei[cf]$/i, '.jpg');
+    return createImageContent(await processHeicImage(filePath), jpegFileName);
+  }
+  if (EXECUTABLE_EXTENSIONS.includes(fileType?.ext ?? '')) {
     throw new HttpError(415, 'unsupported_file_type', `file type (${mime}) is not supported`);
   }
   if (size === 0 || (!fileType && IMAGE_FILE_EXTENSION.test(fileName))) {

@@ -1,6 +1,7 @@
 import { MAX_IMAGE_PIXELS, MAX_PHOTO_EDGE_PIXELS } from '@kvist/contract/limits';
 import sharp, { type Sharp } from 'sharp';
 
+import { convertHeicToJpeg } from './heic';
 import { HttpError } from '../../http/errors';
 
 const THUMBNAIL_EDGE_PIXELS = 720;
@@ -47,4 +48,15 @@ export async function processImage(
     throw toImageError(error);
   });
   return { full: full.data, thumbnail, width: full.info.width, height: full.info.height };
+}
+
+export async function processHeicImage(filePath: string): Promise<ProcessedImage> {
+  // sharp can read the header, which applies the pixel limit before anything is decoded.
+  const jpeg = await sharp(filePath, { limitInputPixels: MAX_IMAGE_PIXELS })
+    .metadata()
+    .then(() => convertHeicToJpeg(filePath))
+    .catch(error => {
+      throw toImageError(error);
+    });
+  return processImage(jpeg);
 }

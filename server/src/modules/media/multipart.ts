@@ -16,7 +16,7 @@ const receiveMultipartBody = promisify(
   }).single('file')
 );
 
-function createFileTooLargeError(): HttpError {
+export function createFileTooLargeError(): HttpError {
   return new HttpError(413, 'file_too_large', `file exceeds ${MAX_ATTACHMENT_BYTES} bytes (25 MB)`);
 }
 
