@@ -6,6 +6,7 @@ import { TextInput } from 'react-native';
 import { createStore } from 'zustand';
 
 import { createFakeAuthSession } from './fakeAuthSession';
+import { createFakeDocuments } from './fakeDocuments';
 import { createFakePush } from './fakePush';
 import { createImage } from '../factories/media';
 
@@ -53,6 +54,7 @@ function createFakeCamera(createPickedFile) {
 /** In-memory DeviceServices. Passing the same device to renderApp again is an app restart. */
 export function createFakeDevice() {
   const temporaryFiles = new Map();
+  const files = createFakeFiles(temporaryFiles);
   const onlineStore = createStore(() => true);
   const foregroundStore = createStore(() => true);
 
@@ -75,13 +77,8 @@ export function createFakeDevice() {
       ),
     },
     dialogs: { confirm: jest.fn(async () => true) },
-    documents: {
-      shareDocument: jest.fn(),
-      shareTextFile: jest.fn(),
-      readPhotoDataUri: jest.fn(async ({ id }) => `data:image/jpeg;base64,${id}`),
-      clearCache: jest.fn(),
-    },
-    files: createFakeFiles(temporaryFiles),
+    documents: createFakeDocuments(files),
+    files,
     images: { convertImage: jest.fn(async uri => uri), clearCache: jest.fn() },
     keystore: createFakeStorage(),
     network: {
@@ -96,7 +93,7 @@ export function createFakeDevice() {
       listPendingPhotos: jest.fn(async () => []),
       pickDocuments: jest.fn(async () => []),
     },
-    printer: { printHtml: jest.fn(), sharePdf: jest.fn() },
+    printer: { printHtml: jest.fn(async () => {}), printPdf: jest.fn(async () => {}), sharePdf: jest.fn() },
     push: createFakePush(),
     authSession: createFakeAuthSession(),
     storage: createFakeStorage(),

@@ -34,11 +34,13 @@ jest.mock(
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 
 jest.mock('expo-crypto', () => {
-  const { hash, randomUUID } = jest.requireActual('node:crypto');
+  const { getRandomValues, hash, randomUUID } = jest.requireActual('node:crypto');
   return {
+    getRandomValues,
     randomUUID,
     CryptoDigestAlgorithm: { SHA256: 'sha256' },
-    digestStringAsync: async (algorithm, text) => hash(algorithm, text),
+    CryptoEncoding: { BASE64: 'base64' },
+    digestStringAsync: async (algorithm, text, options) => hash(algorithm, text, options?.encoding),
   };
 });
 

@@ -8,7 +8,7 @@ import type { Drive, DriveProviderName } from '@kvist/contract/drives';
 
 import { decryptTokens, encryptTokens, requireDrive } from './tokens';
 import type { SessionContext } from '../../context';
-import { ValidationError } from '../../http/errors';
+import { ForbiddenError } from '../../http/errors';
 import { consumeAuthorization, createAuthorization } from '../auth/authorizations';
 import { getIntegrationStatus } from '../system/integrations';
 
@@ -47,9 +47,9 @@ export async function completeConnection(
   const drive = requireDrive(context, provider);
   const callback = await consumeAuthorization(context, provider, completion);
   if (!callback) {
-    throw new ValidationError(
-      { code: 'Unknown, used or expired, or does not match codeVerifier' },
-      'authorization_expired'
+    throw new ForbiddenError(
+      'authorization_expired',
+      'code is unknown, used or expired, or does not match codeVerifier or the session'
     );
   }
   const encryptedTokens = encryptTokens(context, provider, await drive.exchangeCode(callback));
