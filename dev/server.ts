@@ -1,3 +1,4 @@
+import { APP_REDIRECT_URI } from '@kvist/contract/authorization';
 import { parseServerConfig } from '@kvist/server/config';
 import type { Dependencies } from '@kvist/server/context';
 import { migrateDatabase } from '@kvist/server/db/migrate';
@@ -16,9 +17,12 @@ export interface DevServer {
 
 /** Creates, migrates and seeds the database, then starts the API and the job runner. */
 export async function startDevServer(environment: NodeJS.Dict<string>): Promise<DevServer> {
+  const publicUrl = environment.PUBLIC_URL ?? `http://localhost:${environment.PORT ?? 4000}`;
   const config = parseServerConfig({
     APP_SECRET: 'development-secret-that-protects-nothing',
-    PUBLIC_URL: `http://localhost:${environment.PORT ?? 4000}`,
+    PUBLIC_URL: publicUrl,
+    // The browser preview cannot open the app's URL scheme; see browser/authSession.ts.
+    APP_REDIRECT_URIS: `${APP_REDIRECT_URI},${publicUrl}/health`,
     MEDIA_DIRECTORY: '.data/dev-media',
     LOG_LEVEL: 'warn',
     DATABASE_URL: getDatabaseUrl(),

@@ -9,6 +9,8 @@ const REPOSITORY_ROOT = path.resolve(__dirname, '..');
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [REPOSITORY_ROOT];
+  // The image decoders and symbol fonts of pdf.js.
+  config.resolver.assetExts.push('wasm', 'pfb');
   config.resolver.blockList = [config.resolver.blockList, /[\\/]\.(data|output)[\\/]/].flat();
   return withNativeWind(config, {
     input: path.join(REPOSITORY_ROOT, 'global.css'),

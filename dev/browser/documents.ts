@@ -10,7 +10,9 @@ function saveFile(href: string, fileName: string): void {
 async function readDataUri(url: string): Promise<string> {
   const reader = new FileReader();
   reader.readAsDataURL(await (await fetch(url)).blob());
-  return new Promise(resolve => reader.addEventListener('load', () => resolve(String(reader.result))));
+  return new Promise(resolve =>
+    reader.addEventListener('load', () => resolve(String(reader.result)))
+  );
 }
 
 export const browserDocuments: DocumentService = {

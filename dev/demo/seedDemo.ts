@@ -13,6 +13,7 @@ import { seedAssignments } from './seedAssignments';
 import { seedAttendance } from './seedAttendance';
 import { seedBlog } from './seedBlog';
 import { seedDevelopmentTalks } from './seedDevelopmentTalks';
+import { seedDocuments } from './seedDocuments';
 import { seedHomework } from './seedHomework';
 import { seedLearningLog } from './seedLearningLog';
 import { seedMessages } from './seedMessages';
@@ -33,6 +34,7 @@ const SEEDS = [
   seedRoster,
   seedPhotoPermissions,
   seedBlog,
+  seedDocuments,
   seedMessages,
   seedAttendance,
   seedLearningLog,

@@ -3,11 +3,22 @@ import { Readable } from 'node:stream';
 
 import type { DriveItem } from '@kvist/contract/drives';
 import type { ServerConfig } from '@kvist/server/config';
-import { DriveRefusedError, ReconnectRequiredError } from '@kvist/server/integrations/drives/driveErrors';
-import type { DriveProvider, DriveProviders } from '@kvist/server/integrations/drives/driveProvider';
+import {
+  DriveRefusedError,
+  ReconnectRequiredError,
+} from '@kvist/server/integrations/drives/driveErrors';
+import type {
+  DriveProvider,
+  DriveProviders,
+} from '@kvist/server/integrations/drives/driveProvider';
 
 import { approveAuthorization } from './approveAuthorization';
-import { DEMO_DRIVE_ENTRIES, isIllustration, readDemoFile, type DemoDriveEntry } from '../demo/driveFiles';
+import {
+  DEMO_DRIVE_ENTRIES,
+  isIllustration,
+  readDemoFile,
+  type DemoDriveEntry,
+} from '../demo/driveFiles';
 
 interface FakeDrive extends DriveProvider {
   /** Acts as if every connected user had withdrawn their consent at the provider. */
@@ -59,7 +70,11 @@ function createFakeDrive(entries: DemoDriveEntry[]): FakeDrive {
       const entry = entries.find(({ id }) => id === fileId);
       if (!entry?.source) throw new DriveRefusedError('notFound');
       const content = await readDemoFile(entry.source);
-      return { fileName: entry.name, bytes: content.length, download: () => Readable.from(content) };
+      return {
+        fileName: entry.name,
+        bytes: content.length,
+        download: () => Readable.from(content),
+      };
     },
   };
 }

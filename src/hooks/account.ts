@@ -1,4 +1,9 @@
-import { passwordStatusSchema, type PasswordChange, type PasswordStatus, type Profile } from '@kvist/contract/auth';
+import {
+  passwordStatusSchema,
+  type PasswordChange,
+  type PasswordStatus,
+  type Profile,
+} from '@kvist/contract/auth';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -72,7 +72,13 @@ export function useAttachmentImport(editor: DraftEditorBase): AttachmentImport {
 
   return {
     failures,
-    importFiles: (files, source) => enqueueTasks(files.map(file => ({ file, createAttachment: () => createLocalAttachment(services, file, source) }))),
+    importFiles: (files, source) =>
+      enqueueTasks(
+        files.map(file => ({
+          file,
+          createAttachment: () => createLocalAttachment(services, file, source),
+        }))
+      ),
     importDriveFiles: (driveProvider, files) =>
       enqueueTasks(
         files.map(({ id, name }) => ({

@@ -7,7 +7,9 @@ import type { LocalDocument } from '../services/device/documents';
 import type { DocumentReference } from '../types/screenParams/documents';
 
 /** Resolves to the document's file on the device, and downloads it the first time. */
-export function useLocalDocumentQuery(reference: DocumentReference): RecordQueryResult<LocalDocument> {
+export function useLocalDocumentQuery(
+  reference: DocumentReference
+): RecordQueryResult<LocalDocument> {
   const { documents, files } = useServices();
   const fetchMedia = useFetchMedia();
   const { id, fileName, mime, relativePath } = reference;
@@ -18,7 +20,7 @@ export function useLocalDocumentQuery(reference: DocumentReference): RecordQuery
     return cachedUri ?? documents.downloadDocument(await fetchMedia(id));
   }
 
-  return useQuery({
+  return useQuery<LocalDocument>({
     queryKey: ['localDocument', id],
     queryFn: async () => ({ uri: await loadUri(), fileName, mime }),
     // The OS can delete a cached file, so the URI is looked up on every visit.

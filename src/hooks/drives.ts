@@ -1,10 +1,23 @@
-import { driveItemPageSchema, drivePageSchema, type Drive, type DriveItem, type DriveItemQuery, type DriveProviderName } from '@kvist/contract/drives';
+import {
+  driveItemPageSchema,
+  drivePageSchema,
+  type Drive,
+  type DriveItem,
+  type DriveItemQuery,
+  type DriveProviderName,
+} from '@kvist/contract/drives';
 import { mediaSchema, type Media } from '@kvist/contract/media';
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { use } from 'react';
 
-import { useApiMutation, useApiQuery, useSendRequest, type ApiMutation, type ListQueryResult } from './api';
+import {
+  useApiMutation,
+  useApiQuery,
+  useSendRequest,
+  type ApiMutation,
+  type ListQueryResult,
+} from './api';
 import { useServices, useUserRuntime } from './runtime';
 import { RequestScopeContext } from './scope';
 import { authorizeInBrowser } from '../services/auth/authorizeInBrowser';
@@ -72,7 +85,10 @@ export function useDisconnectDriveMutation(provider: DriveProviderName): ApiMuta
 }
 
 /** Returns a function that has the server copy a drive file to the user's media. */
-export function useImportDriveFile(): (provider: DriveProviderName, fileId: string) => Promise<Media> {
+export function useImportDriveFile(): (
+  provider: DriveProviderName,
+  fileId: string
+) => Promise<Media> {
   const sendRequest = useSendRequest();
   return (provider, fileId) =>
     sendRequest({

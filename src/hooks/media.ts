@@ -37,8 +37,6 @@ export function useFetchMedia(): (id: string) => Promise<Media> {
   return id => sendRequest({ path: `/media/${id}`, schema: mediaSchema });
 }
 
-
-
 /** Rotates a photo a quarter turn into a new attachment. Uploaded photos need a connection. */
 export function useRotatePhotoMutation(): ApiMutation<Attachment, Attachment> {
   const services = useServices();

@@ -26,6 +26,8 @@ export function isTransientError(error: unknown): boolean {
 }
 
 export function isAccessError(error: unknown): boolean {
+  // A dead cloud drive grant says nothing about the user's access to Kvist's records.
+  if (getErrorCode(error) === 'reconnect_required') return false;
   const status = getErrorStatus(error);
   return status === 403 || status === 404;
 }

@@ -44,7 +44,9 @@ test('deletes an opened document on sign-out', async () => {
 
   await signOut();
 
-  await waitFor(async () => expect(await device.documents.findCachedDocument(media)).toBeUndefined());
+  await waitFor(async () =>
+    expect(await device.documents.findCachedDocument(media)).toBeUndefined()
+  );
 });
 
 test('does not open a document of a post that has been deleted', async () => {
@@ -76,7 +78,9 @@ test.each([
 
   await pressControl('Open in another app');
 
-  expect(device.documents.openInAnotherApp).toHaveBeenCalledWith(expect.objectContaining({ fileName }));
+  expect(device.documents.openInAnotherApp).toHaveBeenCalledWith(
+    expect.objectContaining({ fileName })
+  );
 });
 
 test("opens a draft's document before it is uploaded", async () => {

@@ -2,7 +2,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { FAKE_PERSONAL_NUMBER } from '../../dev/fakes/eidProvider';
 import { createFixture, runServerCommand } from '../support/app/appServer';
-import { fillField, pressControl, renderApp, restartApp, setSwitch, signOut } from '../support/app/renderApp';
+import {
+  fillField,
+  pressControl,
+  renderApp,
+  restartApp,
+  setSwitch,
+  signOut,
+} from '../support/app/renderApp';
 import { startUnreachableServer } from '../support/app/unreachableServer';
 import { followRedirectsToApp } from '../support/authorization';
 import { startLocalHttpServer } from '../support/server/localHttpServer';
@@ -25,7 +32,9 @@ test('hides the e-ID button when the server has no e-ID settings', async () => {
   const device = renderApp({ apiUrl: url });
   await screen.findByText('Sign in with e-ID');
 
-  app.get('/config', (_request, response) => response.json({ eid: false, push: false, drives: [] }));
+  app.get('/config', (_request, response) =>
+    response.json({ eid: false, push: false, drives: [] })
+  );
   device.setOnline(false);
   device.setOnline(true);
 

@@ -33,8 +33,17 @@ describe('Google Drive', () => {
   });
 
   test('follows a shortcut with its resource key', async () => {
-    drive.state.files.push({ id: 'rules', name: 'Regler.pdf', content: PDF_CONTENT, fields: { resourceKey: '0-key' } });
-    const shortcutDetails = { targetId: 'rules', targetMimeType: 'application/pdf', targetResourceKey: '0-key' };
+    drive.state.files.push({
+      id: 'rules',
+      name: 'Regler.pdf',
+      content: PDF_CONTENT,
+      fields: { resourceKey: '0-key' },
+    });
+    const shortcutDetails = {
+      targetId: 'rules',
+      targetMimeType: 'application/pdf',
+      targetResourceKey: '0-key',
+    };
     addGoogleFile('shortcut', { name: 'Genväg', fields: { shortcutDetails } });
 
     expect((await drive.importFile('Genväg')).body.fileName).toBe('Regler.pdf');

@@ -124,7 +124,10 @@ describe.each(['google', 'microsoft'])('%s', provider => {
 
   test("cannot use tokens that were moved to another user's row", async () => {
     const { teacher, colleague } = drive.fixture;
-    await drive.server.db('driveConnections').where({ userId: teacher.id }).update({ userId: colleague.id });
+    await drive.server
+      .db('driveConnections')
+      .where({ userId: teacher.id })
+      .update({ userId: colleague.id });
 
     const { body } = await colleague.get(`/drives/${provider}/files`);
 

@@ -3,7 +3,13 @@ import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 
 import { FAKE_PERSONAL_NUMBER } from '../../dev/fakes/eidProvider';
 import { createActor } from '../support/actors';
-import { authorize, createPkcePair, followRedirectsToApp, signInWithEid, startAuthorization } from '../support/authorization';
+import {
+  authorize,
+  createPkcePair,
+  followRedirectsToApp,
+  signInWithEid,
+  startAuthorization,
+} from '../support/authorization';
 import { createFixture } from '../support/server/fixture';
 import { server } from '../support/server/testServer';
 

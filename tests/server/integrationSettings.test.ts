@@ -13,14 +13,19 @@ const EID_CLIENT = { EID_ISSUER: server.url, EID_CLIENT_ID: 'kvist' };
 function createClientWithSettings(settings) {
   const config = parseServerConfig({ ...server.environment, ...settings });
   const eidProvider = createEidProvider(config);
-  return supertest(createApp({ ...server, eidProvider, driveProviders: createDriveProviders(config) }));
+  return supertest(
+    createApp({ ...server, eidProvider, driveProviders: createDriveProviders(config) })
+  );
 }
 
 test.each([
   [{}, { eid: false, drives: [] }],
-  [{ ...EID_CLIENT, EID_CLIENT_SECRET: 'secret' }, { eid: true, drives: [] }],
-  [{ ONEDRIVE_CLIENT_ID: 'kvist', ONEDRIVE_CLIENT_SECRET: 'secret' }, { drives: ['microsoft'] }],
-  [{ GOOGLE_DRIVE_CLIENT_ID: 'kvist', GOOGLE_DRIVE_CLIENT_SECRET: 'secret' }, { drives: ['google'] }],
+  [
+    { ...EID_CLIENT, EID_CLIENT_SECRET: 'secret' },
+    { eid: true, drives: [] },
+  ],
+  [{ MICROSOFT_CLIENT_ID: 'kvist', MICROSOFT_CLIENT_SECRET: 'secret' }, { drives: ['microsoft'] }],
+  [{ GOOGLE_CLIENT_ID: 'kvist', GOOGLE_CLIENT_SECRET: 'secret' }, { drives: ['google'] }],
 ])('reports the settings %j in /config as %j', async (settings, expectedConfig) => {
   const { body } = await createClientWithSettings(settings).get('/config');
 
@@ -43,8 +48,8 @@ test.each([
   [{ ...EID_CLIENT, EID_PRIVATE_KEY: 'text' }, 'EID_PRIVATE_KEY must be an RSA private key'],
   [{ EID_ISSUER: 'http://eid.invalid' }, 'EID_ISSUER: Expected an https:// URL'],
   [{ EID_ISSUER: 'text' }, 'EID_ISSUER: Invalid URL'],
-  [{ GOOGLE_DRIVE_CLIENT_ID: 'kvist' }, 'requires GOOGLE_DRIVE_CLIENT_SECRET'],
-  [{ ONEDRIVE_CLIENT_SECRET: 'secret' }, 'requires ONEDRIVE_CLIENT_ID'],
+  [{ GOOGLE_CLIENT_ID: 'kvist' }, 'requires GOOGLE_CLIENT_SECRET'],
+  [{ MICROSOFT_CLIENT_SECRET: 'secret' }, 'requires MICROSOFT_CLIENT_ID'],
 ])('refuses the settings %j', (settings, expectedMessage) => {
   expect(() => createClientWithSettings(settings)).toThrow(expectedMessage);
 });

@@ -17,7 +17,9 @@ export function ImportStatus({ picker }: { picker: AttachmentPicker }): ReactEle
   const failureLines = picker.failures.map(
     ({ file, errorCode }) => `${file.fileName}: ${translateErrorCode(t, errorCode)}`
   );
-  const refusedProvider = picker.failures.find(({ errorCode }) => errorCode === 'reconnect_required')?.driveProvider;
+  const refusedProvider = picker.failures.find(
+    ({ errorCode }) => errorCode === 'reconnect_required'
+  )?.driveProvider;
 
   return (
     <>
@@ -37,12 +39,16 @@ export function ImportStatus({ picker }: { picker: AttachmentPicker }): ReactEle
       )}
       {failureLines.length > 0 && (
         <Notice tone="danger" icon={CircleAlert} message={failureLines.join('\n')}>
-          {refusedProvider ? <DriveReconnectButton provider={refusedProvider} onReconnected={picker.retryFailures} /> : <Button
-            variant="outline"
-            size="small"
-            label={t('common.retry')}
-            onPress={picker.retryFailures}
-          />}
+          {refusedProvider ? (
+            <DriveReconnectButton provider={refusedProvider} onReconnected={picker.retryFailures} />
+          ) : (
+            <Button
+              variant="outline"
+              size="small"
+              label={t('common.retry')}
+              onPress={picker.retryFailures}
+            />
+          )}
           <Button
             variant="outline"
             size="small"

@@ -1,4 +1,8 @@
-import { MAX_DRIVE_QUERY_LENGTH, type DriveItem, type DriveProviderName } from '@kvist/contract/drives';
+import {
+  MAX_DRIVE_QUERY_LENGTH,
+  type DriveItem,
+  type DriveProviderName,
+} from '@kvist/contract/drives';
 import { uniqBy, xorBy } from 'es-toolkit/array';
 import { debounce } from 'es-toolkit/function';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -34,7 +38,10 @@ export function DriveBrowser({ provider, onSubmit }: DriveBrowserProps): ReactEl
   const [searchText, setSearchText] = useState('');
   const [setSearchTextDebounced] = useState(() => debounce(setSearchText, SEARCH_DELAY_MS));
   const directory = directoryPath.at(-1);
-  const query = useDriveItemsQuery(provider, searchText ? { query: searchText } : { parentId: directory?.id });
+  const query = useDriveItemsQuery(
+    provider,
+    searchText ? { query: searchText } : { parentId: directory?.id }
+  );
 
   function changeDirectory(path: DriveItem[]): void {
     setSearchTextDebounced.cancel();

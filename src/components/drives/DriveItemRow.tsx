@@ -20,7 +20,12 @@ interface DriveItemRowProps {
   onOpenDirectory: (directory: DriveItem) => void;
 }
 
-export function DriveItemRow({ item, isChecked, onToggleFile, onOpenDirectory }: DriveItemRowProps): ReactElement {
+export function DriveItemRow({
+  item,
+  isChecked,
+  onToggleFile,
+  onOpenDirectory,
+}: DriveItemRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatBytes, formatDay } = useFormatters();
   const { kind, bytes = 0, modifiedAt } = item;
@@ -36,7 +41,12 @@ export function DriveItemRow({ item, isChecked, onToggleFile, onOpenDirectory }:
     );
   }
 
-  const icon = kind === 'image' ? <IconTile icon={ImageIcon} tone="accent" /> : <DocumentIcon fileName={name} />;
+  const icon =
+    kind === 'image' ? (
+      <IconTile icon={ImageIcon} tone="accent" />
+    ) : (
+      <DocumentIcon fileName={name} />
+    );
   if (bytes > MAX_ATTACHMENT_BYTES) {
     return <ListRow title={name} subtitle={t('errors.file_too_large')} leading={icon} />;
   }

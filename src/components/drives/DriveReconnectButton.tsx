@@ -11,7 +11,10 @@ interface DriveReconnectButtonProps {
   onReconnected: () => void;
 }
 
-export function DriveReconnectButton({ provider, onReconnected }: DriveReconnectButtonProps): ReactElement {
+export function DriveReconnectButton({
+  provider,
+  onReconnected,
+}: DriveReconnectButtonProps): ReactElement {
   const { t } = useTranslation();
   const { showError } = useFeedback();
   const connectMutation = useConnectDriveMutation(provider);
@@ -21,7 +24,9 @@ export function DriveReconnectButton({ provider, onReconnected }: DriveReconnect
       size="small"
       label={t('drives.reconnect.title', { name: t(`drives.names.${provider}`) })}
       isLoading={connectMutation.isPending}
-      onPress={() => connectMutation.mutate(undefined, { onSuccess: onReconnected, onError: showError })}
+      onPress={() =>
+        connectMutation.mutate(undefined, { onSuccess: onReconnected, onError: showError })
+      }
     />
   );
 }

@@ -9,13 +9,19 @@ import { useLocalDocumentQuery } from '../../hooks/documents';
 import { useFormatters } from '../../hooks/format';
 import type { ScreenProps } from '../../types/navigation';
 
-export function DocumentViewerScreen({ route: { params } }: ScreenProps<'DocumentViewer'>): ReactElement {
+export function DocumentViewerScreen({
+  route: { params },
+}: ScreenProps<'DocumentViewer'>): ReactElement {
   const navigation = useNavigation();
   const { formatBytes } = useFormatters();
   const query = useLocalDocumentQuery(params);
   return (
     <>
-      <HeaderBar title={params.fileName} subtitle={formatBytes(params.bytes)} onBack={navigation.goBack} />
+      <HeaderBar
+        title={params.fileName}
+        subtitle={formatBytes(params.bytes)}
+        onBack={navigation.goBack}
+      />
       {query.data ? (
         <DocumentViewer key={query.data.uri} file={query.data} />
       ) : (

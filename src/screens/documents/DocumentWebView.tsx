@@ -38,7 +38,14 @@ interface DocumentWebViewProps {
   onHtml: (html: string) => void;
 }
 
-export function DocumentWebView({ rendererRef, file, format, isRendered, onResult, onHtml }: DocumentWebViewProps): ReactElement {
+export function DocumentWebView({
+  rendererRef,
+  file,
+  format,
+  isRendered,
+  onResult,
+  onHtml,
+}: DocumentWebViewProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { documents } = useServices();
   const base64 = useRef('');

@@ -40,7 +40,9 @@ function PasswordChangeForm({ username, requiresCurrentPassword }: PasswordStatu
   );
 
   if (!username) {
-    return <EmptyState icon={ShieldCheck} title={t('eid.onlyEid')} message={t('eid.onlyEidHint')} />;
+    return (
+      <EmptyState icon={ShieldCheck} title={t('eid.onlyEid')} message={t('eid.onlyEidHint')} />
+    );
   }
   return (
     <Card className="gap-4 p-4">

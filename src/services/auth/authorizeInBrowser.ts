@@ -1,4 +1,7 @@
-import { authorizationUrlSchema, type AuthorizationCompletion } from '@kvist/contract/authorization';
+import {
+  authorizationUrlSchema,
+  type AuthorizationCompletion,
+} from '@kvist/contract/authorization';
 
 import type { ApiClient } from '../api/client';
 import type { AuthSessionService } from '../device/authSession';

@@ -1,4 +1,8 @@
-import { APP_REDIRECT_URI, type AuthorizationCompletion, type AuthorizationStart } from '@kvist/contract/authorization';
+import {
+  APP_REDIRECT_URI,
+  type AuthorizationCompletion,
+  type AuthorizationStart,
+} from '@kvist/contract/authorization';
 import { AuthRequest } from 'expo-auth-session';
 import { randomUUID } from 'expo-crypto';
 

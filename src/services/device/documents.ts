@@ -47,7 +47,10 @@ export function createCachedFile(directoryName: string, fileName: string): File 
 
 async function downloadDocument({ id, url, fileName }: RemoteDocument): Promise<string> {
   // On Android an interrupted download leaves a partial file, which must not count as cached.
-  const partialFile = await File.downloadFileAsync(url, createCachedFile('partial', randomUUID())).catch(error => {
+  const partialFile = await File.downloadFileAsync(
+    url,
+    createCachedFile('partial', randomUUID())
+  ).catch(error => {
     throw new AppError('network', `Cannot download id (${id}): ${error}`);
   });
   const file = createCachedFile(id, fileName);

@@ -78,10 +78,12 @@ describe('openInAnotherApp', () => {
   });
 
   test('sends a readable content URI to a viewer on Android', async () => {
+    jest.spyOn(File.prototype, 'contentUri', 'get').mockReturnValue('content://kvist/Schema.pdf');
+
     await openOnPlatform('android');
 
     expect(startActivityAsync).toHaveBeenCalledWith('android.intent.action.VIEW', {
-      data: expect.stringMatching(/^content:/),
+      data: 'content://kvist/Schema.pdf',
       type: 'application/pdf',
       flags: 1,
     });

@@ -93,7 +93,11 @@ export function createFakeDevice() {
       listPendingPhotos: jest.fn(async () => []),
       pickDocuments: jest.fn(async () => []),
     },
-    printer: { printHtml: jest.fn(async () => {}), printPdf: jest.fn(async () => {}), sharePdf: jest.fn() },
+    printer: {
+      printHtml: jest.fn(async () => {}),
+      printPdf: jest.fn(async () => {}),
+      sharePdf: jest.fn(),
+    },
     push: createFakePush(),
     authSession: createFakeAuthSession(),
     storage: createFakeStorage(),

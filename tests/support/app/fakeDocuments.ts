@@ -6,14 +6,16 @@ export function createFakeDocuments(files) {
   const getCachedUri = id => `file:///cache/documents/${id}`;
 
   return {
-    findCachedDocument: async ({ id }) => (cachedContents.has(getCachedUri(id)) ? getCachedUri(id) : undefined),
+    findCachedDocument: async ({ id }) =>
+      cachedContents.has(getCachedUri(id)) ? getCachedUri(id) : undefined,
     async downloadDocument({ id, url }) {
       const { body } = await supertest(url).get('').responseType('blob').expect(200);
       cachedContents.set(getCachedUri(id), body);
       return getCachedUri(id);
     },
     async readBase64(uri) {
-      const content = cachedContents.get(uri) ?? files.contents.get(uri.replace(files.documentDirectory, ''));
+      const content =
+        cachedContents.get(uri) ?? files.contents.get(uri.replace(files.documentDirectory, ''));
       return content.toString('base64');
     },
     openInAnotherApp: jest.fn(async () => {}),

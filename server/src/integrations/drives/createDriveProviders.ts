@@ -5,14 +5,14 @@ import type { ServerConfig } from '../../config';
 import { hasSettingGroup } from '../settingGroups';
 
 function createGoogleProvider(config: ServerConfig): DriveProvider | undefined {
-  const isConfigured = hasSettingGroup(config, 'GOOGLE_DRIVE_', [
-    'GOOGLE_DRIVE_CLIENT_ID',
-    'GOOGLE_DRIVE_CLIENT_SECRET',
+  const isConfigured = hasSettingGroup(config, 'GOOGLE_', [
+    'GOOGLE_CLIENT_ID',
+    'GOOGLE_CLIENT_SECRET',
   ]);
   if (!isConfigured) return undefined;
   return createGoogleDrive({
-    clientId: config.GOOGLE_DRIVE_CLIENT_ID,
-    clientSecret: config.GOOGLE_DRIVE_CLIENT_SECRET,
+    clientId: config.GOOGLE_CLIENT_ID,
+    clientSecret: config.GOOGLE_CLIENT_SECRET,
     apiUrl: 'https://www.googleapis.com/drive/v3',
     authorizationServer: {
       issuer: 'https://accounts.google.com',
@@ -24,15 +24,15 @@ function createGoogleProvider(config: ServerConfig): DriveProvider | undefined {
 }
 
 function createMicrosoftProvider(config: ServerConfig): DriveProvider | undefined {
-  const isConfigured = hasSettingGroup(config, 'ONEDRIVE_', [
-    'ONEDRIVE_CLIENT_ID',
-    'ONEDRIVE_CLIENT_SECRET',
+  const isConfigured = hasSettingGroup(config, 'MICROSOFT_', [
+    'MICROSOFT_CLIENT_ID',
+    'MICROSOFT_CLIENT_SECRET',
   ]);
   if (!isConfigured) return undefined;
-  const tenantUrl = `https://login.microsoftonline.com/${config.ONEDRIVE_TENANT ?? 'common'}`;
+  const tenantUrl = `https://login.microsoftonline.com/${config.MICROSOFT_TENANT ?? 'common'}`;
   return createOneDrive({
-    clientId: config.ONEDRIVE_CLIENT_ID,
-    clientSecret: config.ONEDRIVE_CLIENT_SECRET,
+    clientId: config.MICROSOFT_CLIENT_ID,
+    clientSecret: config.MICROSOFT_CLIENT_SECRET,
     apiUrl: 'https://graph.microsoft.com/v1.0',
     authorizationServer: {
       issuer: `${tenantUrl}/v2.0`,

@@ -65,7 +65,11 @@ export function createGoogleDrive(options: DriveClientOptions): DriveProvider {
 
   async function listSharedDirectories(accessToken: string): Promise<DriveItem[]> {
     const url = buildUrl('/drives', { pageSize: '100' });
-    const { drives } = await http.fetchJson(url, buildHeaders(accessToken, ROOT_ID), driveListSchema);
+    const { drives } = await http.fetchJson(
+      url,
+      buildHeaders(accessToken, ROOT_ID),
+      driveListSchema
+    );
     return [SHARED_WITH_ME, ...drives.map(drive => ({ ...drive, kind: 'directory' as const }))];
   }
 

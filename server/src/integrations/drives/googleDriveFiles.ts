@@ -37,7 +37,12 @@ type GoogleFile = z.infer<typeof googleFileSchema>;
 function resolveShortcut(file: GoogleFile): GoogleFile {
   if (!file.shortcutDetails) return file;
   const { targetId, targetMimeType, targetResourceKey } = file.shortcutDetails;
-  return { id: targetId, name: file.name, mimeType: targetMimeType, resourceKey: targetResourceKey };
+  return {
+    id: targetId,
+    name: file.name,
+    mimeType: targetMimeType,
+    resourceKey: targetResourceKey,
+  };
 }
 
 /**

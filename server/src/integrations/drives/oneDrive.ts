@@ -30,7 +30,9 @@ const ITEM_FIELDS = Object.keys(itemSchema.shape).join(',');
 
 function toRefusalError(body: unknown): Error {
   const code = errorSchema.safeParse(body).data?.error.code ?? 'unknown';
-  return code === 'activityLimitReached' ? new DriveUnavailableError() : new DriveRefusedError(code);
+  return code === 'activityLimitReached'
+    ? new DriveUnavailableError()
+    : new DriveRefusedError(code);
 }
 
 /** The item's id is `<driveId>/<id>`. Returns undefined for a package, such as a notebook. */

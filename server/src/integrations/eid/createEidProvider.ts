@@ -31,7 +31,9 @@ function createClientAuthLoader(config: ServerConfig): () => Promise<ClientAuth>
       PrivateKeyJwt({ key: await subtle.importKey('pkcs8', der, RS256, false, ['sign']), kid });
   }
   if (!secret) {
-    throw new Error('Invalid settings: EID_ISSUER also requires EID_CLIENT_SECRET or EID_PRIVATE_KEY');
+    throw new Error(
+      'Invalid settings: EID_ISSUER also requires EID_CLIENT_SECRET or EID_PRIVATE_KEY'
+    );
   }
   return async () =>
     method === 'client_secret_post' ? ClientSecretPost(secret) : ClientSecretBasic(secret);

@@ -63,7 +63,9 @@ export function createOidcEidProvider(options: OidcOptions): EidProvider {
       const claims = tokens.claims()!;
       const personalNumber =
         findPersonalNumber(claims) ??
-        findPersonalNumber(await oidc.fetchUserInfo(configuration, tokens.access_token, claims.sub));
+        findPersonalNumber(
+          await oidc.fetchUserInfo(configuration, tokens.access_token, claims.sub)
+        );
       if (personalNumber) return personalNumber;
       throw new Error(`None of personalNumberClaims (${personalNumberClaims}) holds 12 digits`);
     },

@@ -35,7 +35,11 @@ export async function signInWithPassword(
   return createSession(context, user.id);
 }
 
-export async function getPasswordStatus({ db, clock, session }: SessionContext): Promise<PasswordStatus> {
+export async function getPasswordStatus({
+  db,
+  clock,
+  session,
+}: SessionContext): Promise<PasswordStatus> {
   const { username, isEidVerified, createdAt } = await db('sessions')
     .join('users', 'users.id', 'sessions.userId')
     .where('sessions.id', session.id)

@@ -8,12 +8,16 @@ import type { Drive, DriveProviderName } from '@kvist/contract/drives';
 
 import { decryptTokens, encryptTokens, requireDrive } from './tokens';
 import type { SessionContext } from '../../context';
+import { runInTransaction } from '../../db/query';
 import { ForbiddenError } from '../../http/errors';
+import { recordAuditEvent } from '../audit/events';
 import { consumeAuthorization, createAuthorization } from '../auth/authorizations';
 import { getIntegrationStatus } from '../system/integrations';
 
 export async function listDrives(context: SessionContext): Promise<Page<Drive>> {
-  const connections = await context.db('driveConnections').where({ userId: context.session.userId });
+  const connections = await context
+    .db('driveConnections')
+    .where({ userId: context.session.userId });
 
   function getStatus(provider: DriveProviderName): Drive['status'] {
     const connection = connections.find(row => row.provider === provider);
@@ -43,7 +47,7 @@ export async function completeConnection(
   provider: DriveProviderName,
   completion: AuthorizationCompletion
 ): Promise<void> {
-  const { db, clock, session } = context;
+  const { userId } = context.session;
   const drive = requireDrive(context, provider);
   const callback = await consumeAuthorization(context, provider, completion);
   if (!callback) {
@@ -53,10 +57,14 @@ export async function completeConnection(
     );
   }
   const encryptedTokens = encryptTokens(context, provider, await drive.exchangeCode(callback));
-  await db('driveConnections')
-    .insert({ userId: session.userId, provider, encryptedTokens, connectedAt: clock.getCurrentTime() })
-    .onConflict(['userId', 'provider'])
-    .merge();
+  await runInTransaction(context, async transaction => {
+    await transaction
+      .db('driveConnections')
+      .insert({ userId, provider, encryptedTokens, connectedAt: context.clock.getCurrentTime() })
+      .onConflict(['userId', 'provider'])
+      .merge();
+    await recordAuditEvent(transaction, 'drive.connect', userId);
+  });
 }
 
 /** Deletes the tokens even if the provider cannot be reached to revoke them. */
@@ -64,14 +72,19 @@ export async function deleteConnection(
   context: SessionContext,
   provider: DriveProviderName
 ): Promise<void> {
-  const { db, logger, session } = context;
+  const { userId } = context.session;
   const drive = requireDrive(context, provider);
-  const [connection] = await db('driveConnections')
-    .where({ userId: session.userId, provider })
-    .delete(['encryptedTokens']);
+  const connection = await runInTransaction(context, async transaction => {
+    const [deletedRow] = await transaction
+      .db('driveConnections')
+      .where({ userId, provider })
+      .delete(['encryptedTokens']);
+    if (deletedRow) await recordAuditEvent(transaction, 'drive.disconnect', userId);
+    return deletedRow;
+  });
   const tokens = decryptTokens(context, provider, connection?.encryptedTokens);
   if (!tokens) return;
   await drive
     .revokeGrant(tokens.refreshToken)
-    .catch(error => logger.warn({ error, provider }, 'Drive grant revocation failed'));
+    .catch(error => context.logger.warn({ error, provider }, 'Drive grant revocation failed'));
 }

@@ -3,7 +3,12 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import type { Page } from '@kvist/contract/common';
-import type { DriveImport, DriveItem, DriveItemQuery, DriveProviderName } from '@kvist/contract/drives';
+import type {
+  DriveImport,
+  DriveItem,
+  DriveItemQuery,
+  DriveProviderName,
+} from '@kvist/contract/drives';
 import { MAX_ATTACHMENT_BYTES, MAX_FILE_NAME_LENGTH } from '@kvist/contract/limits';
 import type { Media } from '@kvist/contract/media';
 

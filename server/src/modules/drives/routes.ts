@@ -33,7 +33,11 @@ export function registerDriveRoutes(router: ApiRouter): void {
       method: 'post',
       path: '/drives/:provider/start',
       permission,
-      schemas: { params: driveParamsSchema, body: authorizationStartSchema, response: authorizationUrlSchema },
+      schemas: {
+        params: driveParamsSchema,
+        body: authorizationStartSchema,
+        response: authorizationUrlSchema,
+      },
     },
     (context, { params, body }) => startConnection(context, params.provider, body)
   );
@@ -78,7 +82,11 @@ export function registerDriveRoutes(router: ApiRouter): void {
       method: 'get',
       path: '/drives/:provider/files',
       permission,
-      schemas: { params: driveParamsSchema, query: driveItemQuerySchema, response: driveItemPageSchema },
+      schemas: {
+        params: driveParamsSchema,
+        query: driveItemQuerySchema,
+        response: driveItemPageSchema,
+      },
     },
     (context, { params, query }) => listDriveItems(context, params.provider, query)
   );

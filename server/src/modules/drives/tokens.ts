@@ -24,7 +24,11 @@ export function encryptTokens(
   provider: DriveProviderName,
   tokens: DriveTokens
 ): string {
-  return encryptText(context.config.APP_SECRET, getKeyId(context, provider), JSON.stringify(tokens));
+  return encryptText(
+    context.config.APP_SECRET,
+    getKeyId(context, provider),
+    JSON.stringify(tokens)
+  );
 }
 
 export function decryptTokens(

@@ -8,11 +8,22 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 
 import type { DocumentRendererProps } from '../rendererBridge';
 import { OfficeFrame } from './OfficeFrame.dom';
-import { isEncryptionError, parseDocument, readChunks, type ParsedDocument } from './parseDocument.dom';
+import {
+  isEncryptionError,
+  parseDocument,
+  readChunks,
+  type ParsedDocument,
+} from './parseDocument.dom';
 import { PdfPage } from './PdfPage.dom';
 import { useViewport } from './useViewport.dom';
 
-export default function DocumentRenderer({ ref, readChunk, onResult, onHtml, ...options }: DocumentRendererProps): ReactElement {
+export default function DocumentRenderer({
+  ref,
+  readChunk,
+  onResult,
+  onHtml,
+  ...options
+}: DocumentRendererProps): ReactElement {
   const viewportRef = useRef<HTMLDivElement>(null);
   const { fittedWidth, zoom, multiplyZoom } = useViewport(viewportRef);
   const [content, setContent] = useState<ParsedDocument>();

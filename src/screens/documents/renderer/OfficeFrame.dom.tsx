@@ -18,7 +18,10 @@ export function OfficeFrame({ title, html, zoom, fittedWidth }: OfficeFrameProps
   }
 
   return (
-    <div className="document-content" style={{ width: size.width * scale, height: size.height * scale }}>
+    <div
+      className="document-content"
+      style={{ width: size.width * scale, height: size.height * scale }}
+    >
       {/* Without allow-scripts, the shared origin only lets this page measure the frame. */}
       <iframe
         sandbox="allow-same-origin"

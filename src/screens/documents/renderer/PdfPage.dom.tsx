@@ -1,5 +1,12 @@
 import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type RefObject } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 
 const A4_ASPECT_RATIO = 210 / 297;
 // iOS refuses a canvas over 16 megapixels, and limits the memory of all canvases together.
@@ -39,7 +46,13 @@ async function extractText(page: PDFPageProxy): Promise<string> {
 }
 
 /** Holds a canvas only while it is near the viewport, so that a long PDF fits in memory. */
-export function PdfPage({ pdf, pageNumber, viewportRef, renderWidth, onError }: PdfPageProps): ReactElement {
+export function PdfPage({
+  pdf,
+  pageNumber,
+  viewportRef,
+  renderWidth,
+  onError,
+}: PdfPageProps): ReactElement {
   const pageRef = useRef<HTMLDivElement>(null);
   const canvasParentRef = useRef<HTMLDivElement>(null);
   const [isNearViewport, setIsNearViewport] = useState(false);

@@ -1,3 +1,5 @@
+/// <reference path="./pdfAssets.d.ts" />
+
 // A file:// page cannot start a worker. With this import, pdf.js runs it on the page's own thread.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 
@@ -33,5 +35,6 @@ class BundledDataFactory {
 }
 
 export function loadPdf(data: ArrayBuffer): Promise<PDFDocumentProxy> {
-  return getDocument({ data, isEvalSupported: false, BinaryDataFactory: BundledDataFactory }).promise;
+  return getDocument({ data, isEvalSupported: false, BinaryDataFactory: BundledDataFactory })
+    .promise;
 }

@@ -26,7 +26,9 @@ function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
   return new Uint8Array(binary.length).map((_, index) => binary.charCodeAt(index));
 }
 
-export async function readChunks(readChunk: (index: number) => Promise<string>): Promise<ArrayBuffer> {
+export async function readChunks(
+  readChunk: (index: number) => Promise<string>
+): Promise<ArrayBuffer> {
   const chunks: BlobPart[] = [];
   for (let base64 = await readChunk(0); base64; base64 = await readChunk(chunks.length)) {
     chunks.push(decodeBase64(base64));
@@ -34,7 +36,10 @@ export async function readChunks(readChunk: (index: number) => Promise<string>):
   return new Blob(chunks).arrayBuffer();
 }
 
-export async function parseDocument(data: ArrayBuffer, options: RenderOptions): Promise<ParsedDocument> {
+export async function parseDocument(
+  data: ArrayBuffer,
+  options: RenderOptions
+): Promise<ParsedDocument> {
   if (options.format === 'pdf') return { pdf: await loadPdf(data) };
   if (new DataView(data).getUint32(0) === COMPOUND_FILE_SIGNATURE) {
     throw new EncryptedOfficeFileError(`format (${options.format}) is wrapped in a compound file`);

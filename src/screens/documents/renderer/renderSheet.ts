@@ -25,7 +25,8 @@ function renderCell(value: Row[number], locale: string): Html {
     const text = value.toLocaleString(locale, { useGrouping: false, maximumFractionDigits: 6 });
     return html`<td class="number">${text}</td>`;
   }
-  return html`<td>${value instanceof Date ? formatDate(value) : String(value ?? '')}</td>`;
+  const text = value instanceof Date ? formatDate(value) : String(value ?? '');
+  return html`<td>${text}</td>`;
 }
 
 export function renderSheet(
@@ -36,13 +37,22 @@ export function renderSheet(
   const columnCount = Math.min(fullColumnCount, MAX_COLUMN_COUNT);
   const rows = data.slice(0, MAX_CELL_COUNT / columnCount).map((row, index) => {
     const cells = row.slice(0, columnCount).map(value => renderCell(value, locale));
-    return html`<tr><th scope="row">${String(index + 1)}</th>${cells}</tr>`;
+    return html`<tr>
+      <th scope="row">${index + 1}</th>
+      ${cells}
+    </tr>`;
   });
   const columnHeaders = range(columnCount).map(index => html`<th>${getColumnName(index)}</th>`);
   const isTruncated = rows.length < data.length || columnCount < fullColumnCount;
   return html`<section>
     <h2>${name}</h2>
-    ${isTruncated ? html`<p>${truncationNotice}</p>` : ''}
-    <table><tr><td></td>${columnHeaders}</tr>${rows}</table>
+    ${isTruncated && html`<p>${truncationNotice}</p>`}
+    <table>
+      <tr>
+        <td></td>
+        ${columnHeaders}
+      </tr>
+      ${rows}
+    </table>
   </section>`.markup;
 }

@@ -15,7 +15,13 @@ export async function startDriveServer({ grantsOfflineAccess, rotatesRefreshToke
 
   /** A file is `{ id, name, parentId?, isDirectory?, content?, fields? }`; `fields` is raw JSON. */
   function reset(files) {
-    Object.assign(state, { files, accessTokens: [], refreshTokens: [], failures: [], requests: [] });
+    Object.assign(state, {
+      files,
+      accessTokens: [],
+      refreshTokens: [],
+      failures: [],
+      requests: [],
+    });
   }
 
   function issueToken(tokens) {
@@ -42,7 +48,8 @@ export async function startDriveServer({ grantsOfflineAccess, rotatesRefreshToke
       ? state.refreshTokens.includes(body.refresh_token)
       : authorization?.redirect_uri === body.redirect_uri &&
         authorization.code_challenge === hash('sha256', body.code_verifier, 'base64url');
-    if (body.client_secret !== 'secret') return response.status(401).json({ error: 'invalid_client' });
+    if (body.client_secret !== 'secret')
+      return response.status(401).json({ error: 'invalid_client' });
     if (!isValidGrant) return response.status(400).json({ error: 'invalid_grant' });
 
     const hasRefreshToken = isRefresh ? rotatesRefreshTokens : grantsOfflineAccess(authorization);
@@ -56,7 +63,11 @@ export async function startDriveServer({ grantsOfflineAccess, rotatesRefreshToke
 
   app.use('/api', (request, response, next) => {
     const failure = state.failures.shift();
-    if (failure) return response.status(failure.status).set(failure.headers ?? {}).json(failure.body);
+    if (failure)
+      return response
+        .status(failure.status)
+        .set(failure.headers ?? {})
+        .json(failure.body);
     const accessToken = request.get('Authorization')?.replace('Bearer ', '');
     return state.accessTokens.includes(accessToken) ? next() : response.sendStatus(401);
   });

@@ -51,7 +51,8 @@ export async function startGoogleDriveServer() {
   app.get('/api/files/:id{/:action}', (request, response) => {
     const file = state.files.find(({ id }) => id === request.params.id);
     const resourceKey = request.get('X-Goog-Drive-Resource-Keys')?.split('/')[1];
-    if (!file || file.fields?.resourceKey !== resourceKey) return sendFailure(response, 404, 'notFound');
+    if (!file || file.fields?.resourceKey !== resourceKey)
+      return sendFailure(response, 404, 'notFound');
 
     const resource = toResource(file);
     const isExport = request.params.action === 'export';

@@ -5,7 +5,14 @@ import { selectPage, startDriveServer } from './driveServer';
 
 function toResource({ id, name, isDirectory, content, fields }) {
   const facet = isDirectory ? { folder: {} } : { file: { mimeType: 'application/pdf' } };
-  return { id, name, size: content?.length, parentReference: { driveId: 'b!own' }, ...facet, ...fields };
+  return {
+    id,
+    name,
+    size: content?.length,
+    parentReference: { driveId: 'b!own' },
+    ...facet,
+    ...fields,
+  };
 }
 
 /** A local Microsoft Graph with its separate download host, and the real client for it. */
@@ -27,8 +34,9 @@ export async function startOneDriveServer() {
     });
   }
 
-  app.get(['/api/me/drive/root/children', '/api/drives/:driveId/items/:id/children'], (request, response) =>
-    sendPage(request, response, { parentId: request.params.id ?? 'root' })
+  app.get(
+    ['/api/me/drive/root/children', '/api/drives/:driveId/items/:id/children'],
+    (request, response) => sendPage(request, response, { parentId: request.params.id ?? 'root' })
   );
 
   app.get('/api/me/drive/:call', (request, response) => {

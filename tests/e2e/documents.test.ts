@@ -1,0 +1,81 @@
+import { expect } from '@playwright/test';
+
+import { tapControl } from '../../dev/automation/actions';
+import { attachFiles, openEmptyPostEditor } from '../../dev/automation/attachments';
+import { test } from '../support/e2e/test';
+
+async function openDocument(page, file) {
+  await openEmptyPostEditor(page);
+  await attachFiles(page, file);
+  await tapControl(page, /\d kB$/);
+}
+
+function buildFile(name, buffer) {
+  return { name, buffer, mimeType: 'application/octet-stream' };
+}
+
+test('renders every page of a PDF', async ({ page }) => {
+  await openDocument(page, 'dev/documents/welcome.pdf');
+
+  await page.locator('.document-page').last().scrollIntoViewIfNeeded();
+
+  await expect(page.locator('.document-page')).toContainText(['Så arbetar vi', 'En dag hos oss']);
+});
+
+test('decodes a scanned page in JPEG 2000', async ({ page }) => {
+  await openDocument(page, 'tests/support/files/teal-jpeg2000.pdf');
+
+  const pixel = await page
+    .locator('.document-page canvas')
+    .evaluate(canvas => [...canvas.getContext('2d').getImageData(50, 50, 1, 1).data]);
+
+  expect(pixel).toEqual([0, 128, 128, 255]);
+});
+
+test('zooms a PDF by pinch', async ({ page, context }) => {
+  await openDocument(page, 'dev/documents/welcome.pdf');
+  const canvas = page.locator('.document-page canvas').first();
+  const { x, y, width } = await canvas.boundingBox();
+  const devTools = await context.newCDPSession(page);
+  const placeFingers = (type, distance) =>
+    devTools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [0, distance].map(offset => ({ x: x + 50 + offset, y: y + 100 })),
+    });
+
+  await placeFingers('touchStart', 100);
+  await placeFingers('touchMove', 200);
+
+  await expect.poll(async () => (await canvas.boundingBox())?.width / width).toBeCloseTo(2, 1);
+});
+
+for (const [fileName, expectedText] of [
+  ['packing-list.docx', 'Sittunderlag'],
+  ['menu.xlsx', 'Böngryta'],
+  ['guardian-meeting.pptx', 'Spara gärna kartonger'],
+]) {
+  test(`renders and prints ${fileName}`, async ({ page }) => {
+    await openDocument(page, `dev/documents/${fileName}`);
+    await expect(page.frameLocator('.document-frame').getByText(expectedText)).toBeVisible();
+
+    await tapControl(page, 'Skriv ut');
+
+    await expect(page.locator('#print-frame')).toHaveAttribute('srcdoc', new RegExp(expectedText));
+  });
+}
+
+for (const [description, file, expectedMessage] of [
+  ['an encrypted PDF', 'tests/support/files/encrypted.pdf', 'Filen är lösenordsskyddad'],
+  [
+    'an encrypted docx',
+    buildFile('Brev.docx', Buffer.from('d0cf11e0a1b11ae1', 'hex')),
+    'Filen är lösenordsskyddad',
+  ],
+  ['a damaged xlsx', buildFile('Lista.xlsx', Buffer.from('not a zip')), 'Filen verkar vara skadad'],
+]) {
+  test(`explains why ${description} is not shown`, async ({ page }) => {
+    await openDocument(page, file);
+
+    await expect(page.getByText(expectedMessage)).toBeVisible();
+  });
+}
