@@ -3,6 +3,7 @@ import { blogPostAccess } from './blog';
 import { HOMEWORK_ACCESSES } from './homework';
 import { LEARNING_LOG_ACCESSES } from './learningLog';
 import { MESSAGE_ACCESSES } from './messages';
+import { PLAN_ACCESSES } from './plans';
 import type { RecordAccess } from './recordAccess';
 import { unassignedMediaAccess } from './unassignedMedia';
 import { WEEKLY_LETTER_ACCESSES } from './weeklyLetters';
@@ -16,6 +17,7 @@ const RECORD_ACCESSES: RecordAccess[] = [
   ...HOMEWORK_ACCESSES,
   ...WEEKLY_LETTER_ACCESSES,
   ...LEARNING_LOG_ACCESSES,
+  ...PLAN_ACCESSES,
 ];
 
 export function getRecordAccess(type: string): RecordAccess {

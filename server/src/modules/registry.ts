@@ -27,6 +27,8 @@ import { registerNotificationRoutes } from './notifications/routes';
 import { registerPeopleRoutes } from './people/routes';
 import { PHOTO_PERMISSION_JOBS } from './photoPermission/jobs';
 import { registerPhotoPermissionRoutes } from './photoPermission/routes';
+import { PLAN_JOBS } from './plans/jobs';
+import { registerPlanRoutes } from './plans/routes';
 import { RETENTION_JOBS } from './retention/jobs';
 import { registerSystemRoutes } from './system/routes';
 import { registerUnassignedMediaRoutes } from './unassignedMedia/routes';
@@ -64,4 +66,5 @@ export const SERVER_MODULES: ServerModule[] = [
   { registerRoutes: registerAuditRoutes },
   { registerRoutes: registerDeviceSessionRoutes },
   { jobs: RETENTION_JOBS },
+  { registerRoutes: registerPlanRoutes, jobs: PLAN_JOBS },
 ];

@@ -7,6 +7,7 @@ import { DEVELOPMENT_TALK_NOTIFICATIONS } from '../developmentTalks/notification
 import { HOMEWORK_NOTIFICATIONS } from '../homework/notifications';
 import { LEARNING_LOG_NOTIFICATIONS } from '../learningLog/notifications';
 import { MESSAGE_NOTIFICATIONS } from '../messages/notifications';
+import { PLAN_NOTIFICATIONS } from '../plans/notifications';
 import { WEEKLY_LETTER_NOTIFICATIONS } from '../weeklyLetters/notifications';
 
 const NOTIFICATION_TYPES: NotificationType[] = [

@@ -1,0 +1,3 @@
+import type { RecordAccess } from './recordAccess';
+
+export const PLAN_ACCESSES: RecordAccess[] = [];

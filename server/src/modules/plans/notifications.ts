@@ -1,0 +1,3 @@
+import type { NotificationType } from '../notifications/notificationType';
+
+export const PLAN_NOTIFICATIONS: NotificationType[] = [];
