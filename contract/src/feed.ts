@@ -9,6 +9,7 @@ import { homeworkFeedSchema } from './homework';
 import { learningLogFeedSchema } from './learningLog';
 import { messageFeedSchema } from './messages';
 import { pendingPhotoReviewSchema } from './photoPermission';
+import { planFeedSchema } from './plans';
 import { weeklyLetterFeedSchema } from './weeklyLetters';
 
 /** Everything that Home and the tab badges show. Each feature owns one or more keys. */
@@ -24,6 +25,7 @@ export const feedSchema = z.object({
   ...developmentTalkFeedSchema.shape,
   ...assessmentFeedSchema.shape,
   ...learningLogFeedSchema.shape,
+  ...planFeedSchema.shape,
 });
 
 export type Feed = z.infer<typeof feedSchema>;

@@ -18,6 +18,7 @@ import { seedHomework } from './seedHomework';
 import { seedLearningLog } from './seedLearningLog';
 import { seedMessages } from './seedMessages';
 import { seedPhotoPermissions } from './seedPhotoPermissions';
+import { seedPlans } from './seedPlans';
 import { seedWeeklyLetters } from './seedWeeklyLetters';
 
 const ROSTER_AGE_DAYS = 200;
@@ -43,6 +44,7 @@ const SEEDS = [
   seedHomework,
   seedWeeklyLetters,
   seedDevelopmentTalks,
+  seedPlans,
 ];
 
 /** Seeds only a database without people, so that real accounts never get the demo password. */

@@ -4,12 +4,12 @@ import type { ScreenName } from '../types/navigation';
 
 const TAB_NAMES: Record<SchoolKind, Partial<Record<Role, ScreenName[]>>> = {
   preschool: {
-    preschoolTeacher: ['Home', 'Blog', 'LearningLog', 'Messages'],
+    preschoolTeacher: ['Home', 'Blog', 'LearningLog', 'Planning', 'Messages'],
     parent: ['Home', 'Blog', 'LearningLog', 'Messages'],
     admin: ['AdminGroups', 'AdminPeople', 'AuditLog'],
   },
   school: {
-    teacher: ['Home', 'Assignments', 'Students', 'Messages'],
+    teacher: ['Home', 'Assignments', 'Students', 'Planning', 'Messages'],
     student: ['Home', 'Assignments', 'LearningLog', 'Progress', 'Messages'],
     parent: ['Home', 'HomeworkAndLetters', 'Progress', 'Messages'],
     admin: ['AdminGroups', 'AdminPeople', 'AuditLog'],

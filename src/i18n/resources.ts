@@ -20,7 +20,11 @@ import { messages } from './translations/messages';
 import { notifications } from './translations/notifications';
 import { people } from './translations/people';
 import { photoPermission } from './translations/photoPermission';
+import { plans } from './translations/plans';
+import { privacy } from './translations/privacy';
+import { search } from './translations/search';
 import { settings } from './translations/settings';
+import { shares } from './translations/shares';
 import { weeklyLetters } from './translations/weeklyLetters';
 
 /** Merged deeply, so every feature can add its own keys under `errors` and `draftKinds`. */
@@ -49,6 +53,10 @@ export const FEATURE_TRANSLATIONS = [
   drives,
   documents,
   admin,
+  plans,
+  search,
+  shares,
+  privacy,
 ] as const;
 
 type MergedTexts<Features> = Features extends readonly [{ sv: infer Texts }, ...infer Rest]

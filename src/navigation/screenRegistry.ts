@@ -14,6 +14,9 @@ import { HOMEWORK_SCREENS } from './screens/homework';
 import { LEARNING_LOG_SCREENS } from './screens/learningLog';
 import { MESSAGE_SCREENS } from './screens/messages';
 import { NOTIFICATION_SCREENS } from './screens/notifications';
+import { PLAN_SCREENS } from './screens/plans';
+import { SEARCH_SCREENS } from './screens/search';
+import { SHARE_SCREENS } from './screens/shares';
 import { WEEKLY_LETTER_SCREENS } from './screens/weeklyLetters';
 
 export const SCREENS: ScreenDefinitions = {
@@ -30,6 +33,9 @@ export const SCREENS: ScreenDefinitions = {
   ...LEARNING_LOG_SCREENS,
   ...NOTIFICATION_SCREENS,
   ...DOCUMENT_SCREENS,
+  ...PLAN_SCREENS,
+  ...SEARCH_SCREENS,
+  ...SHARE_SCREENS,
 };
 
 export const SCREEN_NAMES = Object.keys(SCREENS) as ScreenName[];

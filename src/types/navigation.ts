@@ -12,6 +12,9 @@ import type { HomeworkScreenParams } from './screenParams/homework';
 import type { LearningLogScreenParams } from './screenParams/learningLog';
 import type { MessageScreenParams } from './screenParams/messages';
 import type { NotificationScreenParams } from './screenParams/notifications';
+import type { PlanScreenParams } from './screenParams/plans';
+import type { SearchScreenParams } from './screenParams/search';
+import type { ShareScreenParams } from './screenParams/shares';
 import type { WeeklyLetterScreenParams } from './screenParams/weeklyLetters';
 
 export type ScreenParams = CoreScreenParams &
@@ -26,7 +29,10 @@ export type ScreenParams = CoreScreenParams &
   AssessmentScreenParams &
   LearningLogScreenParams &
   NotificationScreenParams &
-  DocumentScreenParams;
+  DocumentScreenParams &
+  PlanScreenParams &
+  SearchScreenParams &
+  ShareScreenParams;
 
 export type ScreenName = keyof ScreenParams;
 

@@ -1,7 +1,7 @@
 import { createRichText } from '@kvist/contract/richText';
+import { renderRichTextHtml } from '@kvist/contract/richTextHtml';
 
 import { renderPrintDocument } from '../../src/utils/print/printDocument';
-import { renderRichTextHtml } from '../../src/utils/print/richTextHtml';
 
 test('keeps markup in a title and a body as text', () => {
   const text = '<script>alert(1)</script>';

@@ -4,6 +4,7 @@ import { runProgram } from '../runProgram';
 import { registerActivationCommands } from './activationCommands';
 import { registerGoalCommands } from './goalCommands';
 import { registerGuardianCommands } from './guardianCommands';
+import { registerPrivacyCommands } from './privacyCommands';
 import { registerRosterCommands } from './rosterCommands';
 
 const program = new Command('npm run cli --').description('Operator commands for Kvist');
@@ -11,5 +12,6 @@ registerRosterCommands(program);
 registerActivationCommands(program);
 registerGuardianCommands(program);
 registerGoalCommands(program);
+registerPrivacyCommands(program);
 
 await runProgram(() => program.parseAsync());

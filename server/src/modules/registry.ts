@@ -29,7 +29,10 @@ import { PHOTO_PERMISSION_JOBS } from './photoPermission/jobs';
 import { registerPhotoPermissionRoutes } from './photoPermission/routes';
 import { PLAN_JOBS } from './plans/jobs';
 import { registerPlanRoutes } from './plans/routes';
+import { PRIVACY_JOBS } from './privacy/jobs';
+import { registerPrivacyRoutes } from './privacy/routes';
 import { RETENTION_JOBS } from './retention/jobs';
+import { registerSearchRoutes } from './search/routes';
 import { registerSystemRoutes } from './system/routes';
 import { registerUnassignedMediaRoutes } from './unassignedMedia/routes';
 import { WEEKLY_LETTER_JOBS } from './weeklyLetters/jobs';
@@ -67,4 +70,6 @@ export const SERVER_MODULES: ServerModule[] = [
   { registerRoutes: registerDeviceSessionRoutes },
   { jobs: RETENTION_JOBS },
   { registerRoutes: registerPlanRoutes, jobs: PLAN_JOBS },
+  { registerRoutes: registerSearchRoutes },
+  { registerRoutes: registerPrivacyRoutes, jobs: PRIVACY_JOBS },
 ];

@@ -1,3 +1,5 @@
+import { html } from '@kvist/contract/html';
+import { renderRichTextHtml } from '@kvist/contract/richTextHtml';
 import { weeklyLetterSchema } from '@kvist/contract/weeklyLetters';
 import { compact } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
@@ -7,9 +9,7 @@ import { useSendRequest } from '../../hooks/api';
 import { useScope } from '../../hooks/scope';
 import { useWeekFormatters } from '../../hooks/weekFormat';
 import { WEEKLY_LETTERS_PATH } from '../../hooks/weeklyLetters';
-import { html } from '../../utils/print/html';
 import type { PrintDocument } from '../../utils/print/printDocument';
-import { renderRichTextHtml } from '../../utils/print/richTextHtml';
 import { renderTextListHtml } from '../../utils/print/textListHtml';
 import { PrintButton } from '../ui/PrintButton';
 

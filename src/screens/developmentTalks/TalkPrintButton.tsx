@@ -2,8 +2,10 @@ import {
   developmentTalkExportSchema,
   type DevelopmentTalk,
 } from '@kvist/contract/developmentTalks';
+import { html, type Html } from '@kvist/contract/html';
 import type { LogEntry } from '@kvist/contract/learningLog';
 import { createRichText } from '@kvist/contract/richText';
+import { renderRichTextHtml } from '@kvist/contract/richTextHtml';
 import { compact } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,9 +15,7 @@ import { useSendRequest } from '../../hooks/api';
 import { TALKS_PATH } from '../../hooks/developmentTalks';
 import { useFormatters } from '../../hooks/format';
 import { useScope } from '../../hooks/scope';
-import { html, type Html } from '../../utils/print/html';
 import type { PrintDocument, RenderPhotos } from '../../utils/print/printDocument';
-import { renderRichTextHtml } from '../../utils/print/richTextHtml';
 import { renderTextListHtml } from '../../utils/print/textListHtml';
 
 function renderParagraphs(text: string): Html {

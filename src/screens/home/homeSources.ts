@@ -11,6 +11,9 @@ import { learningLogHomeSource } from './sources/learningLog';
 import { messageHomeSource } from './sources/messages';
 import { peopleHomeSource } from './sources/people';
 import { photoPermissionHomeSource } from './sources/photoPermission';
+import { planHomeSource } from './sources/plans';
+import { privacyHomeSource } from './sources/privacy';
+import { searchHomeSource } from './sources/search';
 import { weeklyLetterHomeSource } from './sources/weeklyLetters';
 import { useFormatters } from '../../hooks/format';
 import { useOpenScreen } from '../../hooks/navigation';
@@ -26,9 +29,12 @@ export const HOME_SOURCES: HomeSource[] = [
   developmentTalkHomeSource,
   assessmentHomeSource,
   learningLogHomeSource,
+  planHomeSource,
   blogHomeSource,
   photoPermissionHomeSource,
   peopleHomeSource,
+  searchHomeSource,
+  privacyHomeSource,
 ];
 
 export function useHomeContext(): HomeContext {

@@ -1,11 +1,11 @@
 import type { LinkedGoal } from '@kvist/contract/goals';
+import { html, type Html } from '@kvist/contract/html';
 import type { LogEntry } from '@kvist/contract/learningLog';
+import { renderRichTextHtml } from '@kvist/contract/richTextHtml';
 import { compact, uniq } from 'es-toolkit/array';
 
 import { isImage } from '../attachments';
-import { html, type Html } from './html';
 import type { PrintDocument, RenderPhotos } from './printDocument';
-import { renderRichTextHtml } from './richTextHtml';
 
 /** The portfolio's texts, in the user's language. */
 interface PortfolioText {

@@ -1,6 +1,6 @@
+import { html, type Html } from '@kvist/contract/html';
 import type { Media } from '@kvist/contract/media';
 
-import { html, type Html } from './html';
 import { COLORS } from '../../theme/tokens';
 
 /** Renders the photos among `media` as a grid. They must be listed in `PrintDocument.media`. */

@@ -1,4 +1,4 @@
-import { html, type Html } from './html';
+import { html, type Html } from '@kvist/contract/html';
 
 /** Renders a heading and a bullet list, or nothing when `texts` is empty. */
 export function renderTextListHtml(title: string, texts: string[]): Html {

@@ -12,6 +12,7 @@ import { getHomeworkFeed } from '../homework/feed';
 import { getLearningLogFeed } from '../learningLog/feed';
 import { getMessageFeed } from '../messages/feed';
 import { getPhotoReviewFeed } from '../photoPermission/reviews';
+import { getPlanFeed } from '../plans/feed';
 import { getWeeklyLetterFeed } from '../weeklyLetters/feed';
 
 type FeedSource = (context: RequestContext, query: ScopeQuery) => Promise<Partial<Feed>>;
@@ -27,6 +28,7 @@ const FEED_SOURCES: FeedSource[] = [
   getDevelopmentTalkFeed,
   getAssessmentFeed,
   getLearningLogFeed,
+  getPlanFeed,
 ];
 
 export async function getFeed(context: RequestContext, query: ScopeQuery): Promise<Feed> {

@@ -8,6 +8,7 @@ import { HOMEWORK_NOTIFICATIONS } from '../homework/notifications';
 import { LEARNING_LOG_NOTIFICATIONS } from '../learningLog/notifications';
 import { MESSAGE_NOTIFICATIONS } from '../messages/notifications';
 import { PLAN_NOTIFICATIONS } from '../plans/notifications';
+import { PRIVACY_NOTIFICATIONS } from '../privacy/notifications';
 import { WEEKLY_LETTER_NOTIFICATIONS } from '../weeklyLetters/notifications';
 
 const NOTIFICATION_TYPES: NotificationType[] = [
@@ -20,6 +21,8 @@ const NOTIFICATION_TYPES: NotificationType[] = [
   ...DEVELOPMENT_TALK_NOTIFICATIONS,
   ...ASSESSMENT_NOTIFICATIONS,
   ...LEARNING_LOG_NOTIFICATIONS,
+  ...PLAN_NOTIFICATIONS,
+  ...PRIVACY_NOTIFICATIONS,
 ];
 
 export function getNotificationType(name: string): NotificationType {

@@ -1,7 +1,7 @@
+import { html, type Html } from '@kvist/contract/html';
 import { range } from 'es-toolkit/math';
 import type { Row, Sheet } from 'read-excel-file/universal';
 
-import { html, type Html } from '../../../utils/print/html';
 import type { RenderOptions } from '../rendererBridge';
 
 const MAX_COLUMN_COUNT = 100;

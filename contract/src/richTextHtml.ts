@@ -1,12 +1,11 @@
+import { html, type Html } from './html';
 import type {
   RichText,
   RichTextBlock,
   RichTextInline,
   RichTextListItem,
   RichTextMark,
-} from '@kvist/contract/richText';
-
-import { html, type Html } from './html';
+} from './richText';
 
 function applyMark(content: Html, mark: RichTextMark): Html {
   if (mark.type === 'link') return html`<a href="${mark.attrs.href}">${content}</a>`;

@@ -1,0 +1,3 @@
+export async function getPlanFeed(): Promise<object> {
+  return {};
+}

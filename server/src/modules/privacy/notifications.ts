@@ -1,0 +1,3 @@
+import type { NotificationType } from '../notifications/notificationType';
+
+export const PRIVACY_NOTIFICATIONS: NotificationType[] = [];

@@ -1,0 +1,3 @@
+import type { ApiRouter } from '../../http/router';
+
+export function registerPrivacyRoutes(_router: ApiRouter): void {}

@@ -1,0 +1,3 @@
+import type { ApiRouter } from '../../http/router';
+
+export function registerSearchRoutes(_router: ApiRouter): void {}

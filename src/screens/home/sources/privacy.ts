@@ -1,0 +1,3 @@
+import type { HomeSource } from '../homeSource';
+
+export const privacyHomeSource: HomeSource = {};

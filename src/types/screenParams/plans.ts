@@ -1,0 +1,5 @@
+import type { ListParams } from './common';
+
+export type PlanScreenParams = {
+  Planning: ListParams;
+};

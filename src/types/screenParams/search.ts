@@ -1,0 +1,1 @@
+export type SearchScreenParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ShareScreenParams = Record<never, never>;
