@@ -1,12 +1,18 @@
-import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+// Not @date-fns/tz, which needs Intl polyfills and time zone data on Hermes.
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 export const SCHOOL_TIME_ZONE = 'Europe/Stockholm';
 
-/** Returns a Date whose calendar fields are in Europe/Stockholm on every device. */
-export function toSchoolTime(instant: Date | string): TZDate {
-  return new TZDate(new Date(instant), SCHOOL_TIME_ZONE);
+/**
+ * Returns a Date whose local calendar fields show `instant` in Europe/Stockholm. It is for reading
+ * and formatting those fields only: its own instant is shifted.
+ */
+export function toSchoolTime(instant: Date | string): Date {
+  return toZonedTime(new Date(instant), SCHOOL_TIME_ZONE);
 }
 
 /** Returns the Europe/Stockholm calendar date of `instant` as YYYY-MM-DD. */
@@ -16,9 +22,7 @@ export function toSchoolDate(instant: Date | string): string {
 
 /** Returns the instant of `time` (HH:mm) on `date` (YYYY-MM-DD) in Europe/Stockholm. */
 export function toSchoolInstant(date: string, time: string): Date {
-  const [year, month, day] = date.split('-').map(Number);
-  const [hours, minutes] = time.split(':').map(Number);
-  return new Date(new TZDate(year, month - 1, day, hours, minutes, SCHOOL_TIME_ZONE).getTime());
+  return fromZonedTime(`${date}T${time}`, SCHOOL_TIME_ZONE);
 }
 
 export function getStartOfSchoolDate(date: string): Date {
@@ -26,5 +30,5 @@ export function getStartOfSchoolDate(date: string): Date {
 }
 
 export function addDaysToDate(date: string, dayCount: number): string {
-  return toSchoolDate(addDays(toSchoolTime(getStartOfSchoolDate(date)), dayCount));
+  return lightFormat(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');
 }
