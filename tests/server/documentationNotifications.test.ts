@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { CHILD_GUARDIANS, GROUP_GUARDIANS, GROUP_STAFF } from './accessMatrix/actorGroups';
 import { insertBlogPost, insertComment } from '../support/factories/blog';
 import {
   insertLogBatch,
@@ -12,7 +13,6 @@ import { deliverPushes, getPushToken, registerDevice } from '../support/factorie
 import { createFixture } from '../support/server/fixture';
 import { FIXTURE_PEOPLE } from '../support/server/fixtureRoster';
 import { server } from '../support/server/testServer';
-import { CHILD_GUARDIANS, GROUP_GUARDIANS, GROUP_STAFF } from './accessMatrix/actorGroups';
 
 const ACTOR_KEYS = Object.keys(FIXTURE_PEOPLE).filter(key => FIXTURE_PEOPLE[key].role !== 'child');
 const COLLECTION_PATHS = { blog: '/blog-posts', log: '/log-entries' };

@@ -4,8 +4,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteDocumentationMutation } from '../../hooks/documentationDeletion';
 import { useBlogPostText } from '../../hooks/blogPostText';
+import { useDeleteDocumentationMutation } from '../../hooks/documentationDeletion';
 import { useOpenScreen } from '../../hooks/navigation';
 import { MenuButton } from '../ui/MenuButton';
 

@@ -1,7 +1,7 @@
 import type { LogEntry } from '@kvist/contract/learningLog';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import House from 'lucide-react-native/icons/house';
 import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling';
+import House from 'lucide-react-native/icons/house';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
