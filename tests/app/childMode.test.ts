@@ -74,7 +74,7 @@ test('refuses the right PIN directly after five wrong ones', async () => {
 });
 
 test('asks for the PIN before the sign-in screen after a restart', async () => {
-  const device = await startChildMode(await createFixture());
+  const device = await startChildMode(await createFixture(), { rememberMe: true });
 
   restartApp(device);
 
@@ -85,7 +85,7 @@ test('asks for the PIN before the sign-in screen after a restart', async () => {
 });
 
 test('forgets the saved credentials when the PIN is forgotten after a restart', async () => {
-  restartApp(await startChildMode(await createFixture()));
+  restartApp(await startChildMode(await createFixture(), { rememberMe: true }));
 
   await pressControl('I have forgotten the PIN');
 

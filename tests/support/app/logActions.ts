@@ -5,9 +5,9 @@ import { listLogEntries } from '../factories/learningLog';
 
 export const PIN = '2468';
 
-export async function startChildMode({ teacher }, options = {}) {
-  const device = await renderSignedInApp(teacher, { rememberMe: true });
-  device.setOnline(options.isOnline ?? true);
+export async function startChildMode({ teacher }, { isOnline = true, rememberMe = false } = {}) {
+  const device = await renderSignedInApp(teacher, { rememberMe });
+  device.setOnline(isOnline);
   await pressControl('Child mode');
   await pressControl(/Elsa Berg/);
   await enterPin(PIN);
