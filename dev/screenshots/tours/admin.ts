@@ -6,7 +6,7 @@ export const TOURS: Record<string, Tour> = {
     await signIn(page, 'lena.astrom', 'Förskolan');
     // The first sign-in remains as another device, for the last screenshot.
     await page.reload();
-    await signIn(page, 'lena.astrom', 'Förskolan');
+    await signIn(page, 'lena.astrom');
     await capture('admin-groups');
     await tapControl(page, /Ekorren/);
     await capture('admin-group');

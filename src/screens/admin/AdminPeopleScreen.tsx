@@ -78,19 +78,23 @@ export function AdminPeopleScreen({ route }: ScreenProps<'AdminPeople'>): ReactE
       }}
     >
       <ScreenHeader title={t('admin.people')} />
-      <View className="gap-3 px-4 pb-3">
+      <View className="px-4 pb-3">
         <PersonSearchField onSearch={setSearchText} />
-        <CategoryChips
-          categories={personCategorySchema.options}
-          value={category}
-          getLabel={getCategoryLabel}
-          onChange={value => openScreen('AdminPeople', { category: value })}
-        />
       </View>
       <QueryList
-        key={`${category} ${searchText}`}
+        key={searchText}
         query={query}
         items={query.data}
+        header={
+          <View className="pb-3">
+            <CategoryChips
+              categories={personCategorySchema.options}
+              value={category}
+              getLabel={getCategoryLabel}
+              onChange={value => openScreen('AdminPeople', { category: value })}
+            />
+          </View>
+        }
         emptyState={{ icon: Search, title: t('admin.noPeople'), message: t('admin.noPeopleHint') }}
         renderItem={person => <PersonCard person={person} isSelected={person.id === selectedId} />}
       />
