@@ -1,4 +1,4 @@
-import { recordAuditEvent } from '@kvist/server/modules/audit/events';
+import { recordAuditEvent, recordReadEvent } from '@kvist/server/modules/audit/events';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { getBody, TEST_PASSWORD } from '../support/actors';
@@ -89,6 +89,34 @@ describe('refusals', () => {
 
     expect(await listEvents({ category: 'refusal' })).toMatchObject([{ targetPerson: null }]);
   });
+});
+
+describe('recordReadEvent', () => {
+  function recordLogRead(reader, child) {
+    const principal = { schoolId: reader.schoolId, role: 'preschoolTeacher' };
+    return recordReadEvent(
+      { ...server, session: { userId: reader.id }, principal },
+      'log.read',
+      child.id
+    );
+  }
+
+  test.each([
+    ['teacher', 'child', 9, 1],
+    ['teacher', 'child', 11, 2],
+    ['teacher', 'otherChild', 0, 2],
+    ['colleague', 'child', 0, 2],
+  ])(
+    'a second read, by %s of %s after %i minutes, leaves %i events',
+    async (readerKey, childKey, minuteCount, expectedCount) => {
+      await recordLogRead(fixture.teacher, fixture.child);
+      server.clock.advanceMinutes(minuteCount);
+
+      await recordLogRead(fixture[readerKey], fixture[childKey]);
+
+      expect(await listEvents({ category: 'read' })).toHaveLength(expectedCount);
+    }
+  );
 });
 
 describe('filters', () => {

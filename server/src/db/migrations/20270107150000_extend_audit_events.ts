@@ -11,8 +11,8 @@ export async function up(db: Knex): Promise<void> {
         else 'write'
       end) stored;
     create index audit_events_category on audit_events (school_id, category, created_at, id);
-    create index audit_events_actor on audit_events (actor_user_id);
-    create index audit_events_target on audit_events (target_id);
+    create index audit_events_actor on audit_events (actor_user_id, created_at);
+    create index audit_events_target on audit_events (target_id, created_at);
     create index audit_events_created_at on audit_events using brin (created_at);
 
     create function refuse_audit_event_change() returns trigger language plpgsql as $$

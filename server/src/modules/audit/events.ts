@@ -1,10 +1,20 @@
-import type { AuthenticatedSession, DatabaseContext, Principal } from '../../context';
+import { subMinutes } from 'date-fns/subMinutes';
+
+import type {
+  AuthenticatedSession,
+  DatabaseContext,
+  Principal,
+  RequestContext,
+} from '../../context';
 import { buildSql, queryRows } from '../../db/query';
 
 export interface AuditContext extends DatabaseContext {
   session?: AuthenticatedSession;
   principal?: Pick<Principal, 'schoolId'> & Partial<Pick<Principal, 'role'>>;
 }
+
+// An open screen refetches often. Identical reads this close together are one event.
+const READ_EVENT_INTERVAL_MINUTES = 10;
 
 const ACCOUNT_SCHOOL_IDS = `(
   select coalesce(array_agg(distinct school_id), '{null}') from school_people(:now)
@@ -35,6 +45,33 @@ export async function recordAuditEvent(
       action,
       targetId,
       now,
+    }
+  );
+}
+
+/** Like `recordAuditEvent`, but skips a read that the same actor has recently made. */
+export async function recordReadEvent(
+  { db, clock, session, principal }: RequestContext,
+  action: string,
+  targetId: string
+): Promise<void> {
+  const now = clock.getCurrentTime();
+  await queryRows(
+    db,
+    `insert into audit_events (school_id, actor_user_id, actor_role, action, target_id, created_at)
+     select :schoolId, :actorUserId, :actorRole, :action, :targetId, :now
+     where not exists (
+       select from audit_events
+       where target_id = :targetId and created_at > :since and action = :action
+         and actor_user_id = :actorUserId and actor_role = :actorRole and school_id = :schoolId)`,
+    {
+      schoolId: principal.schoolId,
+      actorUserId: session.userId,
+      actorRole: principal.role,
+      action,
+      targetId,
+      now,
+      since: subMinutes(now, READ_EVENT_INTERVAL_MINUTES),
     }
   );
 }
