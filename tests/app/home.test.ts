@@ -45,7 +45,9 @@ test("shows a sibling's unread count in the child switcher", async () => {
 
   await renderSignedInApp(fixture.guardian);
 
-  expect(await screen.findByRole('radio', { name: /Nora/ })).toContainElement(screen.getByLabelText('1 unread'));
+  expect(await screen.findByRole('radio', { name: /Nora/ })).toContainElement(
+    screen.getByLabelText('1 unread')
+  );
 });
 
 test('never shows a delayed response for one sibling under the other', async () => {

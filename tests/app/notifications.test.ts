@@ -92,7 +92,10 @@ test("does not open another account's push", async () => {
 
 test('holds a tap until the app is in the foreground', async () => {
   const fixture = await createFixture();
-  const data = await getThreadPushData(fixture, { recipient: fixture.guardian, sender: fixture.teacher });
+  const data = await getThreadPushData(fixture, {
+    recipient: fixture.guardian,
+    sender: fixture.teacher,
+  });
   const device = await renderSignedInApp(fixture.guardian);
   await act(async () => device.setForeground(false));
   await act(async () => device.push.tapPush(data));

@@ -30,8 +30,15 @@ test("shows an answer in the guardian's open thread, and its read receipt to the
 
   await expect(guardianPage.getByText(answer, { exact: true })).toBeInViewport();
   await expect(page.getByText(/^Du · .* · läst$/).last()).toBeVisible();
-  expect(await listAccessibilityViolations(page)).toEqual([]);
   await guardianPage.close();
+});
+
+test('has no accessibility violations while a reply is being written', async ({ page }) => {
+  await openThread(page, 'sara.lind', /Hämtning i dag,/);
+
+  await fillField(page, 'Skriv ett meddelande', 'Tack!');
+
+  expect(await listAccessibilityViolations(page)).toEqual([]);
 });
 
 test('opens a long thread at its newest message and loads older ones on scrolling up', async ({
@@ -45,7 +52,7 @@ test('opens a long thread at its newest message and loads older ones on scrollin
   await expect(getMessage(25)).toBeInViewport();
   await page.reload();
 
-  await openThread(page, 'omar.haddad', /Vilan,/);
+  await openThread(page, 'jonas.oberg', /Vilan,/);
 
   await expect(getMessage(25)).toBeInViewport();
   await getMessage(25).hover();

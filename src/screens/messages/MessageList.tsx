@@ -46,7 +46,9 @@ export function MessageList({ thread, query }: MessageListProps): ReactElement {
 
   // The keyboard shortens the list from below, which would hide the message being answered.
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => listRef.current?.scrollToEnd());
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      listRef.current?.scrollToEnd()
+    );
     return () => subscription.remove();
   }, []);
 

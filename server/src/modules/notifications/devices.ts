@@ -26,7 +26,10 @@ export async function saveDevice({ db, session }: SessionContext, device: Device
 }
 
 /** Lists the devices of the users' unexpired sessions. */
-export function listDevices({ db, clock }: DatabaseContext, userIds: string[]): Promise<UserDevice[]> {
+export function listDevices(
+  { db, clock }: DatabaseContext,
+  userIds: string[]
+): Promise<UserDevice[]> {
   return queryRows<UserDevice>(
     db,
     `select devices.push_token, devices.platform, sessions.user_id, users.locale
