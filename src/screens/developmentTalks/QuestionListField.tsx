@@ -14,7 +14,7 @@ export function QuestionListField<Values extends { questions: TalkQuestion[] }>(
 }): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'questions' as Path<Values> });
-  const questions: TalkQuestion[] = field.value;
+  const questions = field.value as TalkQuestion[];
 
   function updateQuestions(texts: string[], removedIndex?: number): void {
     const ids = questions.filter((_, index) => index !== removedIndex).map(({ id }) => id);
