@@ -116,8 +116,6 @@ export const developmentTalkUpdateSchema = talkSummaryFormSchema
     scheduledAt: instantSchema.nullable(),
     durationMinutes: talkDurationSchema,
     location: titleSchema,
-    /** Also refuses a time that overlaps the time set for another talk of the same teacher. */
-    rejectsOverlap: z.boolean(),
     status: talkStatusSchema,
     logEntryIds: createIdListSchema(MAX_TALK_LOG_ENTRY_COUNT),
   })

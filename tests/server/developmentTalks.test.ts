@@ -151,7 +151,7 @@ test('audits a read, and counts reads within ten minutes as one', async () => {
 
   const events = await server
     .db('auditEvents')
-    .where({ action: 'developmentTalk.read', targetId: talk.id });
+    .where({ action: 'developmentTalk.read', targetId: fixture.child.id });
   expect(events).toMatchObject([{ actorUserId: guardian.id }, { actorUserId: guardian.id }]);
 });
 

@@ -145,12 +145,11 @@ describe('with one booked and one free time slot', () => {
     expect(await listFreeIds()).toEqual([]);
   });
 
-  test('refuses two overlapping set times with rejectsOverlap', async () => {
+  test('refuses overlapping set times for two children', async () => {
     await updateTalk(teacher, talk, { scheduledAt: getFutureTime('09:00') });
 
     const response = await patchTalk(teacher, otherTalk, {
       scheduledAt: getFutureTime('09:15'),
-      rejectsOverlap: true,
     });
 
     expect(response.body.code).toBe('talk_time_taken');

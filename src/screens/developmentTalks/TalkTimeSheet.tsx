@@ -44,9 +44,7 @@ export function TalkTimeSheet({ talk, onClose }: TalkTimeSheetProps): ReactEleme
         <SubmitFooter
           label={t('common.save')}
           mutation={mutation}
-          onSubmit={() =>
-            mutation.mutate({ scheduledAt, durationMinutes, location, rejectsOverlap: true })
-          }
+          onSubmit={() => mutation.mutate({ scheduledAt, durationMinutes, location })}
         />
       }
     >

@@ -4,6 +4,7 @@ import { lockDevelopmentTalk } from './queries';
 import type { RequestContext } from '../../context';
 import { runInTransaction } from '../../db/query';
 import { ConflictError, NotFoundError } from '../../http/errors';
+import { recordAuditEvent } from '../audit/events';
 
 interface AnswerInput {
   talkId: string;
@@ -25,13 +26,15 @@ export function saveTalkAnswer(
 
     const key = { talkId, questionId, authorId: principal.userId };
     const authorKind = principal.role === 'student' ? 'student' : 'guardian';
+    const answer: TalkAnswer = { by: authorKind, questionId, text, userId: principal.userId };
     if (hasBeenHeld(talk)) {
       // A retry after a lost response succeeds even if the talk was held in between.
       const isRetry = await db('developmentTalkAnswers').where(key).where({ text }).first('id');
-      if (!isRetry) {
-        throw new ConflictError('answers_locked', `id (${talkId}) has status ${talk.status}`);
-      }
-    } else if (text.trim() === '') {
+      if (isRetry) return answer;
+      throw new ConflictError('answers_locked', `id (${talkId}) has status ${talk.status}`);
+    }
+
+    if (text.trim() === '') {
       await db('developmentTalkAnswers').where(key).delete();
     } else {
       await db('developmentTalkAnswers')
@@ -39,6 +42,7 @@ export function saveTalkAnswer(
         .onConflict(['talkId', 'questionId', 'authorId'])
         .merge(['text', 'updatedAt']);
     }
-    return { by: authorKind, questionId, text, userId: principal.userId };
+    await recordAuditEvent(transaction, 'developmentTalk.answer', talkId);
+    return answer;
   });
 }

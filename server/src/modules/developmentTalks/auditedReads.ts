@@ -13,17 +13,17 @@ const READ_ACTION = 'developmentTalk.read';
 // An open talk is refetched after every saved answer. Reads this close together are one event.
 const READ_EVENT_INTERVAL_MINUTES = 10;
 
-async function recordTalkRead(context: RequestContext, talkId: string): Promise<void> {
+async function recordTalkRead(context: RequestContext, studentId: string): Promise<void> {
   const { schoolId, userId, role } = context.principal;
   const since = subMinutes(context.clock.getCurrentTime(), READ_EVENT_INTERVAL_MINUTES);
   const recentEvents = await queryRows(
     context.db,
     `select id from audit_events
      where school_id = :schoolId and created_at > :since and action = :action
-       and target_id = :talkId and actor_user_id = :userId and actor_role = :role limit 1`,
-    { schoolId, userId, role, talkId, since, action: READ_ACTION }
+       and target_id = :studentId and actor_user_id = :userId and actor_role = :role limit 1`,
+    { schoolId, userId, role, studentId, since, action: READ_ACTION }
   );
-  if (recentEvents.length === 0) await recordAuditEvent(context, READ_ACTION, talkId);
+  if (recentEvents.length === 0) await recordAuditEvent(context, READ_ACTION, studentId);
 }
 
 export async function readDevelopmentTalk(
@@ -31,7 +31,7 @@ export async function readDevelopmentTalk(
   id: string
 ): Promise<DevelopmentTalk> {
   const talk = await getDevelopmentTalk(context, id);
-  await recordTalkRead(context, id);
+  await recordTalkRead(context, talk.studentId);
   return talk;
 }
 
@@ -41,6 +41,6 @@ export async function exportDevelopmentTalk(
 ): Promise<DevelopmentTalkExport> {
   const talk = await getDevelopmentTalk(toTalkExportContext(context), id);
   const logEntries = await listTalkLogEntries(toPortfolioContext(context, talk.studentId), id);
-  await recordAuditEvent(context, 'developmentTalk.export', id);
+  await recordAuditEvent(context, 'developmentTalk.export', talk.studentId);
   return { talk, logEntries };
 }

@@ -33,16 +33,16 @@ async function lockTeacherSchedule(db: Knex, teacherId: string): Promise<void> {
   });
 }
 
-/** Refuses a time that overlaps the time set for another open talk of the same teacher. */
+/** Refuses a time that overlaps the time set for the teacher's open talk about another child. */
 export async function requireNoOverlappingTalk(
   { db }: RequestContext,
-  { id, teacherId, scheduledAt, durationMinutes }: DevelopmentTalkRow
+  { studentId, teacherId, scheduledAt, durationMinutes }: DevelopmentTalkRow
 ): Promise<void> {
   if (!scheduledAt || !teacherId) return;
   await lockTeacherSchedule(db, teacherId);
   const otherTalk = await db('developmentTalks')
     .where({ teacherId, heldAt: null })
-    .whereNot({ id })
+    .whereNot({ studentId })
     .where('scheduledAt', '<', addMinutes(scheduledAt, durationMinutes))
     .whereRaw("scheduled_at + duration_minutes * interval '1 minute' > ?", [scheduledAt])
     .first('id');
@@ -112,7 +112,10 @@ export function createTimeSlotBatch(
   return runInTransaction(context, async transaction => {
     requireGroupAccess(transaction.principal, input.groupId);
     const isNew = await claimRecordId(transaction, 'timeSlotBatch', input.id);
-    if (isNew) await insertTimeSlots(transaction, input);
+    if (isNew) {
+      await insertTimeSlots(transaction, input);
+      await recordAuditEvent(transaction, 'timeSlot.create', input.id);
+    }
     const filter = buildSql(transaction.db, 'time_slots.batch_id = :id', { id: input.id });
     return { record: await selectTimeSlots(transaction, filter, MAX_TIME_SLOT_BATCH_SIZE), isNew };
   });
@@ -126,5 +129,6 @@ export function deleteTimeSlot(context: RequestContext, id: string): Promise<voi
       throw new ConflictError('time_slot_booked', `timeSlotId (${id}) has a booking`);
     }
     await db('timeSlots').where({ id }).delete();
+    await recordAuditEvent(transaction, 'timeSlot.delete', id);
   });
 }

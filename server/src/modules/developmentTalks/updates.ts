@@ -68,11 +68,11 @@ async function applyTalkUpdate(
   const { db, clock } = transaction;
   const { id } = row;
   if (row.status === 'closed') throw new ConflictError('talk_closed', `id (${id}) is closed`);
-  const { questions, logEntryIds, rejectsOverlap, ...columns } = update;
+  const { questions, logEntryIds, ...columns } = update;
   const talk = { ...row, ...columns, status: resolveStatus(row, update) };
   if (questions) await requireReplaceableQuestions(transaction, row, questions);
   if (!hasBeenHeld(talk) && (update.scheduledAt || update.durationMinutes)) {
-    if (rejectsOverlap) await requireNoOverlappingTalk(transaction, talk);
+    await requireNoOverlappingTalk(transaction, talk);
     await requireNoOverlappingBooking(transaction, talk);
   }
 
