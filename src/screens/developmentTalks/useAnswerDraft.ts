@@ -46,7 +46,8 @@ export function useAnswerDraft(talkId: string, questionId: string): AnswerDraft 
       kind: 'talkAnswer',
       scope,
       editorRoute: { name: 'DevelopmentTalks', params: { selectedId: talkId } },
-      summary: text.slice(0, 120),
+      // The whole text, so that Drafts still shows it if staff remove the question or the talk.
+      summary: text,
       values: { text },
       attachments: [],
       baseVersion: null,

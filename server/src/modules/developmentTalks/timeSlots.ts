@@ -14,6 +14,7 @@ import type { RequestContext } from '../../context';
 import { buildSql, queryRows, runInTransaction } from '../../db/query';
 import { ConflictError, NotFoundError, ValidationError } from '../../http/errors';
 import type { CreateResult } from '../../http/router';
+import { recordAuditEvent } from '../audit/events';
 import { claimRecordId } from '../records/idempotency';
 
 /** Locks a time slot of one of the principal's groups until the transaction ends. */
