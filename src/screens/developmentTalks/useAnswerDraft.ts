@@ -1,6 +1,6 @@
 import { MAX_TALK_ANSWER_LENGTH } from '@kvist/contract/developmentTalks';
 import { debounce } from 'es-toolkit/function';
-import { use, useMemo } from 'react';
+import { use, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { TALKS_PATH } from '../../hooks/developmentTalks';
@@ -28,7 +28,7 @@ interface AnswerDraft {
  * queue when the typing pauses.
  */
 export function useAnswerDraft(talkId: string, questionId: string): AnswerDraft {
-  const { sync, queueRunner } = useUserRuntime();
+  const { sync, queueRunner, cache } = useUserRuntime();
   const scope = use(RequestScopeContext)!;
   const id = `${talkId}_${questionId}`;
   const pendingRecord = usePendingRecords<AnswerValues>('talkAnswer').find(
@@ -38,6 +38,12 @@ export function useAnswerDraft(talkId: string, questionId: string): AnswerDraft 
     state.items.find(draft => draft.id === id)
   ) as Draft<AnswerValues> | undefined;
   const scheduleFlush = useMemo(() => debounce(queueRunner.flush, SEND_DELAY_MS), [queueRunner]);
+  const isRejected = pendingRecord?.nextItem.state === 'rejected';
+
+  // A rejection means that the loaded talk is stale, usually because it has been held since.
+  useEffect(() => {
+    if (isRejected) void cache.invalidatePaths([TALKS_PATH]);
+  }, [isRejected, cache]);
 
   async function saveText(text: string): Promise<void> {
     const draft: Draft<AnswerValues> = {
