@@ -1,5 +1,5 @@
 /**
- * @jest-environment ./tests/support/app/timeZoneEnvironment.cjs
+ * @jest-environment <rootDir>/tests/support/app/timeZoneEnvironment.cjs
  * @jest-environment-options {"timeZone": "Pacific/Auckland"}
  */
 import { screen } from '@testing-library/react-native';

@@ -1,8 +1,10 @@
+import { submissionCommented } from '@kvist/server/modules/submissions/notifications';
 import { beforeEach, expect, test } from 'vitest';
 
 import { getBody } from '../support/actors';
 import { insertAssessment, insertMatrix } from '../support/factories/assessments';
 import { insertAssignment, insertSubmittedSubmission } from '../support/factories/assignments';
+import { insertComment } from '../support/factories/blog';
 import { deliverPushes, registerDevice } from '../support/factories/notifications';
 import { createFixture } from '../support/server/fixture';
 import { server } from '../support/server/testServer';
@@ -62,6 +64,21 @@ test("notifies only the student's family of a formative assessment", async () =>
   await insertAssessment(fixture, await insertMatrix(fixture));
 
   expect(await listNotifiedKeys('Ny bedömning')).toEqual(FAMILY);
+});
+
+test.each([
+  ['schoolTeacher', FAMILY],
+  ['student', ['schoolTeacher']],
+])('addresses a comment by %s to %j', async (authorKey, expectedKeys) => {
+  const comment = await insertComment(fixture[authorKey], await insertSubmission(), {
+    parentType: 'submission',
+  });
+
+  const { recipients } = await submissionCommented.findAudience(server, comment.id);
+
+  expect(new Set(recipients.map(({ userId }) => userId))).toEqual(
+    new Set(expectedKeys.map(key => fixture[key].id))
+  );
 });
 
 test('sends one reminder, to those who are missing', async () => {

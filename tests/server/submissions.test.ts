@@ -10,6 +10,7 @@ import {
 } from '../support/factories/assignments';
 import { insertPhoto } from '../support/factories/media';
 import { createFixture } from '../support/server/fixture';
+import { server } from '../support/server/testServer';
 
 let fixture, schoolTeacher, student, matrix, assignment;
 
@@ -61,6 +62,19 @@ describe.each(['schoolTeacher', 'studentGuardian'])('the working copy is hidden 
 });
 
 describe('saving', () => {
+  test('writes an audit event for each save', async () => {
+    const submission = await insertDraftSubmission(student, assignment);
+    await getBody(patchSubmission(submission, { text: 'Ny' }));
+
+    const actions = await server
+      .db('auditEvents')
+      .where({ targetId: submission.id })
+      .orderBy('createdAt')
+      .pluck('action');
+
+    expect(actions).toEqual(['submission.create', 'submission.update']);
+  });
+
   test('refuses a second submission for the same assignment', async () => {
     await insertDraftSubmission(student, assignment);
 

@@ -1,4 +1,3 @@
-import type { Progress } from '@kvist/contract/assessments';
 import ChartNoAxesColumnIncreasing from 'lucide-react-native/icons/chart-no-axes-column-increasing';
 import Table from 'lucide-react-native/icons/table';
 import Users from 'lucide-react-native/icons/users';

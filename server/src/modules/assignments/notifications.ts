@@ -4,7 +4,11 @@ import { listMissingStudents } from './students';
 import { listChildRecipients } from '../../access/recipients';
 import type { Dependencies } from '../../context';
 import type { NotificationAudience, NotificationType } from '../notifications/notificationType';
-import { submissionReceived, submissionReturned } from '../submissions/notifications';
+import {
+  submissionCommented,
+  submissionReceived,
+  submissionReturned,
+} from '../submissions/notifications';
 
 /** The students who have not handed in, and their guardians. `dueDate` narrows it to one deadline. */
 async function findMissingAudience(
@@ -62,4 +66,5 @@ export const ASSIGNMENT_NOTIFICATIONS: NotificationType[] = [
   assignmentDueTomorrow,
   submissionReceived,
   submissionReturned,
+  submissionCommented,
 ];

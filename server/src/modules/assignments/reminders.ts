@@ -2,8 +2,8 @@ import { addDaysToDate, getStartOfSchoolDate, toSchoolDate } from '@kvist/contra
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { assignmentDueTomorrow, assignmentReminder } from './notifications';
-import { listMissingStudents } from './students';
 import { lockAssignment } from './service';
+import { listMissingStudents } from './students';
 import type { DatabaseContext, RequestContext } from '../../context';
 import { queryRows, runInTransaction } from '../../db/query';
 import { ConflictError } from '../../http/errors';

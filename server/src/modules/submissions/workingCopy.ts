@@ -13,6 +13,7 @@ import type { RequestContext } from '../../context';
 import { queryRows, runInTransaction } from '../../db/query';
 import { ConflictError } from '../../http/errors';
 import type { CreateResult } from '../../http/router';
+import { recordAuditEvent } from '../audit/events';
 import { saveAttachments } from '../media/attachments';
 import { claimRecordId, claimRecordVersion } from '../records/idempotency';
 
@@ -51,6 +52,7 @@ export function createSubmission(
         );
       }
       await saveWorkingCopy(transaction, id, content);
+      await recordAuditEvent(transaction, 'submission.create', id);
     }
     return { record: await getSubmission(transaction, id), isNew };
   });
@@ -64,6 +66,7 @@ async function applySubmissionUpdate(
   if (await claimRecordVersion(transaction, row, update)) {
     requireState(row, 'draft');
     await saveWorkingCopy(transaction, row.id, update);
+    await recordAuditEvent(transaction, 'submission.update', row.id);
   }
   return getSubmission(transaction, row.id);
 }
