@@ -8,6 +8,8 @@ export async function listAccessibilityViolations(page: Page): Promise<string[]>
   );
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+    // axe never finishes in a frame that cannot run scripts. Those frames hold users' documents.
+    .exclude('iframe[sandbox]')
     // Concerns scrolling with a hardware keyboard in a browser, which native scroll views handle.
     .disableRules(['scrollable-region-focusable'])
     .analyze();

@@ -9,7 +9,6 @@ import {
 import { mediaSchema, type Media } from '@kvist/contract/media';
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { use } from 'react';
 
 import {
   useApiMutation,
@@ -19,7 +18,7 @@ import {
   type ListQueryResult,
 } from './api';
 import { useServices, useUserRuntime } from './runtime';
-import { RequestScopeContext } from './scope';
+import { useScope } from './scope';
 import { authorizeInBrowser } from '../services/auth/authorizeInBrowser';
 
 const DRIVES_PATH = '/drives';
@@ -29,8 +28,8 @@ const IMPORT_TIMEOUT_MS = 120_000;
 
 /** Lists the drives that the server has settings for. Children and administrators have none. */
 export function useDrives(enabled: boolean = true): Drive[] {
-  const { role, childId } = use(RequestScopeContext)!;
-  const canUseDrives = !childId && role !== 'child' && role !== 'admin';
+  const { role } = useScope();
+  const canUseDrives = role !== 'child' && role !== 'admin';
   const query = useApiQuery({
     path: DRIVES_PATH,
     schema: drivePageSchema,

@@ -79,3 +79,22 @@ for (const [description, file, expectedMessage] of [
     await expect(page.getByText(expectedMessage)).toBeVisible();
   });
 }
+
+// The file has a javascript: link, and a font name that injects a script and <img src=/favicon.ico>.
+test.describe('a docx with active content', () => {
+  test.beforeEach(({ page }) => openDocument(page, 'tests/support/files/active-content.docx'));
+
+  test('keeps its text and loses its scripts and links', async ({ page }) => {
+    const frame = page.frameLocator('.document-frame');
+
+    await expect(frame.getByText('Länktext')).toBeVisible();
+    await expect(frame.locator('a, script, [onload]')).toHaveCount(0);
+  });
+
+  test('loads no image from a URL', async ({ page }) => {
+    const image = page.frameLocator('.document-frame').locator('img');
+
+    await expect(image).toHaveJSProperty('complete', true);
+    await expect(image).toHaveJSProperty('naturalWidth', 0);
+  });
+});

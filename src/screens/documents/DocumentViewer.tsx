@@ -3,7 +3,7 @@ import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import FileX from 'lucide-react-native/icons/file-x';
 import Printer from 'lucide-react-native/icons/printer';
 import SquareArrowOutUpRight from 'lucide-react-native/icons/square-arrow-out-up-right';
-import { use, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +14,6 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { useFeedback } from '../../hooks/feedback';
 import { useServices } from '../../hooks/runtime';
-import { RequestScopeContext } from '../../hooks/scope';
 import type { LocalDocument } from '../../services/device/documents';
 import { findDocumentFormat } from '../../utils/documentFormats';
 
@@ -24,7 +23,6 @@ export function DocumentViewer({ file }: { file: LocalDocument }): ReactElement 
   const { t } = useTranslation();
   const { documents, printer } = useServices();
   const { showError } = useFeedback();
-  const isChildMode = use(RequestScopeContext)?.childId !== undefined;
   const rendererRef = useRef<DocumentRendererHandle>(null);
   const [renderResult, setRenderResult] = useState<RenderResult>();
   const format = findDocumentFormat(file.fileName, file.mime);
@@ -59,26 +57,25 @@ export function DocumentViewer({ file }: { file: LocalDocument }): ReactElement 
           onHtml={html => printer.printHtml(html).catch(showError)}
         />
       )}
-      {!isChildMode && (
-        <View className="w-full max-w-[560px] flex-row flex-wrap gap-3 self-center px-4 py-3">
+
+      <View className="w-full max-w-[560px] flex-row flex-wrap gap-3 self-center px-4 py-3">
+        <Button
+          variant={hasFailed ? 'primary' : 'outline'}
+          icon={SquareArrowOutUpRight}
+          label={t('documents.openInAnotherApp')}
+          onPress={() => documents.openInAnotherApp(file).catch(showError)}
+          className="grow"
+        />
+        {!hasFailed && (
           <Button
-            variant={hasFailed ? 'primary' : 'outline'}
-            icon={SquareArrowOutUpRight}
-            label={t('documents.openInAnotherApp')}
-            onPress={() => documents.openInAnotherApp(file).catch(showError)}
+            icon={Printer}
+            label={t('print.print')}
+            isDisabled={status === 'loading'}
+            onPress={printDocument}
             className="grow"
           />
-          {!hasFailed && (
-            <Button
-              icon={Printer}
-              label={t('print.print')}
-              isDisabled={status === 'loading'}
-              onPress={printDocument}
-              className="grow"
-            />
-          )}
-        </View>
-      )}
+        )}
+      </View>
     </>
   );
 }

@@ -16,15 +16,13 @@ export async function createSession(
   const token = randomBytes(32).toString('base64url');
   const now = context.clock.getCurrentTime();
   const session = { id: randomUUID(), userId };
-  await context
-    .db('sessions')
-    .insert({
-      ...session,
-      isEidVerified,
-      tokenHash: hashSha256(token),
-      createdAt: now,
-      lastUsedAt: now,
-    });
+  await context.db('sessions').insert({
+    ...session,
+    isEidVerified,
+    tokenHash: hashSha256(token),
+    createdAt: now,
+    lastUsedAt: now,
+  });
   await recordAuditEvent({ ...context, session }, 'session.create', userId);
   return { token, ...(await getProfile(context, userId)) };
 }

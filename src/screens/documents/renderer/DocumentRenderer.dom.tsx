@@ -2,6 +2,7 @@
 
 import './documentRenderer.css';
 
+import { noop } from 'es-toolkit/function';
 import { range } from 'es-toolkit/math';
 import { useDOMImperativeHandle } from 'expo/dom';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
@@ -28,20 +29,17 @@ export default function DocumentRenderer({
   const { fittedWidth, zoom, multiplyZoom } = useViewport(viewportRef);
   const [content, setContent] = useState<ParsedDocument>();
 
-  const loadContent = useEffectEvent(async () => {
-    try {
-      const parsedDocument = await parseDocument(await readChunks(readChunk), options);
-      setContent(parsedDocument);
-      void onResult('rendered');
-      return parsedDocument;
-    } catch (error) {
-      void onResult(isEncryptionError(error) ? 'encrypted' : 'damaged');
-      return undefined;
-    }
-  });
+  const loadContent = useEffectEvent(async () =>
+    parseDocument(await readChunks(readChunk), options)
+  );
+  const reportResult = useEffectEvent(onResult);
   useEffect(() => {
     const contentPromise = loadContent();
-    return () => void contentPromise.then(parsedDocument => parsedDocument?.pdf?.destroy());
+    contentPromise.then(setContent).then(
+      () => reportResult('rendered'),
+      error => reportResult(isEncryptionError(error) ? 'encrypted' : 'damaged')
+    );
+    return () => void contentPromise.then(({ pdf }) => pdf?.destroy(), noop);
   }, []);
 
   useDOMImperativeHandle(

@@ -49,6 +49,13 @@ function buildHtmlDocument(untrustedBody: string, styles: string): string {
     <style>${COMMON_STYLES}${styles}</style></head><body>${body}</body></html>`;
 }
 
+/** docx-preview adds a page when a page break precedes a paragraph that starts a page itself. */
+function removeBlankPages(container: HTMLElement): void {
+  for (const page of container.querySelectorAll('section')) {
+    if (!page.textContent.trim() && !page.querySelector('img, svg, table')) page.remove();
+  }
+}
+
 export async function renderDocx(data: ArrayBuffer): Promise<string> {
   const container = document.createElement('div');
   await renderAsync(data, container, container, {
@@ -57,6 +64,7 @@ export async function renderDocx(data: ArrayBuffer): Promise<string> {
     // An alt chunk is embedded HTML.
     renderAltChunks: false,
   });
+  removeBlankPages(container);
   // Word's bullets are private-use characters of Symbol and Wingdings, which phones lack.
   return buildHtmlDocument(container.innerHTML.replace(/[\uf0a7\uf0b7]/g, '•'), DOCX_STYLES);
 }

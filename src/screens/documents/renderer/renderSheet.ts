@@ -35,7 +35,8 @@ export function renderSheet(
 ): string {
   const fullColumnCount = data[0]?.length ?? 0;
   const columnCount = Math.min(fullColumnCount, MAX_COLUMN_COUNT);
-  const rows = data.slice(0, MAX_CELL_COUNT / columnCount).map((row, index) => {
+  const filledRows = [...data.entries()].filter(([, row]) => row.some(value => value !== null));
+  const rows = filledRows.slice(0, MAX_CELL_COUNT / columnCount).map(([index, row]) => {
     const cells = row.slice(0, columnCount).map(value => renderCell(value, locale));
     return html`<tr>
       <th scope="row">${index + 1}</th>
@@ -43,7 +44,7 @@ export function renderSheet(
     </tr>`;
   });
   const columnHeaders = range(columnCount).map(index => html`<th>${getColumnName(index)}</th>`);
-  const isTruncated = rows.length < data.length || columnCount < fullColumnCount;
+  const isTruncated = rows.length < filledRows.length || columnCount < fullColumnCount;
   return html`<section>
     <h2>${name}</h2>
     ${isTruncated && html`<p>${truncationNotice}</p>`}
