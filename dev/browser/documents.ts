@@ -29,9 +29,6 @@ export const browserDocuments: DocumentService = {
   },
   readBase64: async uri => (await readDataUri(uri)).split(',')[1],
   openInAnotherApp: async ({ uri, fileName }) => saveFile(uri, fileName),
-  async shareDocument({ url }) {
-    window.open(url, '_blank', 'noopener');
-  },
   async shareTextFile({ fileName, mime, text }) {
     saveFile(URL.createObjectURL(new Blob([text], { type: mime })), fileName);
   },

@@ -24,8 +24,6 @@ export interface DocumentService {
   downloadDocument(document: RemoteDocument): Promise<string>;
   readBase64(uri: string): Promise<string>;
   openInAnotherApp(document: LocalDocument): Promise<void>;
-  /** Downloads the document and opens the system's share sheet for it. */
-  shareDocument(document: RemoteDocument): Promise<void>;
   /** Opens the share sheet for a file made of `text`, such as a calendar event. */
   shareTextFile(file: { fileName: string; mime: string; text: string }): Promise<void>;
   /** Downloads a photo as a data URI, the only image source that printing supports on iOS. */
@@ -75,9 +73,6 @@ export const expoDocuments: DocumentService = {
       type: mime === 'application/octet-stream' ? undefined : mime,
       flags: FLAG_GRANT_READ_URI_PERMISSION,
     }).catch(openShareSheet);
-  },
-  async shareDocument(document) {
-    await Sharing.shareAsync(await downloadDocument(document), { dialogTitle: document.fileName });
   },
   async shareTextFile({ fileName, mime, text }) {
     const file = createCachedFile('text', fileName);

@@ -19,7 +19,6 @@ export function createFakeDocuments(files) {
       return content.toString('base64');
     },
     openInAnotherApp: jest.fn(async () => {}),
-    shareDocument: jest.fn(),
     shareTextFile: jest.fn(),
     readPhotoDataUri: jest.fn(async ({ id }) => `data:image/jpeg;base64,${id}`),
     clearCache: jest.fn(async () => cachedContents.clear()),
