@@ -1,3 +1,5 @@
+import './placeholders.css';
+
 import { browserDialogs } from './dialogs';
 import type { SystemService } from '../../src/services/device/system';
 

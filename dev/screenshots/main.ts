@@ -34,6 +34,7 @@ async function runTour(browser: Browser, tourName: string, tour: Tour): Promise<
   async function capture(name: string): Promise<void> {
     for (const sizeName of sizeNames) {
       await page.setViewportSize(VIEWPORTS[sizeName]);
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
       for (const colorScheme of ['dark', 'light'] as const) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(LAYOUT_DELAY_MS);

@@ -40,7 +40,7 @@ export async function fillField(label, text) {
 }
 
 export async function setSwitch(name, value) {
-  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+  fireEvent(await screen.findByLabelText(name), 'valueChange', value);
 }
 
 export async function enterPin(pin) {
