@@ -107,6 +107,7 @@ async function seedLetter(dependencies: Dependencies, letter: DemoLetter): Promi
   for (const reader of readers) {
     const readerContext = await createDemoContext(dependencies, {
       username: reader,
+      schoolKind: context.principal.schoolKind,
       daysAgo,
       time: '19:45',
     });
