@@ -1,5 +1,7 @@
 import { rename, rm, writeFile } from 'node:fs/promises';
+import { setTimeout } from 'node:timers/promises';
 
+import { enqueueJob } from '@kvist/server/jobs/enqueueJob';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, inject, test } from 'vitest';
 
 import { getBody, toFixture } from '../support/actors';
@@ -11,6 +13,7 @@ import { importFixture } from '../support/server/importFixture';
 import { startTcpProxy } from '../support/server/tcpProxy';
 
 const POLL_OPTIONS = { timeout: 40_000 };
+const OUTAGE_DURATION_MS = 2000;
 
 let server, proxy, api, fixture;
 
@@ -30,6 +33,16 @@ afterAll(async () => {
 
 async function waitUntilHealthy() {
   await expect.poll(async () => (await fetch(`${api.url}/health`)).status, POLL_OPTIONS).toBe(200);
+}
+
+/** Drops the connections once a query waits for a row lock that the test holds. */
+async function interruptBlockedQuery() {
+  const listBlockedQueries = () =>
+    server
+      .db('pg_stat_activity')
+      .whereRaw(`datname = current_database() and wait_event_type = 'Lock'`);
+  await expect.poll(listBlockedQueries, POLL_OPTIONS).toHaveLength(1);
+  proxy.interrupt();
 }
 
 describe('when the database connections drop', () => {
@@ -53,18 +66,12 @@ describe('when the database connections drop', () => {
 
   test('a transaction in progress gets 503', async () => {
     const post = await insertBlogPost(fixture);
-    const countLockWaits = async () =>
-      (
-        await server
-          .db('pg_stat_activity')
-          .whereRaw(`datname = current_database() and wait_event_type = 'Lock'`)
-      ).length;
 
     const response = await server.db.transaction(async transaction => {
       await transaction('blogPosts').where({ id: post.id }).forUpdate();
       const [patchResponse] = await Promise.all([
         fixture.teacher.patch(`/blog-posts/${post.id}`, { version: 1, title: 'Ny' }),
-        expect.poll(countLockWaits, POLL_OPTIONS).toBe(1).then(proxy.interrupt),
+        interruptBlockedQuery(),
       ]);
       return patchResponse;
     });
@@ -83,16 +90,23 @@ describe('when the database connections drop', () => {
     expect((await fixture.teacher.post('/blog-posts', post)).status).toBe(201);
   });
 
-  test('the same process runs jobs afterwards', async () => {
-    proxy.interrupt();
+  test('the same process runs jobs again after one was interrupted', async () => {
     await server
       .db('activationCodes')
       .insert({ userId: fixture.guardian.id, codeHash: 'hash', expiresAt: '2020-01-01' });
-    await server.db.raw(`select graphile_worker.add_job('purgeExpiredCredentials')`);
+    await server.db.transaction(async transaction => {
+      await transaction('activationCodes').forUpdate();
+      await enqueueJob(server.db, 'purgeExpiredCredentials', {});
+      await interruptBlockedQuery();
+      await setTimeout(OUTAGE_DURATION_MS);
+    });
 
     proxy.resume();
+    await enqueueJob(server.db, 'purgeOldAuditEvents', {});
 
-    await expect.poll(() => server.db('activationCodes'), POLL_OPTIONS).toEqual([]);
+    const listPendingJobs = () =>
+      server.db('graphile_worker.jobs').where({ taskIdentifier: 'purgeOldAuditEvents' });
+    await expect.poll(listPendingJobs, POLL_OPTIONS).toEqual([]);
   });
 });
 
