@@ -1,4 +1,5 @@
 import type { Group, GroupChild } from '@kvist/contract/people';
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,6 +44,11 @@ export function StudentDetail({
             title={t('students.learningLog')}
             leading={<IconTile icon={Sprout} tone="success" />}
             onPress={() => openScreen('LearningLog', { selectedId: studentId })}
+          />
+          <ListRow
+            title={t('talks.title')}
+            leading={<IconTile icon={CalendarHeart} />}
+            onPress={() => openScreen('DevelopmentTalks', { studentId })}
           />
         </RowGroup>
         <PendingRecordList records={pendingAssessments} />

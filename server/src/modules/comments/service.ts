@@ -12,10 +12,12 @@ import { logCommentNotification } from '../learningLog/notifications';
 import { enqueueNotification } from '../notifications/enqueueNotification';
 import type { NotificationType } from '../notifications/notificationType';
 import { claimRecordId, claimRecordVersion } from '../records/idempotency';
+import { submissionCommented } from '../submissions/notifications';
 
 const COMMENT_NOTIFICATIONS: Partial<Record<Comment['parentType'], NotificationType>> = {
   blog: blogCommentNotification,
   log: logCommentNotification,
+  submission: submissionCommented,
 };
 
 export function createComment(

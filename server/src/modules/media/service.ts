@@ -44,7 +44,7 @@ async function storeMedia(
   const fullKey = getStorageKey(storageRef, 'full');
   const thumbnailKey = getStorageKey(storageRef, 'thumbnail');
   await Promise.all([
-    mediaStorage.putObject(fullKey, openFull()),
+    mediaStorage.putObject(fullKey, openFull(), metadata.bytes),
     thumbnail && mediaStorage.putObject(thumbnailKey, thumbnail),
   ]);
 
