@@ -15,7 +15,7 @@ async function reopenPostOffline(device) {
 }
 
 test('opens a document offline after it has been opened once', async () => {
-  const { device } = await renderDocumentPost('Schema.pdf', PDF_CONTENT);
+  const { device } = await renderDocumentPost('Schema.pdf', PDF_CONTENT, { rememberMe: true });
   await pressControl(/Schema.pdf/);
   await screen.findByText(/%PDF/);
 
@@ -26,7 +26,7 @@ test('opens a document offline after it has been opened once', async () => {
 });
 
 test('explains that a document that was never opened needs a connection', async () => {
-  const { device } = await renderDocumentPost('Schema.pdf', PDF_CONTENT);
+  const { device } = await renderDocumentPost('Schema.pdf', PDF_CONTENT, { rememberMe: true });
   await screen.findByText('Schema.pdf');
 
   await reopenPostOffline(device);

@@ -10,11 +10,11 @@ export async function openDocumentPost() {
 }
 
 /** Publishes a post with one document, and opens the post as a guardian. */
-export async function renderDocumentPost(fileName, content) {
+export async function renderDocumentPost(fileName, content, signInOptions = {}) {
   const fixture = await createFixture();
   const media = await getBody(postMedia(fixture.teacher, content, { fileName, source: 'file' }));
   const post = await insertBlogPost(fixture, { title: 'Inför mötet', mediaIds: [media.id] });
-  const device = await renderSignedInApp(fixture.guardian, { rememberMe: true });
+  const device = await renderSignedInApp(fixture.guardian, signInOptions);
   await openDocumentPost();
   return { fixture, media, post, device };
 }
