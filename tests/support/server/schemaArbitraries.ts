@@ -1,7 +1,8 @@
-import { mapValues } from 'es-toolkit';
+import { difference, mapValues, pick } from 'es-toolkit';
 import fc from 'fast-check';
 
 const MAX_SCHEMA_DEPTH = 7;
+const MAX_OPTIONAL_KEY_COUNT = 3;
 
 const BOUNDARY_VALUES_BY_FORMAT = {
   date: ['2027-01-15', '2027-03-28', '2099-01-01', '0000-01-01', '0001-01-01', '9999-12-31'],
@@ -27,6 +28,14 @@ function createTextArbitrary({ format, pattern, minLength = 0, maxLength = 200 }
     return fc.constantFrom(...BOUNDARY_VALUES_BY_FORMAT[format]);
   if (pattern) return fc.stringMatching(new RegExp(pattern));
   return fc.constantFrom(...UNUSUAL_TEXTS, 'a'.repeat(minLength), 'a'.repeat(maxLength));
+}
+
+/** Includes few optional keys at a time, since each one is a chance of an early refusal. */
+export function createObjectArbitrary(arbitrariesByKey, requiredKeys = []) {
+  const optionalKeys = difference(Object.keys(arbitrariesByKey), requiredKeys);
+  return fc
+    .subarray(optionalKeys, { maxLength: Math.min(optionalKeys.length, MAX_OPTIONAL_KEY_COUNT) })
+    .chain(keys => fc.record(pick(arbitrariesByKey, [...requiredKeys, ...keys])));
 }
 
 function createValidArbitrary(schema, options, depth) {
@@ -65,9 +74,7 @@ function createValidArbitrary(schema, options, depth) {
           { maxKeys: 1 }
         );
       }
-      return fc.record(mapValues(schema.properties, createChild), {
-        requiredKeys: schema.required ?? [],
-      });
+      return createObjectArbitrary(mapValues(schema.properties, createChild), schema.required);
     default:
       return invalidValue;
   }
