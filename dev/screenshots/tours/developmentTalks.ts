@@ -19,7 +19,7 @@ export const TOURS: Record<string, Tour> = {
   async holdTalk(page, capture) {
     await signIn(page, 'johan.eriksson');
     await tapControl(page, 'Samtal');
-    await tapControl(page, /Hugo Berg/);
+    await tapControl(page, /Hugo Berg.*Förbereds/);
     await capture('talk-staff');
     await tapControl(page, 'Bestäm tid');
     await capture('talk-time');
