@@ -4,8 +4,10 @@ import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, MAX_TITLE_LENGTH } from './limits';
 
 /** Lowercased, because iOS generates uppercase UUIDs and PostgreSQL returns lowercase ones. */
 export const idSchema = z.guid().toLowerCase();
-export const instantSchema = z.iso.datetime({ offset: true });
-export const dateSchema = z.iso.date();
+/** Near the years 0 and 9999, an offset or an added day gives a value that PostgreSQL refuses. */
+const yearCheck = z.refine<string>(text => /^[12]/.test(text), 'Expected a year from 1000 to 2999');
+export const instantSchema = z.iso.datetime({ offset: true }).check(yearCheck);
+export const dateSchema = z.iso.date().check(yearCheck);
 export const monthSchema = z.string().regex(/^[12]\d{3}-(0[1-9]|1[0-2])$/, 'Expected YYYY-MM');
 export const versionSchema = z.int32().positive();
 export const titleSchema = z.string().trim().max(MAX_TITLE_LENGTH);

@@ -25,6 +25,8 @@ export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
     taskList: Object.fromEntries(
       JOBS.map(job => [job.name, (payload: unknown) => job.run(dependencies, payload)])
     ),
+    // Without batching, storing a job's result is not awaited, and its failure is unhandled.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
 }
 
@@ -37,8 +39,6 @@ function startWorkers(dependencies: Dependencies): Promise<Runner> {
     concurrency: 4,
     maxPoolSize: 5,
     parsedCronItems: parseCronItems(cronItems),
-    // Without batching, a failure to store a job's result is an unhandled rejection.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
 }
 
