@@ -134,10 +134,12 @@ test('copies activities to the same weekdays of the new period, not done', async
   const period = { startDate: '2027-09-01', endDate: '2027-09-30' };
   const copy = await insertPlan(fixture, { ...period, copyActivitiesFromId: source.id });
 
-  expect((await getBody(teacher.get('/plan-activities', { planId: copy.id }))).items).toMatchObject([
-    { date: '2027-09-07', isDone: false },
-    { date: '2027-09-30', isDone: false },
-  ]);
+  expect((await getBody(teacher.get('/plan-activities', { planId: copy.id }))).items).toMatchObject(
+    [
+      { date: '2027-09-07', isDone: false },
+      { date: '2027-09-30', isDone: false },
+    ]
+  );
 });
 
 test('lists the activities between two dates in date order', async () => {

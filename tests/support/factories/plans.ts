@@ -37,7 +37,13 @@ export function insertSchoolPlan(fixture, fields = {}) {
 }
 
 export function buildActivity(plan, fields = {}) {
-  return { id: randomUUID(), planId: plan.id, title: 'Spårjakt', date: getDateInDays(0), ...fields };
+  return {
+    id: randomUUID(),
+    planId: plan.id,
+    title: 'Spårjakt',
+    date: getDateInDays(0),
+    ...fields,
+  };
 }
 
 export function insertActivity({ teacher }, plan, fields = {}) {

@@ -1,5 +1,11 @@
 import { idParamsSchema } from '@kvist/contract/common';
-import { planActivityCreateSchema, planActivityPageSchema, planActivityQuerySchema, planActivitySchema, planActivityUpdateSchema } from '@kvist/contract/planActivities';
+import {
+  planActivityCreateSchema,
+  planActivityPageSchema,
+  planActivityQuerySchema,
+  planActivitySchema,
+  planActivityUpdateSchema,
+} from '@kvist/contract/planActivities';
 
 import { createPlanActivity, updatePlanActivity } from './activities';
 import { getPlanActivity, listPlanActivities } from './activityQueries';
@@ -27,7 +33,8 @@ export function registerPlanActivityRoutes(router: ApiRouter): void {
       permission: PLAN_PERMISSIONS.useActivities,
       schemas: { body: planActivityCreateSchema, response: planActivitySchema },
     },
-    async (context, { body, response }) => applyCreateStatus(response, await createPlanActivity(context, body))
+    async (context, { body, response }) =>
+      applyCreateStatus(response, await createPlanActivity(context, body))
   );
 
   registerRoute(
@@ -47,7 +54,11 @@ export function registerPlanActivityRoutes(router: ApiRouter): void {
       method: 'patch',
       path: '/plan-activities/:id',
       permission: PLAN_PERMISSIONS.useActivities,
-      schemas: { params: idParamsSchema, body: planActivityUpdateSchema, response: planActivitySchema },
+      schemas: {
+        params: idParamsSchema,
+        body: planActivityUpdateSchema,
+        response: planActivitySchema,
+      },
     },
     (context, { params, body }) => updatePlanActivity(context, params.id, body)
   );

@@ -62,7 +62,9 @@ export async function listPlans(context: RequestContext, query: PlanQuery): Prom
   const { status, cursor, limit } = query;
   const scope = narrowContext(context, query);
   const filter = joinFilters(db, [
-    status === 'deleted' ? buildDeletedFilter(scope, planAccess) : planAccess.buildReadFilter(scope),
+    status === 'deleted'
+      ? buildDeletedFilter(scope, planAccess)
+      : planAccess.buildReadFilter(scope),
     status && status !== 'deleted' && buildSql(db, 'status = :status', { status }),
     query.groupId && buildSql(db, 'group_id = :groupId', { groupId: query.groupId }),
     buildKeysetFilter(db, { columns: 'end_date, id', order: 'desc', cursor }),

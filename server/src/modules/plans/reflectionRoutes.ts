@@ -1,8 +1,19 @@
 import { idParamsSchema } from '@kvist/contract/common';
-import { planReflectionCreateSchema, planReflectionPageSchema, planReflectionQuerySchema, planReflectionSchema, planReflectionUpdateSchema } from '@kvist/contract/planReflections';
+import {
+  planReflectionCreateSchema,
+  planReflectionPageSchema,
+  planReflectionQuerySchema,
+  planReflectionSchema,
+  planReflectionUpdateSchema,
+} from '@kvist/contract/planReflections';
 
 import { deletePlanItem } from './planItems';
-import { createPlanReflection, getPlanReflection, listPlanReflections, updatePlanReflection } from './reflections';
+import {
+  createPlanReflection,
+  getPlanReflection,
+  listPlanReflections,
+  updatePlanReflection,
+} from './reflections';
 import { PLAN_PERMISSIONS, planReflectionAccess } from '../../access/plans';
 import { applyCreateStatus, registerRoute, type ApiRouter } from '../../http/router';
 
@@ -26,7 +37,8 @@ export function registerPlanReflectionRoutes(router: ApiRouter): void {
       permission: PLAN_PERMISSIONS.useReflections,
       schemas: { body: planReflectionCreateSchema, response: planReflectionSchema },
     },
-    async (context, { body, response }) => applyCreateStatus(response, await createPlanReflection(context, body))
+    async (context, { body, response }) =>
+      applyCreateStatus(response, await createPlanReflection(context, body))
   );
 
   registerRoute(
@@ -46,7 +58,11 @@ export function registerPlanReflectionRoutes(router: ApiRouter): void {
       method: 'patch',
       path: '/plan-reflections/:id',
       permission: PLAN_PERMISSIONS.useReflections,
-      schemas: { params: idParamsSchema, body: planReflectionUpdateSchema, response: planReflectionSchema },
+      schemas: {
+        params: idParamsSchema,
+        body: planReflectionUpdateSchema,
+        response: planReflectionSchema,
+      },
     },
     (context, { params, body }) => updatePlanReflection(context, params.id, body)
   );

@@ -1,6 +1,12 @@
 import { idParamsSchema, pageQuerySchema } from '@kvist/contract/common';
 import { planDocumentationPageSchema, planOverviewSchema } from '@kvist/contract/planReports';
-import { planCreateSchema, planPageSchema, planQuerySchema, planSchema, planUpdateSchema } from '@kvist/contract/plans';
+import {
+  planCreateSchema,
+  planPageSchema,
+  planQuerySchema,
+  planSchema,
+  planUpdateSchema,
+} from '@kvist/contract/plans';
 
 import { registerPlanActivityRoutes } from './activityRoutes';
 import { getPlanOverview, listPlanDocumentation } from './documentation';
@@ -34,7 +40,8 @@ export function registerPlanRoutes(router: ApiRouter): void {
       permission: PLAN_PERMISSIONS.write,
       schemas: { body: planCreateSchema, response: planSchema },
     },
-    async (context, { body, response }) => applyCreateStatus(response, await createPlan(context, body))
+    async (context, { body, response }) =>
+      applyCreateStatus(response, await createPlan(context, body))
   );
 
   registerRoute(
@@ -79,9 +86,9 @@ export function registerPlanRoutes(router: ApiRouter): void {
       schemas: { params: idParamsSchema, response: planSchema },
     },
     async (context, { params }) => {
- await restoreRecord(context, planAccess, params.id);
- return getPlan(context, params.id);
-}
+      await restoreRecord(context, planAccess, params.id);
+      return getPlan(context, params.id);
+    }
   );
 
   registerRoute(
@@ -112,7 +119,11 @@ export function registerPlanRoutes(router: ApiRouter): void {
       method: 'get',
       path: '/plans/:id/documentation',
       permission: PLAN_PERMISSIONS.read,
-      schemas: { params: idParamsSchema, query: pageQuerySchema, response: planDocumentationPageSchema },
+      schemas: {
+        params: idParamsSchema,
+        query: pageQuerySchema,
+        response: planDocumentationPageSchema,
+      },
     },
     (context, { params, query }) => listPlanDocumentation(context, params.id, query)
   );

@@ -67,7 +67,10 @@ async function insertPlan(transaction: RequestContext, input: PlanCreate): Promi
   await recordAuditEvent(transaction, 'plan.create', id);
 }
 
-export function createPlan(context: RequestContext, input: PlanCreate): Promise<CreateResult<Plan>> {
+export function createPlan(
+  context: RequestContext,
+  input: PlanCreate
+): Promise<CreateResult<Plan>> {
   return runInTransaction(context, async transaction => {
     const isNew = await claimRecordId(transaction, planAccess.type, input.id);
     if (isNew) await insertPlan(transaction, input);
