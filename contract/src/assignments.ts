@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createPageSchema, idSchema, instantSchema, titleSchema, versionSchema } from './common';
 import { subjectSchema } from './matrices';
 import { attachmentDetailsSchema, mediaIdsSchema, mediaSchema } from './media';
+import { planLinkSchema } from './plans';
 import { richTextInputSchema, richTextSchema } from './richText';
 import { submissionStatusSchema } from './submissions';
 
@@ -21,6 +22,7 @@ export const assignmentSchema = z
     groupId: idSchema,
     groupName: z.string(),
     matrixId: idSchema.nullable(),
+    ...planLinkSchema.shape,
     status: assignmentStatusSchema,
     subject: z.string(),
     title: z.string(),
@@ -42,6 +44,7 @@ export const assignmentSchema = z
 export const assignmentFormSchema = z.object({
   groupId: idSchema,
   matrixId: idSchema.nullable(),
+  planId: idSchema.nullish(),
   subject: subjectSchema,
   title: titleSchema.min(1),
   instructions: richTextInputSchema,

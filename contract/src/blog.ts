@@ -12,6 +12,7 @@ import {
 } from './common';
 import { goalIdsSchema, linkedGoalSchema } from './goals';
 import { attachmentDetailsSchema, childIdsSchema, mediaIdsSchema, mediaSchema } from './media';
+import { planLinkSchema } from './plans';
 import { richTextInputSchema, richTextSchema } from './richText';
 
 const audienceSchema = z.enum(['group', 'department']);
@@ -31,6 +32,7 @@ export const blogPostSchema = z
     media: z.array(mediaSchema),
     goalIds: z.array(idSchema),
     goals: z.array(linkedGoalSchema),
+    ...planLinkSchema.shape,
     commentCount: z.number(),
     version: z.number(),
     canEdit: z.boolean(),
@@ -61,6 +63,7 @@ export const blogPostFormSchema = z.object({
   /** Puts the published post in the learning logs of `childIds`. */
   copyToLogs: z.boolean(),
   goalIds: goalIdsSchema,
+  planId: idSchema.nullish(),
   /** On an edit: repeats the changes in the copies that the logs already have. */
   applyToCopies: z.boolean().optional(),
 });

@@ -14,6 +14,7 @@ import {
 } from './common';
 import { goalAreaNameSchema, goalAreaSchema, goalIdsSchema, linkedGoalSchema } from './goals';
 import { attachmentDetailsSchema, childIdsSchema, mediaIdsSchema, mediaSchema } from './media';
+import { planLinkSchema } from './plans';
 import { richTextInputSchema, richTextSchema } from './richText';
 
 export const MAX_LOG_NOTE_LENGTH = 2000;
@@ -46,6 +47,7 @@ export const logEntrySchema = z
     media: z.array(mediaSchema),
     goalIds: z.array(idSchema),
     goals: z.array(linkedGoalSchema),
+    ...planLinkSchema.shape,
     commentCount: z.number(),
     latestComment: z.object({ authorName: z.string().nullable(), body: z.string() }).nullable(),
     version: z.number(),
@@ -69,6 +71,7 @@ const contentSchema = z.object({
   staffNote: noteSchema,
   occurredOn: dateSchema,
   goalIds: goalIdsSchema,
+  planId: idSchema.nullish(),
 });
 
 /** The fields that the editor's form holds. */

@@ -29,6 +29,7 @@ export const planActivitySchema = z
 
 /** The fields that the editor's form holds. */
 export const planActivityFormSchema = z.object({
+  planId: idSchema,
   title: titleSchema.min(1),
   date: dateSchema,
   responsibleUserId: idSchema.nullable(),
@@ -37,12 +38,12 @@ export const planActivityFormSchema = z.object({
 
 export const planActivityCreateSchema = planActivityFormSchema.extend({
   id: idSchema,
-  planId: idSchema,
   responsibleUserId: idSchema.nullable().default(null),
   isDone: z.boolean().default(false),
 });
 
 export const planActivityUpdateSchema = planActivityFormSchema
+  .omit({ planId: true })
   .partial()
   .extend({ version: versionSchema });
 

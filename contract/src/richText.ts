@@ -64,6 +64,10 @@ export function createRichText(text: string): RichText {
   };
 }
 
+export function createHeading(text: string): RichTextBlock {
+  return { type: 'heading', attrs: { level: 2 }, content: [{ type: 'text', text }] };
+}
+
 function getBlockDepth(node: RichTextBlock | RichTextListItem): number {
   if (node.type === 'paragraph' || node.type === 'heading') return 1;
   const childDepths = node.content.map(getBlockDepth);

@@ -6,10 +6,10 @@ import {
   type LinkedGoal,
 } from '@kvist/contract/goals';
 import { uniqBy } from 'es-toolkit/array';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation, useApiQuery, type ApiMutation, type RecordQueryResult } from './api';
+import { useIsPreloadDue } from './preload';
 import { usePendingRecords, type PendingRecord } from './syncQueue';
 
 export const GOALS_PATH = '/goals';
@@ -18,7 +18,6 @@ const GOALS_QUERY = {
   schema: goalPageSchema.transform(page => page.items),
   staleTime: 10 * 60_000,
 };
-const PRELOAD_DELAY_MS = 5000;
 
 function listQueuedGoals({ draft, nextItem }: PendingRecord<unknown>): Goal[] {
   const { area, goals } = goalBatchCreateSchema.parse(nextItem.body);
@@ -44,11 +43,7 @@ export function useGoalsQuery(): RecordQueryResult<Goal[]> {
 
 /** Caches the goals for the offline picker, once the requests that Home needs are out of the way. */
 export function useGoalPreload(isEnabled: boolean): void {
-  const [isDue, setIsDue] = useState(false);
-  useEffect(() => {
-    const timeout = setTimeout(() => setIsDue(true), PRELOAD_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, []);
+  const isDue = useIsPreloadDue();
   useApiQuery({ ...GOALS_QUERY, enabled: isEnabled && isDue });
 }
 

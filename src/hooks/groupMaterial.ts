@@ -3,9 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation, type ApiMutation } from './api';
 import { useFeedback } from './feedback';
 import { HOMEWORK_PATH } from './homework';
+import { PLANS_PATH } from './plans';
 import { WEEKLY_LETTERS_PATH } from './weeklyLetters';
 
-const COLLECTION_PATHS = { homework: HOMEWORK_PATH, weeklyLetters: WEEKLY_LETTERS_PATH };
+const COLLECTION_PATHS = {
+  homework: HOMEWORK_PATH,
+  plans: PLANS_PATH,
+  weeklyLetters: WEEKLY_LETTERS_PATH,
+};
 
 export type GroupMaterialKind = keyof typeof COLLECTION_PATHS;
 

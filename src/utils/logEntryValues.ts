@@ -27,6 +27,7 @@ export function createLogEntryValues(
     perChildNotes: {},
     occurredOn: toSchoolDate(new Date()),
     goalIds: [],
+    planId: null,
   };
 }
 
@@ -42,6 +43,7 @@ export function toLogEntryValues(entry: LogEntry): LogEntryValues {
     perChildNotes: { [ownerUserId]: entry.perChildNote },
     occurredOn,
     goalIds,
+    planId: entry.planId,
   };
 }
 

@@ -1,10 +1,11 @@
 import type { Knex } from 'knex';
 
-import type { Principal, RequestContext } from '../context';
 import { assignmentAccess } from './assignments';
 import type { PermissionTable } from './permissions';
+import { planAccess } from './plans';
 import type { EditableRecordAccess } from './recordAccess';
 import { submissionAccess } from './submissions';
+import type { Principal, RequestContext } from '../context';
 import { buildSql } from '../db/query';
 import { ForbiddenError } from '../http/errors';
 
@@ -63,10 +64,12 @@ function buildMatrixReadFilter(context: RequestContext): Knex.Raw {
     context.db,
     `(matrices.school_id = :schoolId and (
         exists (select from assignments where matrix_id = matrices.id and :assignmentFilter)
+        or exists (select from plans where matrix_id = matrices.id and :planFilter)
         or exists (select from assessments where matrix_id = matrices.id and :assessmentFilter)))`,
     {
       schoolId,
       assignmentFilter: assignmentAccess.buildReadFilter(context),
+      planFilter: planAccess.buildReadFilter(context),
       assessmentFilter: buildAssessmentReadFilter(context),
     }
   );

@@ -13,6 +13,7 @@ import { useFonts } from 'expo-font';
 import { useEffect, useEffectEvent, useState, type CSSProperties, type ReactElement } from 'react';
 
 import { TEXT_FORMATS, type RichTextEditorProps, type TextFormat } from './editorBridge';
+import { createHeadingPlaceholders } from './headingPlaceholders.dom';
 import { normalizePastedHtml } from './normalizePastedHtml.dom';
 
 const FORMAT_COMMANDS: Record<TextFormat, (chain: ChainedCommands) => ChainedCommands> = {
@@ -49,6 +50,7 @@ function LoadedEditor({
     editorProps: {
       attributes: { role: 'textbox', 'aria-multiline': 'true', 'aria-label': label },
       transformPastedHTML: normalizePastedHtml,
+      decorations: state => createHeadingPlaceholders(state.doc, props.placeholderByHeading),
     },
     onUpdate(event) {
       // Parsing strips Tiptap's extra attributes. If it fails, the form's validation says so.
@@ -79,12 +81,17 @@ function LoadedEditor({
     [editor, onFlush]
   );
 
+  // A lower maxHeight can leave the caret outside the visible part of the text.
+  useEffect(() => {
+    if (maxHeight !== null && editor.isFocused) editor.commands.scrollIntoView();
+  }, [editor, maxHeight]);
+
   const style = {
     '--editor-text': colors.text,
     '--editor-muted': colors.muted,
     '--editor-primary': colors.primary,
     '--editor-quote': colors['accent-tint'],
-    '--editor-max-height': `${maxHeight}px`,
+    '--editor-max-height': maxHeight === null ? 'none' : `${maxHeight}px`,
   };
   return (
     <EditorContent editor={editor} className="rich-text-editor" style={style as CSSProperties} />

@@ -33,6 +33,9 @@ interface RichTextFieldProps<Values extends FieldValues> {
   name: Path<Values>;
   label: string;
   placeholder: string;
+  placeholderByHeading?: RichTextEditorProps['placeholderByHeading'];
+  /** Shows the whole text, except while it is being edited with the on-screen keyboard. */
+  isLongForm?: boolean;
 }
 
 /** Edits one rich text value of a draft. Place it in a `Card`. */
@@ -41,6 +44,8 @@ export function RichTextField<Values extends FieldValues>({
   name,
   label,
   placeholder,
+  placeholderByHeading = {},
+  isLongForm = false,
 }: RichTextFieldProps<Values>): ReactElement {
   const colors = useThemeColors();
   const { height } = useWindowDimensions();
@@ -53,6 +58,7 @@ export function RichTextField<Values extends FieldValues>({
   const [activeFormats, setActiveFormats] = useState<TextFormat[]>([]);
   const [isFocused, setIsFocused] = useState(false);
   const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
+  const isHeightLimited = !isLongForm || (isFocused && isKeyboardVisible);
 
   useEffect(() => {
     function flushField(): Promise<void> {
@@ -86,7 +92,8 @@ export function RichTextField<Values extends FieldValues>({
         label={label}
         placeholder={placeholder}
         colors={colors}
-        maxHeight={Math.round(height * MAX_HEIGHT_SHARE)}
+        placeholderByHeading={placeholderByHeading}
+        maxHeight={isHeightLimited ? Math.round(height * MAX_HEIGHT_SHARE) : null}
         loadDocument={async () => form.getValues(name)}
         onChange={async document => field.onChange(document)}
         onFormatsChange={async formats =>

@@ -32,8 +32,11 @@ export interface RichTextEditorProps {
   dom?: DOMProps;
   label: string;
   placeholder: string;
+  /** A heading's text → the placeholder of the empty paragraph under it. */
+  placeholderByHeading: Record<string, string>;
   colors: ThemeColors;
-  maxHeight: number;
+  /** Null lets the editor grow with its text. */
+  maxHeight: number | null;
   /** Called on every mount: a killed WebView reloads with its first props, which are then stale. */
   loadDocument: () => Promise<RichText>;
   onChange: (document: RichText) => Promise<void>;

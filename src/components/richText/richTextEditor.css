@@ -63,3 +63,17 @@
   color: var(--editor-muted);
   pointer-events: none;
 }
+
+.rich-text-editor [data-heading-placeholder] {
+  display: flow-root;
+}
+
+/* The float gives the paragraph its height; the negative margin keeps the caret at its start. */
+.rich-text-editor [data-heading-placeholder]::before {
+  content: attr(data-heading-placeholder);
+  float: left;
+  width: 100%;
+  margin-right: -100%;
+  color: var(--editor-muted);
+  pointer-events: none;
+}

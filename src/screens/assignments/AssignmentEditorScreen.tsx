@@ -49,6 +49,7 @@ function AssignmentEditor({ recordId, source }: AssignmentEditorProps): ReactEle
       values: {
         groupId: saved?.groupId ?? group?.id ?? '',
         dueAt: saved?.dueAt ?? getDefaultDueAt(new Date()),
+        planId: saved?.planId ?? null,
         matrixId: source?.matrixId ?? null,
         subject: source?.subject ?? '',
         title: source?.title ?? '',
@@ -130,7 +131,11 @@ function AssignmentEditor({ recordId, source }: AssignmentEditorProps): ReactEle
         />
       </Card>
       <AttachmentField picker={picker} />
-      <AssignmentOptions control={editor.form.control} isGroupFixed={isPublished} />
+      <AssignmentOptions
+        savedLink={saved}
+        control={editor.form.control}
+        isGroupFixed={isPublished}
+      />
     </EditorScreen>
   );
 }

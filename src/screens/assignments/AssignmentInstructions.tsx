@@ -8,6 +8,7 @@ import { View } from 'react-native';
 
 import { SubmissionStatusTag } from '../../components/assignments/SubmissionStatusTag';
 import { MediaGallery } from '../../components/media/MediaGallery';
+import { PlanLinkCard } from '../../components/plans/PlanLinkCard';
 import { RichTextView } from '../../components/richText/RichTextView';
 import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
@@ -49,6 +50,7 @@ export function AssignmentInstructions({
         )}
       </RowGroup>
       <MediaGallery media={media} />
+      <PlanLinkCard link={assignment} />
     </>
   );
 }

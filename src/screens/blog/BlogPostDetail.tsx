@@ -12,6 +12,7 @@ import { DetailHeader } from '../../components/layout/DetailHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { MediaGallery } from '../../components/media/MediaGallery';
 import { ReadReceiptsSheet } from '../../components/people/ReadReceiptsSheet';
+import { PlanLinkCard } from '../../components/plans/PlanLinkCard';
 import { RichTextView } from '../../components/richText/RichTextView';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -91,6 +92,7 @@ function LoadedBlogPost({ post }: { post: BlogPost }): ReactElement {
           </Card>
         )}
         <MediaGallery media={post.media} />
+        <PlanLinkCard link={post} />
         <GoalList goals={post.goals} />
         {post.audienceChildCount ? <ReadReceiptsRow post={post} /> : null}
         {post.status === 'published' && (

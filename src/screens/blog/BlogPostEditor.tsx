@@ -48,7 +48,7 @@ interface BlogPostEditorProps {
 
 export function BlogPostEditor({ params, post }: BlogPostEditorProps): ReactElement {
   const { t } = useTranslation();
-  const actions = useBlogPostEditor(params.recordId, post);
+  const actions = useBlogPostEditor(params, post);
   const { editor, submitPost } = actions;
   const picker = useAttachmentPicker(editor);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);

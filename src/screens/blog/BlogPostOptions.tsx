@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { LogCopyFields } from './LogCopyFields';
 import { GoalField } from '../../components/goals/GoalField';
 import { ChildSelectField } from '../../components/people/ChildSelectField';
+import { PlanField } from '../../components/plans/PlanField';
 import type { Option } from '../../components/ui/OptionSheet';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { SelectRow } from '../../components/ui/SelectRow';
@@ -56,6 +57,7 @@ export function BlogPostOptions({ control, post }: BlogPostOptionsProps): ReactE
         groupChildren={group?.children ?? []}
         hasCopies={post?.status === 'published' && post.copyToLogs === true}
       />
+      <PlanField control={control} groupId={group?.id} savedLink={post} />
       <GoalField
         selectedIds={goalIdsField.value}
         onChange={goalIdsField.onChange}

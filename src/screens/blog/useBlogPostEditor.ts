@@ -14,6 +14,7 @@ import { useIsOnline } from '../../hooks/network';
 import { usePhotoPermissionCheck, type PhotoAudienceGroups } from '../../hooks/photoPermissions';
 import { useScope } from '../../hooks/scope';
 import { buildRecordRequest } from '../../services/sync/drafts';
+import type { ScreenParams } from '../../types/navigation';
 import type { Draft, SyncRequest } from '../../types/sync';
 import { toAttachmentDetails } from '../../utils/attachments';
 import { AppError } from '../../utils/errors';
@@ -26,7 +27,7 @@ export interface BlogPostEditorActions {
 }
 
 export function useBlogPostEditor(
-  recordId: string,
+  { recordId, activityValues }: ScreenParams['BlogPostEditor'] & { recordId: string },
   post: BlogPost | undefined
 ): BlogPostEditorActions {
   const { t } = useTranslation();
@@ -54,6 +55,8 @@ export function useBlogPostEditor(
         goalIds: post?.goalIds ?? [],
         copyToLogs: post?.copyToLogs ?? false,
         applyToCopies: true,
+        planId: post?.planId ?? null,
+        ...activityValues,
       },
     },
   });

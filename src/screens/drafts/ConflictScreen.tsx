@@ -17,6 +17,7 @@ import { useIsTablet } from '../../hooks/layout';
 import { useUserRuntime } from '../../hooks/runtime';
 import { RequestScopeContext } from '../../hooks/scope';
 import {
+  getConflictSettings,
   getConflictTexts,
   keepLocalVersion,
   keepRemoteVersion,
@@ -39,6 +40,7 @@ function ConflictChoice({ item }: { item: QueueItem }): ReactElement {
 
   const conflict = { item, remote: query.data };
   const texts = getConflictTexts(conflict);
+  const settings = getConflictSettings(conflict);
 
   async function chooseVersion(keepVersion: typeof keepLocalVersion): Promise<void> {
     await keepVersion(sync, conflict);
@@ -60,6 +62,7 @@ function ConflictChoice({ item }: { item: QueueItem }): ReactElement {
         <VersionCard
           title={t('conflict.remote')}
           texts={texts.remote}
+          settings={settings.remote}
           attachments={query.data.media}
           actionLabel={t('conflict.keepRemote')}
           onChoose={() => chooseVersion(keepRemoteVersion)}
@@ -67,6 +70,7 @@ function ConflictChoice({ item }: { item: QueueItem }): ReactElement {
         <VersionCard
           title={t('conflict.local')}
           texts={texts.local}
+          settings={settings.local}
           attachments={item.draft.attachments}
           actionLabel={t('conflict.keepLocal')}
           onChoose={() => chooseVersion(keepLocalVersion)}

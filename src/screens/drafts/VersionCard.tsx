@@ -1,6 +1,8 @@
 import type { Media } from '@kvist/contract/media';
 import { clsx } from 'clsx';
+import { compact } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PhotoMosaic } from '../../components/media/PhotoMosaic';
@@ -8,14 +10,16 @@ import { RichTextView } from '../../components/richText/RichTextView';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
+import { useFormatters } from '../../hooks/format';
 import { useIsTablet } from '../../hooks/layout';
 import type { Attachment } from '../../types/sync';
 import { isImage } from '../../utils/attachments';
-import type { TextFields } from '../../utils/conflicts';
+import type { RecordSettings, TextFields } from '../../utils/conflicts';
 
 interface VersionCardProps {
   title: string;
   texts: TextFields;
+  settings: RecordSettings;
   attachments: (Media | Attachment)[];
   actionLabel: string;
   onChoose: () => void;
@@ -24,11 +28,18 @@ interface VersionCardProps {
 export function VersionCard({
   title,
   texts,
+  settings: { date, startDate, endDate, goalIds = [] },
   attachments,
   actionLabel,
   onChoose,
 }: VersionCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatters();
   const isTablet = useIsTablet();
+  const details = compact([
+    compact([date, startDate, endDate]).map(formatDay).join(' – '),
+    goalIds.length > 0 && `${t('goals.title')}: ${goalIds.length}`,
+  ]);
   return (
     <Card className={clsx('gap-3 p-4', isTablet && 'flex-1')}>
       <AppText role="heading" variant="label" color="muted">
@@ -43,6 +54,11 @@ export function VersionCard({
           ) : (
             <RichTextView key={name} document={text} />
           )
+        )}
+        {details.length > 0 && (
+          <AppText variant="small" color="muted">
+            {details.join(' · ')}
+          </AppText>
         )}
         <PhotoMosaic photos={attachments.filter(isImage)} />
       </View>

@@ -14,6 +14,7 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ChildQuote, StaffNote } from '../../components/learningLog/LogEntryNotes';
 import { LogEntryTags } from '../../components/learningLog/LogEntryTags';
 import { MediaGallery } from '../../components/media/MediaGallery';
+import { PlanLinkCard } from '../../components/plans/PlanLinkCard';
 import { RichTextView } from '../../components/richText/RichTextView';
 import { PendingRecordList } from '../../components/sync/PendingRecordList';
 import { AppText } from '../../components/ui/AppText';
@@ -41,6 +42,7 @@ function LogEntryContent({ entry }: { entry: LogEntry }): ReactElement {
       ) : null}
       <ChildQuote text={entry.childQuote} />
       <MediaGallery media={entry.media} />
+      <PlanLinkCard link={entry} />
       <GoalList goals={entry.goals} />
       <StaffNote text={entry.staffNote} />
       {entry.status === 'published' && !entry.isAwaitingApproval && (

@@ -24,10 +24,11 @@ export function LogEntryEditor(props: LogEntryEditorProps): ReactElement {
     entry?.isAwaitingApproval ? 'learningLog.approval.saveAndApprove' : 'common.saveChanges'
   );
 
-  const addInitialMedia = useEffectEvent(() => {
+  const applyParams = useEffectEvent(() => {
+    if (props.startsWithCamera) void picker.openCamera();
     if (initialMedia) picker.addMedia(initialMedia);
   });
-  useEffect(() => addInitialMedia(), []);
+  useEffect(() => applyParams(), []);
 
   return (
     <EditorScreen

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLogOwners } from './logOwner';
 import { GoalField } from '../../components/goals/GoalField';
+import { PlanField } from '../../components/plans/PlanField';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { DateTimeRow } from '../../components/ui/DateTimeRow';
@@ -71,7 +72,7 @@ function ChildQuoteField({ control }: { control: Control<LogEntryValues> }): Rea
 /** The editor's fields under the text. */
 export function LogEntryOptions({ control, entry }: LogEntryOptionsProps): ReactElement {
   const { t } = useTranslation();
-  const { isStaff } = useScope();
+  const { isStaff, role } = useScope();
   const { field: goalIdsField } = useController({ control, name: 'goalIds' });
   const { field: dateField, fieldState: dateState } = useController({
     control,
@@ -81,6 +82,7 @@ export function LogEntryOptions({ control, entry }: LogEntryOptionsProps): React
     <>
       <ChildQuoteField control={control} />
       <PerChildNoteFields control={control} entry={entry} />
+      {role !== 'parent' && <PlanField control={control} savedLink={entry} />}
       <GoalField
         selectedIds={goalIdsField.value}
         onChange={goalIdsField.onChange}

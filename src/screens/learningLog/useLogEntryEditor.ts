@@ -61,6 +61,7 @@ export function useLogEntryEditor({
   recordId,
   entry,
   ownerUserIds: initialOwnerIds = [],
+  activityValues,
 }: LogEntryEditorProps): LogEntryEditorActions {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -81,7 +82,7 @@ export function useLogEntryEditor({
     initial: {
       version: entry?.version,
       media: entry?.media,
-      values: entry ? toLogEntryValues(entry) : newValues,
+      values: entry ? toLogEntryValues(entry) : { ...newValues, ...activityValues },
     },
   });
 

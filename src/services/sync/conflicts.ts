@@ -5,7 +5,14 @@ import { removeQueueItems, saveDraft } from './drafts';
 import { listRecordItems, type SyncContext } from './syncContext';
 import type { Attachment, Draft, QueueItem } from '../../types/sync';
 import { toAttachment } from '../../utils/attachments';
-import { mergeTextFields, pickTextFields, type TextFields } from '../../utils/conflicts';
+import {
+  mergeSettings,
+  mergeTextFields,
+  pickSettings,
+  pickTextFields,
+  type RecordSettings,
+  type TextFields,
+} from '../../utils/conflicts';
 
 /** What conflict resolution needs from a record of any type. */
 export const remoteRecordSchema = z.looseObject({
@@ -30,6 +37,17 @@ export function getConflictTexts({
   };
 }
 
+export function getConflictSettings({
+  item,
+  remote,
+}: Conflict): Record<'local' | 'remote', RecordSettings> {
+  const fieldNames = Object.keys(item.draft.values);
+  return {
+    local: pickSettings(item.draft.values, fieldNames),
+    remote: pickSettings(remote, fieldNames),
+  };
+}
+
 /** The local attachments, followed by those that the colleague added. */
 function mergeAttachments({ item: { draft }, remote }: Conflict): Attachment[] {
   const knownIds = [...draft.baseMediaIds, ...draft.attachments.map(({ id }) => id)];
@@ -37,11 +55,11 @@ function mergeAttachments({ item: { draft }, remote }: Conflict): Attachment[] {
   return [...draft.attachments, ...addedMedia.map(toAttachment)];
 }
 
-function rebaseDraft(conflict: Conflict, texts: TextFields): Draft {
+function rebaseDraft(conflict: Conflict, changes: Draft['values']): Draft {
   const { item, remote } = conflict;
   return {
     ...item.draft,
-    values: { ...item.draft.values, ...texts },
+    values: { ...item.draft.values, ...changes },
     attachments: mergeAttachments(conflict),
     baseVersion: remote.version,
     baseMediaIds: remote.media.map(media => media.id),
@@ -61,14 +79,22 @@ export function keepRemoteVersion(context: SyncContext, conflict: Conflict): Pro
 
 /** Saves a draft with the text and attachments of both versions, for the user to finish. */
 export function mergeVersions(context: SyncContext, conflict: Conflict): Promise<void> {
-  const { remote, local } = getConflictTexts(conflict);
-  return replaceItemsWithDraft(context, rebaseDraft(conflict, mergeTextFields(remote, local)));
+  const texts = getConflictTexts(conflict);
+  const settings = getConflictSettings(conflict);
+  const changes = {
+    ...mergeTextFields(texts.remote, texts.local),
+    ...mergeSettings(settings.remote, settings.local),
+  };
+  return replaceItemsWithDraft(context, rebaseDraft(conflict, changes));
 }
 
-/** Queues the local version again, and keeps the colleague's text as a draft. */
+/** Queues the local version again, and keeps the colleague's version as a draft. */
 export async function keepLocalVersion(context: SyncContext, conflict: Conflict): Promise<void> {
   const { item, remote } = conflict;
-  const remoteDraft = rebaseDraft(conflict, getConflictTexts(conflict).remote);
+  const remoteDraft = rebaseDraft(conflict, {
+    ...getConflictTexts(conflict).remote,
+    ...getConflictSettings(conflict).remote,
+  });
   await saveDraft(context, { ...remoteDraft, baseVersion: remote.version + 1 });
 
   const draft = { ...rebaseDraft(conflict, {}), updatedAt: item.draft.updatedAt };

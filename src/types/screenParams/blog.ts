@@ -1,10 +1,15 @@
 import type { Media } from '@kvist/contract/media';
 
 import type { EditorParams, ListParams } from './common';
+import type { ActivityValues } from './plans';
 
 export type BlogScreenParams = {
   Blog: ListParams;
-  BlogPostEditor: EditorParams & { startsWithCamera?: boolean; initialMedia?: Media[] };
+  BlogPostEditor: EditorParams & {
+    startsWithCamera?: boolean;
+    initialMedia?: Media[];
+    activityValues?: ActivityValues & { groupId: string };
+  };
   UnassignedPhotos: undefined;
   ChildProfile: undefined;
   PhotoPermissions: ListParams;

@@ -2,12 +2,18 @@ import type { CoverageRecordQuery } from '@kvist/contract/learningLog';
 import type { Media } from '@kvist/contract/media';
 
 import type { EditorParams, ListParams } from './common';
+import type { ActivityValues } from './plans';
 
 export type LearningLogScreenParams = {
   /** `selectedId` is a child or student. For a guardian or student it can also be an entry. */
   LearningLog: ListParams;
   LogEntry: { selectedId: string };
-  LogEntryEditor: EditorParams & { ownerUserIds?: string[]; initialMedia?: Media[] };
+  LogEntryEditor: EditorParams & {
+    ownerUserIds?: string[];
+    initialMedia?: Media[];
+    startsWithCamera?: boolean;
+    activityValues?: ActivityValues;
+  };
   LogApprovals: undefined;
   CoverageRecords: Pick<CoverageRecordQuery, 'groupId' | 'area' | 'month'> & { areaName: string };
   Portfolio: { ownerUserId: string; ownerName: string };

@@ -2,6 +2,7 @@ import { GROUP_ADULTS, GROUP_STAFF } from './actorGroups';
 import { insertPhoto } from '../../support/factories/media';
 import {
   buildActivity,
+  buildPeriod,
   buildPlan,
   buildReflection,
   insertActivity,
@@ -89,6 +90,22 @@ export const CASES = [
   createPlanCase('patch', '', GROUP_STAFF, { body: { version: 1, title: 'Ny' } }),
   createPlanCase('delete', '', GROUP_STAFF),
   createPlanCase('post', '/restore', GROUP_STAFF),
+  {
+    route: 'GET /term-report',
+    allowed: GROUP_STAFF,
+    prepare: ({ groupIds }) => ({
+      send: actor => actor.get('/term-report', { groupId: groupIds.group, ...buildPeriod(-9, 0) }),
+    }),
+  },
+  {
+    route: 'GET /feed',
+    allowed: GROUP_STAFF,
+    async prepare(fixture) {
+      const plan = await insertPlan(fixture, buildPeriod(-9, -1));
+      await insertActivity(fixture, plan);
+      return { secret: plan.id, send: actor => actor.get('/feed') };
+    },
+  },
   ...createItemCases('/plan-activities', buildActivity, insertActivity),
   ...createItemCases('/plan-reflections', buildReflection, insertReflection),
 ];

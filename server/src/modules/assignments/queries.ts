@@ -11,6 +11,7 @@ import { buildSql, joinFilters, queryRows } from '../../db/query';
 import { NotFoundError } from '../../http/errors';
 import { buildAttachmentsColumn } from '../media/queries';
 import { signRecordMedia, type WithUnsignedMedia } from '../media/signedUrls';
+import { buildPlanLinkColumns } from '../plans/links';
 import { buildUnreadFilter } from '../records/readReceipts';
 
 function buildStatusesColumn(scope: RequestContext): Knex.Raw {
@@ -70,6 +71,7 @@ async function selectAssignments(
     context.db,
     `select id, group_id, matrix_id, status, subject, title, instructions, due_at, allow_late,
        version, created_at, published_at, :attachmentsColumn as media, :submissionColumns,
+       :planLinkColumns,
        (select name from groups where groups.id = assignments.group_id) as group_name
      from (
        select * from assignments where :filter and :readFilter
@@ -81,6 +83,7 @@ async function selectAssignments(
       rowLimit,
       readFilter: assignmentAccess.buildReadFilter(scope),
       attachmentsColumn: buildAttachmentsColumn(context, 'assignments.id'),
+      planLinkColumns: buildPlanLinkColumns(context, 'assignments'),
       submissionColumns: isWholeGroup ? buildCountsColumn(scope) : buildStatusesColumn(scope),
     }
   );

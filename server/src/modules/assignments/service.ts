@@ -21,6 +21,7 @@ import { recordAuditEvent } from '../audit/events';
 import { getMatrix } from '../matrices/queries';
 import { saveAttachments } from '../media/attachments';
 import { enqueueNotification } from '../notifications/enqueueNotification';
+import { resolvePlanId } from '../plans/links';
 import { softDeleteRecord } from '../records/deletion';
 import { claimRecordId, claimRecordVersion } from '../records/idempotency';
 
@@ -80,6 +81,7 @@ async function insertAssignment(
     ...pick(input, EDITABLE_COLUMNS),
     id,
     subject: input.subject || (matrix?.subject ?? ''),
+    planId: await resolvePlanId(transaction, input.planId),
     schoolId: principal.schoolId,
     authorId: principal.userId,
     createdAt,
@@ -142,6 +144,7 @@ async function applyAssignmentUpdate(
     .where({ id })
     .update({
       ...pick(update, EDITABLE_COLUMNS),
+      planId: await resolvePlanId(transaction, update.planId, row.planId),
       version: row.version + 1,
       publishedAt: isFirstPublication ? transaction.clock.getCurrentTime() : row.publishedAt,
     });

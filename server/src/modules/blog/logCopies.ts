@@ -38,6 +38,7 @@ export async function loadPostSource(
       title,
       body,
       staffNote: '',
+      planId: post.planId ?? null,
       occurredOn: toSchoolDate(publishedAt),
     },
     goalIds: await listRecordGoalIds(db, id),

@@ -14,6 +14,7 @@ import { NotFoundError } from '../../http/errors';
 import { addGoalIds, buildGoalsColumn } from '../goals/recordGoals';
 import { buildAttachmentsColumn } from '../media/queries';
 import { signRecordMedia, type WithUnsignedMedia } from '../media/signedUrls';
+import { buildPlanLinkColumns } from '../plans/links';
 import { getRestoreCutoff } from '../records/deletion';
 import { buildUnreadFilter, type Publication } from '../records/readReceipts';
 
@@ -52,6 +53,7 @@ async function selectBlogPosts(
        audience, status, title, body, version,
        blog_posts.created_at, published_at, edited_at, deleted_at,
        :editFilter as can_edit, :attachmentsColumn as media, :goalsColumn as goals, :roleColumns,
+       :planLinkColumns,
        (select count(*) from comments
         where comments.parent_id = blog_posts.id and :commentFilter) as comment_count
      from (
@@ -67,6 +69,7 @@ async function selectBlogPosts(
       attachmentsColumn: buildAttachmentsColumn(context, 'blog_posts.id'),
       goalsColumn: buildGoalsColumn(context.db, 'blog_posts.id'),
       roleColumns: buildRoleColumns(context),
+      planLinkColumns: buildPlanLinkColumns(context, 'blog_posts'),
       commentFilter: buildCommentFilter(context),
       identityFilter: buildIdentityFilter(context, 'author'),
     }

@@ -17,12 +17,14 @@ import { recordAuditEvent } from '../audit/events';
 import { saveRecordGoals } from '../goals/recordGoals';
 import { saveAttachments } from '../media/attachments';
 import { enqueueNotification } from '../notifications/enqueueNotification';
+import { resolvePlanId } from '../plans/links';
 import { claimRecordId, claimRecordVersion } from '../records/idempotency';
 
 interface BlogPostRow extends BlogPostForm {
   id: string;
   status: PublicationStatus;
   audienceGroupIds: string[];
+  planId: string | null;
   version: number;
   publishedAt: string | null;
   deletedAt: string | null;
@@ -65,6 +67,7 @@ async function insertBlogPost(transaction: RequestContext, input: BlogPostCreate
     body,
     childIds,
     copyToLogs,
+    planId: await resolvePlanId(transaction, input.planId),
     createdAt,
     publishedAt: isPublished ? createdAt : null,
   });
@@ -122,6 +125,7 @@ async function applyBlogPostUpdate(
       body: update.body,
       childIds: update.childIds,
       copyToLogs: update.copyToLogs,
+      planId: await resolvePlanId(transaction, update.planId, row.planId),
       version: row.version + 1,
       publishedAt: row.publishedAt ?? (isPublished ? now : null),
       editedAt: wasPublished ? now : null,

@@ -13,6 +13,7 @@ export interface SharedContent {
   body: RichText;
   staffNote: string;
   occurredOn: string;
+  planId: string | null;
 }
 
 interface EntryContent extends SharedContent {
@@ -35,8 +36,8 @@ export interface LogEntryRow extends Required<NewEntry> {
 }
 
 export function pickSharedContent(source: SharedContent): SharedContent {
-  const { status, title, body, staffNote, occurredOn } = source;
-  return { status, title, body, staffNote, occurredOn };
+  const { status, title, body, staffNote, occurredOn, planId } = source;
+  return { status, title, body, staffNote, occurredOn, planId };
 }
 
 /** The caller has claimed `entry.id`. */

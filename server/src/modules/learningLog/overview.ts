@@ -59,7 +59,11 @@ export function listLogSummaries(context: RequestContext): Promise<LogSummary[]>
  * Selects the published documentation of the principal's groups from `startsAt` until `endsAt`:
  * their posts, and the entries written at school while the child was a member.
  */
-function buildDocumentationQuery(context: RequestContext, startsAt: Date, endsAt: Date): Knex.Raw {
+export function buildDocumentationQuery(
+  context: RequestContext,
+  startsAt: Date,
+  endsAt: Date
+): Knex.Raw {
   return buildSql(
     context.db,
     `select id, id as batch_id, 'blog' as type, null::uuid as owner_user_id, title, body, sort_at,

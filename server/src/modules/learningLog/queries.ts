@@ -14,6 +14,7 @@ import { NotFoundError, ValidationError } from '../../http/errors';
 import { addGoalIds, buildAreaFilter, buildGoalsColumn } from '../goals/recordGoals';
 import { buildAttachmentsColumn } from '../media/queries';
 import { signRecordMedia, type WithUnsignedMedia } from '../media/signedUrls';
+import { buildPlanLinkColumns } from '../plans/links';
 import { getRestoreCutoff } from '../records/deletion';
 
 type SelectedRow = Omit<WithUnsignedMedia<LogEntry>, 'goalIds' | 'canEdit'> & { sortAt: string };
@@ -37,6 +38,7 @@ export async function selectLogEntries(
        status, is_awaiting_approval, title, body, child_quote, per_child_note, occurred_on, version,
        log_entries.created_at, published_at, edited_at, deleted_at, sort_at,
        :editFilter as can_delete, :attachmentsColumn as media, :goalsColumn as goals,
+       :planLinkColumns,
        (select count(*) from comments
         where comments.parent_id = log_entries.id and :commentFilter) as comment_count,
        (select json_build_object('authorName', users.display_name, 'body', comments.body)
@@ -59,6 +61,7 @@ export async function selectLogEntries(
       editFilter: logEntryAccess.buildEditFilter(context),
       attachmentsColumn: buildAttachmentsColumn(context, 'log_entries.id'),
       goalsColumn: buildGoalsColumn(db, 'log_entries.id'),
+      planLinkColumns: buildPlanLinkColumns(context, 'log_entries'),
       commentFilter: buildCommentFilter(context),
       identityFilter: buildIdentityFilter(context, 'author'),
     }

@@ -35,6 +35,7 @@ import { recordAuditEvent } from '../audit/events';
 import { saveRecordGoals } from '../goals/recordGoals';
 import { saveAttachments } from '../media/attachments';
 import { enqueueNotification } from '../notifications/enqueueNotification';
+import { resolvePlanId } from '../plans/links';
 import { claimRecordId, claimRecordVersion } from '../records/idempotency';
 
 type PublicationState = Pick<LogEntry, 'id' | 'status' | 'isAwaitingApproval'>;
@@ -75,8 +76,9 @@ async function insertLogEntry(
   const { clock, principal } = transaction;
   const { id, ownerUserId, childQuote, occurredOn = toSchoolDate(clock.getCurrentTime()) } = input;
   validateInput(transaction, input);
+  const planId = await resolvePlanId(transaction, input.planId);
   await insertEntryRow(transaction, {
-    ...pickSharedContent({ ...input, occurredOn }),
+    ...pickSharedContent({ ...input, occurredOn, planId }),
     id,
     batchId: id,
     ownerUserId,
@@ -147,6 +149,7 @@ async function applyLogEntryUpdate(
     staffNote: isStaffRole(transaction.principal.role) ? staffNote : undefined,
     occurredOn,
     childQuote,
+    planId: await resolvePlanId(transaction, update.planId, row.planId),
     perChildNote: update.perChildNotes?.[row.ownerUserId],
     isAwaitingApproval:
       (row.isAwaitingApproval && !update.isApproved) ||

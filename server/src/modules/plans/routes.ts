@@ -1,5 +1,10 @@
 import { idParamsSchema, pageQuerySchema } from '@kvist/contract/common';
-import { planDocumentationPageSchema, planOverviewSchema } from '@kvist/contract/planReports';
+import {
+  planDocumentationPageSchema,
+  planOverviewSchema,
+  termReportQuerySchema,
+  termReportSchema,
+} from '@kvist/contract/planReports';
 import {
   planCreateSchema,
   planPageSchema,
@@ -13,6 +18,7 @@ import { getPlanOverview, listPlanDocumentation } from './documentation';
 import { exportPlan, getPlan, listPlans } from './queries';
 import { registerPlanReflectionRoutes } from './reflectionRoutes';
 import { createPlan, updatePlan } from './service';
+import { getTermReport } from './termReport';
 import { PLAN_PERMISSIONS, planAccess } from '../../access/plans';
 import { applyCreateStatus, registerRoute, type ApiRouter } from '../../http/router';
 import { restoreRecord, softDeleteRecord } from '../records/deletion';
@@ -126,5 +132,16 @@ export function registerPlanRoutes(router: ApiRouter): void {
       },
     },
     (context, { params, query }) => listPlanDocumentation(context, params.id, query)
+  );
+
+  registerRoute(
+    router,
+    {
+      method: 'get',
+      path: '/term-report',
+      permission: PLAN_PERMISSIONS.readTermReport,
+      schemas: { query: termReportQuerySchema, response: termReportSchema },
+    },
+    (context, { query }) => getTermReport(context, query)
   );
 }

@@ -1,14 +1,23 @@
 import type { BlogPost } from '@kvist/contract/blog';
 import { MAX_PAGE_SIZE } from '@kvist/contract/limits';
 import type { Media } from '@kvist/contract/media';
-import { extractPlainText, type RichTextBlock } from '@kvist/contract/richText';
-import { toSchoolDate } from '@kvist/contract/time';
+import {
+  createHeading,
+  createRichText,
+  extractPlainText,
+  type RichTextBlock,
+  type RichTextListItem,
+} from '@kvist/contract/richText';
+import { addDaysToDate, toSchoolDate } from '@kvist/contract/time';
 import type {
   WeeklyLetterTemplate,
   WeeklyLetterTemplateQuery,
 } from '@kvist/contract/weeklyLetters';
-import { getMondayOfDate, getMondayOfWeek } from '@kvist/contract/weeks';
-import { compact, uniqBy } from 'es-toolkit';
+import { getIsoWeek, getMondayOfDate, getMondayOfWeek } from '@kvist/contract/weeks';
+import { format } from 'date-fns/format';
+import { sv } from 'date-fns/locale/sv';
+import { parseISO } from 'date-fns/parseISO';
+import { compact, uniqBy, upperFirst } from 'es-toolkit';
 
 import { selectWeeklyLetters } from './queries';
 import { narrowContext } from '../../access/scope';
@@ -16,6 +25,7 @@ import { weeklyLetterAccess } from '../../access/weeklyLetters';
 import type { RequestContext } from '../../context';
 import { buildSql } from '../../db/query';
 import { listBlogPosts } from '../blog/queries';
+import { listPlanActivities } from '../plans/activityQueries';
 
 const MAX_SUMMARY_PHOTO_COUNT = 10;
 
@@ -31,14 +41,9 @@ interface SummarySection {
 
 /** A post's title, its first block of text, and its first photo that every family may see. */
 function summarizePost({ title, body, media }: BlogPost): SummarySection {
-  const heading: RichTextBlock = {
-    type: 'heading',
-    attrs: { level: 2 },
-    content: [{ type: 'text', text: title }],
-  };
   const firstBlock = body.content.find(block => extractPlainText(block).trim() !== '');
   return {
-    blocks: compact([title !== '' && heading, firstBlock]),
+    blocks: compact([title !== '' && createHeading(title), firstBlock]),
     media: media.filter(item => item.kind === 'image' && !item.restriction).slice(0, 1),
   };
 }
@@ -55,8 +60,26 @@ async function listPostSections(
     .map(summarizePost);
 }
 
+/** The following week's activities. Those of a draft plan are left out: families read the letter. */
+async function listActivitySections(
+  context: RequestContext,
+  { groupId, weekStartDate }: GroupWeek
+): Promise<SummarySection[]> {
+  const from = addDaysToDate(weekStartDate, 7);
+  const to = addDaysToDate(from, 6);
+  const page = await listPlanActivities(context, { groupId, from, to, limit: MAX_PAGE_SIZE });
+  const activities = page.items.filter(activity => activity.planStatus === 'published');
+  if (activities.length === 0) return [];
+  const listItems = activities.map(({ date, title }): RichTextListItem => {
+    const weekday = upperFirst(format(parseISO(date), 'EEEE', { locale: sv }));
+    return { type: 'listItem', content: createRichText(`${weekday}: ${title}`).content };
+  });
+  const heading = createHeading(`Planerat vecka ${getIsoWeek(from).week}`);
+  return [{ blocks: [heading, { type: 'bulletList', content: listItems }], media: [] }];
+}
+
 /** The parts of a week summary, in order. */
-const SUMMARY_SOURCES = [listPostSections];
+const SUMMARY_SOURCES = [listPostSections, listActivitySections];
 
 async function findWeekSummary(
   context: RequestContext,

@@ -1,0 +1,70 @@
+import type { PlanActivity } from '@kvist/contract/planActivities';
+import { compact } from 'es-toolkit/array';
+import Camera from 'lucide-react-native/icons/camera';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { useOpenScreen } from '../../hooks/navigation';
+import { useToggleActivityMutation } from '../../hooks/planItems';
+import { useScope } from '../../hooks/scope';
+import { getFirstName } from '../../utils/names';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
+
+interface ActivityRowProps {
+  activity: PlanActivity;
+  /** Precedes the responsible colleague: the date or the plan, whichever the list does not show. */
+  detail: string;
+}
+
+export function ActivityRow({ activity, detail }: ActivityRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { school } = useScope();
+  const openScreen = useOpenScreen();
+  const toggleMutation = useToggleActivityMutation();
+  const { id, planId, groupId, title, isDone, responsibleName } = activity;
+
+  function openCamera(): void {
+    const activityValues = { title, planId, goalIds: activity.planGoalIds };
+    if (school.kind === 'school') {
+      openScreen('LogEntryEditor', { startsWithCamera: true, activityValues });
+    } else {
+      openScreen('BlogPostEditor', {
+        startsWithCamera: true,
+        activityValues: { ...activityValues, groupId },
+      });
+    }
+  }
+
+  return (
+    <View className="flex-row items-center pl-1.5 pr-3">
+      <Pressable
+        role="checkbox"
+        aria-label={t('planActivities.markDone', { title })}
+        aria-checked={isDone}
+        onPress={() => toggleMutation.mutate(activity)}
+        className="z-10 -mr-2.5 h-11 w-11 items-center justify-center active:opacity-60"
+      >
+        <Icon icon={isDone ? CircleCheck : Circle} color={isDone ? 'success' : 'muted'} size={24} />
+      </Pressable>
+      <View className="flex-1">
+        <ListRow
+          title={title}
+          subtitle={compact([detail, responsibleName && getFirstName(responsibleName)]).join(' · ')}
+          trailing={null}
+          onPress={() => openScreen('PlanActivityEditor', { recordId: id, planId, groupId })}
+        />
+      </View>
+      <IconButton
+        icon={Camera}
+        variant="tinted"
+        label={t('planActivities.document', { title })}
+        onPress={openCamera}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import type { Plan } from '@kvist/contract/plans';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DocumentationTile } from './DocumentationTile';
+import { AppText } from '../../components/ui/AppText';
+import { QueryFallback } from '../../components/ui/QueryFallback';
+import { Section } from '../../components/ui/Section';
+import { useOpenScreen } from '../../hooks/navigation';
+import { usePlanDocumentationQuery } from '../../hooks/plans';
+
+const PREVIEW_COUNT = 4;
+
+interface DocumentationSectionProps {
+  plan: Plan;
+  /** Undefined until loaded. */
+  count: number | undefined;
+  isWide: boolean;
+}
+
+export function DocumentationSection({
+  plan,
+  count,
+  isWide,
+}: DocumentationSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  const query = usePlanDocumentationQuery(plan.id);
+  const records = query.data ?? [];
+  const showAllAction = {
+    label: t('plans.showAll', { recordCount: count ?? '' }),
+    onPress: () => openScreen('PlanDocumentation', { planId: plan.id, planTitle: plan.title }),
+  };
+
+  function renderContent(): ReactElement {
+    if (!query.data) return <QueryFallback query={query} />;
+    if (records.length === 0) {
+      return (
+        <AppText variant="small" color="muted">
+          {t(plan.canEdit ? 'plans.noDocumentationForStaff' : 'plans.noDocumentation')}
+        </AppText>
+      );
+    }
+    return (
+      <View className="-m-1 flex-row flex-wrap">
+        {records.slice(0, PREVIEW_COUNT).map(record => (
+          <View key={record.id} className={isWide ? 'w-1/4' : 'w-1/2'}>
+            <DocumentationTile record={record} />
+          </View>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <Section
+      title={t('plans.documentation')}
+      action={records.length > PREVIEW_COUNT ? showAllAction : undefined}
+    >
+      {renderContent()}
+    </Section>
+  );
+}

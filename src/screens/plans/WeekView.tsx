@@ -1,0 +1,82 @@
+import { addDaysToDate, toSchoolDate } from '@kvist/contract/time';
+import { getMondayOfDate } from '@kvist/contract/weeks';
+import { range } from 'es-toolkit/math';
+import { upperFirst } from 'es-toolkit/string';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { ActivityRow } from '../../components/plans/ActivityRow';
+import { AppText } from '../../components/ui/AppText';
+import { IconButton } from '../../components/ui/IconButton';
+import { QueryFallback } from '../../components/ui/QueryFallback';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Section } from '../../components/ui/Section';
+import { useFormatters } from '../../hooks/format';
+import { useActivitiesQuery } from '../../hooks/planItems';
+import { useWeekFormatters } from '../../hooks/weekFormat';
+
+const WORKDAY_COUNT = 5;
+
+/** The group's activities, day by day. Saturday and Sunday appear only when they have one. */
+export function WeekView({ groupId }: { groupId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { formatPattern } = useFormatters();
+  const { formatWeek, formatWeekDates } = useWeekFormatters();
+  const today = toSchoolDate(new Date());
+  const [monday, setMonday] = useState(getMondayOfDate(today));
+  const query = useActivitiesQuery({ groupId, from: monday, to: addDaysToDate(monday, 6) });
+
+  function renderDay(dayIndex: number): ReactElement | null {
+    const date = addDaysToDate(monday, dayIndex);
+    const activities = query.data?.filter(activity => activity.date === date) ?? [];
+    if (dayIndex >= WORKDAY_COUNT && activities.length === 0) return null;
+    const dayName = upperFirst(formatPattern(date, 'EEEE d MMM'));
+    return (
+      <Section key={date} title={date === today ? `${dayName} · ${t('common.today')}` : dayName}>
+        {activities.length === 0 ? (
+          <AppText variant="small" color="muted">
+            {t('planActivities.nothingPlanned')}
+          </AppText>
+        ) : (
+          <RowGroup>
+            {activities.map(activity => (
+              <ActivityRow key={activity.id} activity={activity} detail={activity.planTitle} />
+            ))}
+          </RowGroup>
+        )}
+      </Section>
+    );
+  }
+
+  return (
+    <ScrollContent onRefresh={query.refetch}>
+      <View className="flex-row items-center gap-2">
+        <IconButton
+          icon={ChevronLeft}
+          variant="surface"
+          label={t('planActivities.previousWeek')}
+          onPress={() => setMonday(addDaysToDate(monday, -7))}
+        />
+        <View className="flex-1 items-center">
+          <AppText role="heading" variant="heading">
+            {formatWeek(monday)}
+          </AppText>
+          <AppText variant="small" color="muted">
+            {formatWeekDates(monday)}
+          </AppText>
+        </View>
+        <IconButton
+          icon={ChevronRight}
+          variant="surface"
+          label={t('planActivities.nextWeek')}
+          onPress={() => setMonday(addDaysToDate(monday, 7))}
+        />
+      </View>
+      {query.data ? range(7).map(renderDay) : <QueryFallback query={query} />}
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,124 @@
+import type { PublicationStatus } from '@kvist/contract/common';
+import type { Media } from '@kvist/contract/media';
+import { planFormSchema, type Period, type Plan, type PlanForm } from '@kvist/contract/plans';
+import { addDaysToDate, toSchoolDate } from '@kvist/contract/time';
+import { useNavigation } from '@react-navigation/native';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+import { useTranslation } from 'react-i18next';
+
+import { usePlanTemplate } from './usePlanTemplate';
+import { useDraftEditor, type DraftEditor } from '../../hooks/draftEditor';
+import { useFeedback } from '../../hooks/feedback';
+import { useOpenScreen } from '../../hooks/navigation';
+import { useIsOnline } from '../../hooks/network';
+import { usePhotoPermissionCheck, type PhotoAudienceGroups } from '../../hooks/photoPermissions';
+import { PLANS_PATH } from '../../hooks/plans';
+import { useScope } from '../../hooks/scope';
+import { buildRecordRequest } from '../../services/sync/drafts';
+import type { ScreenParams } from '../../types/navigation';
+import { isImage, toAttachmentDetails } from '../../utils/attachments';
+
+const DEFAULT_DURATION_DAYS = 42;
+
+export type PlanEditorProps = ScreenParams['PlanEditor'] & {
+  recordId: string;
+  /** The server's version of the plan that is edited or, with `copyFromId`, copied. */
+  source: Plan | undefined;
+};
+
+interface PlanEditorActions {
+  editor: DraftEditor<PlanForm>;
+  submitPlan(status: PublicationStatus): Promise<void>;
+}
+
+/** The period starts today, or on the day after `previousEndDate` when that is later. */
+function createPeriod(durationDays: number, previousEndDate?: string): Period {
+  const today = toSchoolDate(new Date());
+  const startDate =
+    previousEndDate && previousEndDate >= today ? addDaysToDate(previousEndDate, 1) : today;
+  return { startDate, endDate: addDaysToDate(startDate, durationDays) };
+}
+
+function useInitialContent({ source, copyFromId, previousPlan }: PlanEditorProps): {
+  values: PlanForm;
+  media?: Media[];
+  version?: number;
+} {
+  const { group } = useScope();
+  const { createBody } = usePlanTemplate();
+  if (!source) {
+    return {
+      values: {
+        ...createPeriod(DEFAULT_DURATION_DAYS, previousPlan?.endDate),
+        groupId: previousPlan?.groupId ?? group?.id ?? '',
+        title: '',
+        body: createBody(previousPlan?.evaluation),
+        goalIds: [],
+        matrixId: null,
+      },
+    };
+  }
+  const { groupId, title, body, goalIds, matrixId, startDate, endDate, media, version } = source;
+  const values = { groupId, title, body, goalIds, matrixId, startDate, endDate };
+  if (!copyFromId) return { values, media, version };
+
+  const period = createPeriod(
+    differenceInCalendarDays(parseISO(endDate), parseISO(startDate)),
+    endDate
+  );
+  return {
+    values: { ...values, ...period, copyActivitiesFromId: copyFromId },
+    // Photos show the original group's children, and the copy can reach other families.
+    media: media.filter(item => !isImage(item)),
+  };
+}
+
+export function usePlanEditor(props: PlanEditorProps): PlanEditorActions {
+  const { t } = useTranslation();
+  const { recordId } = props;
+  const navigation = useNavigation();
+  const openScreen = useOpenScreen();
+  const isOnline = useIsOnline();
+  const { groups } = useScope();
+  const { showSuccess } = useFeedback();
+  const { confirmUntaggedPhotos, getKnownRestrictedChildIds } = usePhotoPermissionCheck();
+  const initial = useInitialContent(props);
+  const editor = useDraftEditor({
+    recordId,
+    kind: 'plan',
+    editorRoute: { name: 'PlanEditor', params: { recordId, previousPlan: props.previousPlan } },
+    schema: planFormSchema,
+    getSummary: values => values.title,
+    initial,
+  });
+
+  function getAudience({ groupId }: PlanForm): PhotoAudienceGroups {
+    return { groups: groups.filter(({ id }) => id === groupId) };
+  }
+
+  async function submitPlan(status: PublicationStatus): Promise<void> {
+    const isQueued = await editor.submit({
+      buildRequest({ id, values, attachments, baseVersion }) {
+        const fields = {
+          ...values,
+          ...toAttachmentDetails(attachments),
+          id,
+          // An edit never asks for status draft: a colleague may have published the plan meanwhile.
+          status: baseVersion !== null && status === 'draft' ? undefined : status,
+          mediaIds: attachments.map(attachment => attachment.id),
+          knownRestrictedChildIds: getKnownRestrictedChildIds(getAudience(values)),
+        };
+        return buildRecordRequest(PLANS_PATH, fields, baseVersion);
+      },
+      confirmSubmit: ({ values, attachments }) =>
+        status === 'draft' || confirmUntaggedPhotos(attachments, getAudience(values)),
+    });
+    if (!isQueued) return;
+    showSuccess(isOnline ? t(`plans.queued.${status}`) : t('drafts.queuedOfflineToast'));
+    if (initial.version) navigation.goBack();
+    else openScreen('Planning', { selectedId: undefined });
+  }
+
+  return { editor, submitPlan };
+}
