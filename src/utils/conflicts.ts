@@ -2,7 +2,7 @@ import { richTextSchema, type RichText, type RichTextBlock } from '@kvist/contra
 import { union } from 'es-toolkit/array';
 import { pick, pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 export type TextFields = Record<string, string | RichText>;
 

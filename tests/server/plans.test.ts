@@ -2,6 +2,7 @@ import { beforeEach, expect, test } from 'vitest';
 
 import { getBody, listIds } from '../support/actors';
 import { insertMatrix } from '../support/factories/assessments';
+import { insertBlogPost } from '../support/factories/blog';
 import { listGoals } from '../support/factories/learningLog';
 import { insertPhoto } from '../support/factories/media';
 import { deliverPushes, registerDevice } from '../support/factories/notifications';
@@ -157,4 +158,17 @@ test("returns 404 when the responsible user is not on the group's staff", async 
   const activity = buildActivity(await insertPlan(fixture), { responsibleUserId: guardian.id });
 
   expect((await teacher.post('/plan-activities', activity)).status).toBe(404);
+});
+
+test('purges a deleted plan with its reflections after 30 days, and keeps its posts', async () => {
+  const plan = await insertPlan(fixture);
+  const reflection = await insertReflection(fixture, plan);
+  const post = await insertBlogPost(fixture, { planId: plan.id });
+  await getBody(teacher.delete(`/plans/${plan.id}`));
+  server.clock.advanceDays(31);
+
+  await server.runJobs('purgeDeletedPlans');
+
+  const ids = [plan.id, reflection.id, post.id];
+  expect(await server.db('records').whereIn('id', ids).pluck('id')).toEqual([post.id]);
 });

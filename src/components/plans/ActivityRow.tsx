@@ -1,4 +1,4 @@
-import type { PlanActivity } from '@kvist/contract/planActivities';
+import type { PlanActivity, PlanActivityForm } from '@kvist/contract/planActivities';
 import { compact } from 'es-toolkit/array';
 import Camera from 'lucide-react-native/icons/camera';
 import Circle from 'lucide-react-native/icons/circle';
@@ -10,6 +10,7 @@ import { Pressable, View } from 'react-native';
 import { useOpenScreen } from '../../hooks/navigation';
 import { useToggleActivityMutation } from '../../hooks/planItems';
 import { useScope } from '../../hooks/scope';
+import { usePendingRecords } from '../../hooks/syncQueue';
 import { getFirstName } from '../../utils/names';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -26,7 +27,14 @@ export function ActivityRow({ activity, detail }: ActivityRowProps): ReactElemen
   const { school } = useScope();
   const openScreen = useOpenScreen();
   const toggleMutation = useToggleActivityMutation();
-  const { id, planId, groupId, title, isDone, responsibleName } = activity;
+  const { id, planId, groupId, responsibleName } = activity;
+  const queuedEdit = usePendingRecords<PlanActivityForm>('planActivity').find(
+    record => record.id === id
+  );
+  const { title, isDone } = queuedEdit?.draft.values ?? activity;
+  const status = queuedEdit
+    ? t('plans.states.queued')
+    : responsibleName && getFirstName(responsibleName);
 
   function openCamera(): void {
     const activityValues = { title, planId, goalIds: activity.planGoalIds };
@@ -54,7 +62,7 @@ export function ActivityRow({ activity, detail }: ActivityRowProps): ReactElemen
       <View className="flex-1">
         <ListRow
           title={title}
-          subtitle={compact([detail, responsibleName && getFirstName(responsibleName)]).join(' · ')}
+          subtitle={compact([detail, status]).join(' · ')}
           trailing={null}
           onPress={() => openScreen('PlanActivityEditor', { recordId: id, planId, groupId })}
         />

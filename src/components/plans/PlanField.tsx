@@ -20,10 +20,19 @@ export function PlanField<Values extends { planId?: string | null; goalIds: stri
   const { field: goalsField } = useController({ control, name: 'goalIds' as Path<Values> });
 
   function selectPlan(plan: Plan | undefined, previousPlan: Plan | undefined): void {
-    const ownGoalIds = difference<string>(goalsField.value, previousPlan?.goalIds ?? []);
+    const ownGoalIds = difference(
+      goalsField.value as Values['goalIds'],
+      previousPlan?.goalIds ?? []
+    );
     planField.onChange(plan?.id ?? null);
     goalsField.onChange(union(ownGoalIds, plan?.goalIds ?? []));
   }
 
-  return <PlanPicker {...pickerProps} planId={planField.value} onChange={selectPlan} />;
+  return (
+    <PlanPicker
+      {...pickerProps}
+      planId={planField.value as Values['planId']}
+      onChange={selectPlan}
+    />
+  );
 }

@@ -1,5 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PlanList } from './PlanList';
