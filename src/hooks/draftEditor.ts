@@ -1,7 +1,7 @@
 import type { Media } from '@kvist/contract/media';
 import { isEqual } from 'es-toolkit/predicate';
 import { use, useEffect, useEffectEvent, useState } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldValues, Path, PathValue, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
@@ -13,6 +13,8 @@ import { deleteDraft, findEditableDraft, saveDraft, submitDraft } from '../servi
 import type { ScreenRoute } from '../types/navigation';
 import type { Attachment, Draft, DraftKind, SyncRequest } from '../types/sync';
 import { toAttachment } from '../utils/attachments';
+import { appendSharedTexts } from '../utils/shares';
+import { useShareDelivery } from './shares';
 
 interface DraftEditorOptions<Values> {
   recordId: string;
@@ -150,6 +152,20 @@ export function useDraftEditor<Values extends FieldValues>({
       handleUnmount();
     };
   }, [form, content]);
+
+  useShareDelivery({
+    editorRoute,
+    getAttachments: () => store.getState().attachments,
+    appendTexts(fieldName, texts) {
+      const path = fieldName as Path<Values>;
+      const value = appendSharedTexts(form.getValues(path), texts);
+      form.setValue(path, value as PathValue<Values, Path<Values>>);
+    },
+    saveAttachments(attachments) {
+      store.setState({ attachments });
+      return persist();
+    },
+  });
 
   function validateValues(): Promise<Values | undefined> {
     return new Promise(resolve => void form.handleSubmit(resolve, () => resolve(undefined))());

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import { useUserRuntime } from './runtime';
+import { useAppRuntime, useUserRuntime } from './runtime';
 import { findEditableDraft } from '../services/sync/drafts';
 import type { EditorParams } from '../types/screenParams/common';
 
@@ -14,9 +14,13 @@ interface EditorRecord {
 /** Resolves an editor route's params once, when the screen opens. */
 export function useEditorRecord({ recordId }: EditorParams): EditorRecord {
   const { sync } = useUserRuntime();
-  const [editorRecord] = useState(() => ({
-    recordId: recordId ?? randomUUID(),
-    needsRemoteRecord: recordId !== undefined && !findEditableDraft(sync, recordId),
-  }));
+  const { shareInbox } = useAppRuntime();
+  const [editorRecord] = useState(() => {
+    const isNew = recordId === undefined || recordId === shareInbox.store.getState().target?.newRecordId;
+    return {
+      recordId: recordId ?? randomUUID(),
+      needsRemoteRecord: !isNew && !findEditableDraft(sync, recordId),
+    };
+  });
   return editorRecord;
 }

@@ -1,6 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Search from 'lucide-react-native/icons/search';
 
 import { HeaderBar, type HeaderBarProps } from './HeaderBar';
 import { SettingsButton } from './SettingsButton';
@@ -9,6 +11,8 @@ import { useIsTablet } from '../../hooks/layout';
 import { useScope } from '../../hooks/scope';
 import { ScopeSwitcher } from '../scope/ScopeSwitcher';
 import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
+import { useOpenScreen } from '../../hooks/navigation';
 
 /** A tab gets the large title with the scope switcher; any other screen gets a back button. */
 export function ScreenHeader({
@@ -18,8 +22,12 @@ export function ScreenHeader({
 }: Omit<HeaderBarProps, 'onBack'>): ReactElement {
   const navigation = useNavigation();
   const route = useRoute();
-  const { school, role } = useScope();
+  const { t } = useTranslation();
+  const { school, role, isStaff } = useScope();
   const isTablet = useIsTablet();
+  const openScreen = useOpenScreen();
+  // Staff have search among Home's shortcuts, which leaves room for the greeting.
+  const hasSearchButton = role !== 'admin' && !(isStaff && route.name === 'Home');
 
   if (!getTabNames(school.kind, role).some(name => name === route.name)) {
     return (
@@ -29,7 +37,7 @@ export function ScreenHeader({
     );
   }
   return (
-    <View className="w-full max-w-[820px] flex-row items-end gap-3 self-center px-4 pb-3">
+    <View className="w-full max-w-[820px] flex-row items-end gap-2 self-center px-4 pb-3">
       <View className="flex-1 items-start">
         <ScopeSwitcher />
         <AppText role="heading" variant="display" maxFontSizeMultiplier={1.5}>
@@ -37,6 +45,9 @@ export function ScreenHeader({
         </AppText>
       </View>
       {children}
+      {hasSearchButton && (
+        <IconButton icon={Search} variant="surface" label={t('search.title')} onPress={() => openScreen('Search')} />
+      )}
       {!isTablet && <SettingsButton />}
     </View>
   );

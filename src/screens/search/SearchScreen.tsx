@@ -1,0 +1,120 @@
+import { MAX_SEARCH_QUERY_LENGTH } from '@kvist/contract/search';
+import { useNavigation } from '@react-navigation/native';
+import { debounce } from 'es-toolkit/function';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+
+import { listSearchKinds } from './searchKinds';
+import { SearchResultRow } from './SearchResultRow';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { Chip } from '../../components/ui/Chip';
+import { ChipRow } from '../../components/ui/ChipRow';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { QueryList } from '../../components/ui/QueryList';
+import { TextField } from '../../components/ui/TextField';
+import { useUserRuntime } from '../../hooks/runtime';
+import { useScope } from '../../hooks/scope';
+import { useSearchQuery } from '../../hooks/search';
+import type { SearchState } from '../../store/searchStore';
+
+const SEARCH_DELAY_MS = 250;
+const MIN_QUERY_LENGTH = 2;
+
+function SearchResults(search: SearchState): ReactElement {
+  const { t } = useTranslation();
+  const query = useSearchQuery(search);
+  if (query.isPaused && !query.data) {
+    return (
+      <ScrollContent>
+        <EmptyState icon={WifiOff} tone="warning" title={t('states.offline')} message={t('search.offline')} />
+      </ScrollContent>
+    );
+  }
+  return (
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
+      <QueryList
+        query={query}
+        items={query.data}
+        emptyState={{ icon: SearchX, tone: 'secondary', title: t('search.noResults'), message: t('search.noResultsHint') }}
+        renderItem={result => <SearchResultRow result={result} />}
+      />
+    </KeyboardAvoidingView>
+  );
+}
+
+export function SearchScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const scope = useScope();
+  const { searchStore } = useUserRuntime();
+  const search = useStore(searchStore);
+  const [text, setText] = useState(search.query);
+  const kinds = listSearchKinds(scope);
+  // The stored kind can belong to another school or role.
+  const activeKind = kinds.find(kind => kind === search.kind);
+  const scheduleSearch = useMemo(
+    () => debounce((query: string) => searchStore.setState({ query }), SEARCH_DELAY_MS),
+    [searchStore]
+  );
+  useEffect(() => scheduleSearch.cancel, [scheduleSearch]);
+
+  function changeText(newText: string): void {
+    setText(newText);
+    scheduleSearch(newText.trim());
+  }
+
+  return (
+    <View className="w-full max-w-[820px] flex-1 self-center">
+      <View className="gap-3 px-4 py-3">
+        <View className="flex-row items-center gap-3">
+          <IconButton icon={ChevronLeft} variant="surface" label={t('common.back')} onPress={navigation.goBack} />
+          <TextField
+            variant="compact"
+            icon={Search}
+            label={t('search.field')}
+            value={text}
+            maxLength={MAX_SEARCH_QUERY_LENGTH}
+            autoFocus
+            selectTextOnFocus
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="search"
+            clearButtonMode="while-editing"
+            onChangeText={changeText}
+            className="flex-1"
+          />
+        </View>
+        <ChipRow>
+          {[undefined, ...kinds].map(kind => (
+            <Chip
+              key={kind ?? 'all'}
+              label={kind ? t(`search.kinds.${kind}`) : t('common.all')}
+              isSelected={kind === activeKind}
+              onPress={() => searchStore.setState({ kind })}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      {search.query.length >= MIN_QUERY_LENGTH ? (
+        <SearchResults query={search.query} kind={activeKind} />
+      ) : (
+        <ScrollContent>
+          <EmptyState
+            icon={Search}
+            tone="secondary"
+            title={t('search.intro', { schoolName: scope.school.name })}
+            message={t(`search.introHints.${scope.school.kind}`)}
+          />
+        </ScrollContent>
+      )}
+    </View>
+  );
+}

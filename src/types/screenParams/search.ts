@@ -1,0 +1,3 @@
+export type SearchScreenParams = {
+  Search: undefined;
+};

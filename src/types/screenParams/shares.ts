@@ -1,0 +1,3 @@
+export type ShareScreenParams = {
+  ShareChooser: undefined;
+};
