@@ -66,7 +66,7 @@ describe('matching', () => {
   test.each(['', ' ', 'a'.repeat(101)])('rejects the query %j', async query => {
     const response = await fixture.guardian.get('/search', { query });
 
-    expect(response.status).toBe(422);
+    expect(response.status).toBe(400);
   });
 });
 

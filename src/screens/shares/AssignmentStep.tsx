@@ -12,7 +12,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { QueryList } from '../../components/ui/QueryList';
 import { useAssignmentsQuery } from '../../hooks/assignments';
 import { useFormatters } from '../../hooks/format';
-import { getSubjectAppearance } from '../../theme/subjects';
+import { getSubjectStyle } from '../../theme/subjects';
 
 function canSubmit({ status, allowLate, studentStatuses: [ownStatus] }: Assignment): boolean {
   const deadline = { isClosed: status === 'closed', isPastDue: ownStatus.isPastDue, allowLate };
@@ -29,12 +29,12 @@ export function AssignmentStep(): ReactElement {
       query={query}
       items={query.data?.filter(canSubmit)}
       emptyState={{ icon: ClipboardCheck, title: t('shares.noAssignments'), message: t('shares.noAssignmentsHint') }}
-      renderItem={({ id, title, subject, dueAt }) => (
+      renderItem={({ id, title, subject, studentStatuses: [{ dueAt }] }) => (
         <Card>
           <ListRow
             title={title}
             subtitle={compact([subject, formatDayAndTime(dueAt)]).join(' · ')}
-            leading={<IconTile {...getSubjectAppearance(subject)} />}
+            leading={<IconTile {...getSubjectStyle(subject)} />}
             onPress={() => openSubmission(id)}
           />
         </Card>

@@ -19,7 +19,7 @@ export function ThreadStep(): ReactElement {
   const { t } = useTranslation();
   const { formatList } = useFormatters();
   const { openNewRecord, openThread } = useShareTargets();
-  const query = useThreadsQuery('open');
+  const query = useThreadsQuery(undefined);
 
   function describeAudience({ participants, groupName, childName }: Thread): string {
     const teamName = groupName && t('messages.teamAsReader', { groupName });

@@ -84,11 +84,12 @@ export async function up(db: Knex): Promise<void> {
     create function delete_search_document() returns trigger language plpgsql
       as $$ begin delete from search_documents where id = old.id; return null; end $$;
 
-    -- Adjacent text nodes can be parts of one word. Every other node separates words.
+    -- Adjacent text nodes can be parts of one word. The other nodes separate words.
     create function extract_plain_text(rich_text jsonb) returns text language sql immutable
     return (
       select nullif(trim(string_agg(coalesce(node ->> 'text', ' '), '')), '')
-      from jsonb_path_query(rich_text, 'strict $.**.content[*]') node);
+      from jsonb_path_query(rich_text, 'strict $.**') node
+      where node ->> 'type' in ('text', 'paragraph', 'heading', 'hardBreak'));
 
     -- The ICU collation makes case and letter classes independent of the database's locale.
     create function split_search_words(content text) returns text[] language sql immutable

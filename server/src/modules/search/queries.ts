@@ -42,12 +42,12 @@ const RECENT_MATCHES_SQL = `
     where school_id = :schoolId and :candidateFilter
     order by sort_at desc, id desc limit ${RECENT_DOCUMENT_COUNT}
   ) recent
-  where (select lexemes @@ :tsquery::tsquery from search_documents where id = recent.id)`;
+  where (select lexemes @@ :tsquery from search_documents where id = recent.id)`;
 
 // The lexemes imply the school. Without school_id the planner cannot scan the school's history.
 const ALL_MATCHES_SQL = `
   select id, type, sort_at from search_documents
-  where lexemes @@ :tsquery::tsquery and :candidateFilter`;
+  where lexemes @@ :tsquery and :candidateFilter`;
 
 /** Returns undefined when `text` has no letter or digit. No character acts as an operator. */
 export async function parseSearchText(
