@@ -6,6 +6,25 @@ const CAMERA_PERMISSION =
   'Kvist använder kameran när du tar bilder till inlägg, lärloggar och inlämningar.';
 const PHOTOS_PERMISSION = 'Kvist använder bildbiblioteket när du väljer bilder att bifoga.';
 
+const SHARED_MIME_TYPES = [
+  'image/*',
+  'text/plain',
+  'text/csv',
+  'application/pdf',
+  'application/rtf',
+  'application/msword',
+  'application/vnd.ms-excel',
+  'application/vnd.ms-powerpoint',
+  'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  'application/vnd.openxmlformats-officedocument.presentationml.presentation',
+  'application/vnd.oasis.opendocument.text',
+  'application/vnd.oasis.opendocument.spreadsheet',
+  'application/vnd.oasis.opendocument.presentation',
+];
+// Above the attachment limit: iOS hides the app from a larger share without saying why.
+const MAX_SHARED_ITEM_COUNT = 50;
+
 /** Android's default of 6 MB would let the query cache crowd out drafts. */
 function withAsyncStorageSize(config: ExpoConfig): ExpoConfig {
   return withGradleProperties(config, gradleConfig => {
@@ -90,6 +109,27 @@ export default withAsyncStorageSize({
         imageWidth: 120,
         backgroundColor: '#F0F1F5',
         dark: { backgroundColor: '#1A202C' },
+      },
+    ],
+    [
+      'expo-sharing',
+      {
+        ios: {
+          enabled: true,
+          extensionBundleIdentifier: `${APP_ID}.share`,
+          appGroupId: `group.${APP_ID}`,
+          activationRule: {
+            supportsText: true,
+            supportsWebUrlWithMaxCount: MAX_SHARED_ITEM_COUNT,
+            supportsImageWithMaxCount: MAX_SHARED_ITEM_COUNT,
+            supportsFileWithMaxCount: MAX_SHARED_ITEM_COUNT,
+          },
+        },
+        android: {
+          enabled: true,
+          singleShareMimeTypes: SHARED_MIME_TYPES,
+          multipleShareMimeTypes: SHARED_MIME_TYPES,
+        },
       },
     ],
     'expo-font',

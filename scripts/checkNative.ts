@@ -10,11 +10,58 @@ const MAX_BUNDLE_BYTES = 6.5 * 1024 * 1024;
 const TEST_LOGIN_TEXTS = ['kvist-demo', 'sara.lind'];
 const EXPECTED_ANDROID_PERMISSIONS = ['CAMERA', 'INTERNET', 'VIBRATE'];
 const EXPECTED_IOS_PERMISSIONS = ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'];
+const EXPECTED_URL_SCHEME = 'se.kvist.app';
+const EXPECTED_APP_GROUP = 'group.se.kvist.app';
+const EXPECTED_SHARED_MIME_TYPES = [
+  'image/*',
+  'text/plain',
+  'application/pdf',
+  'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+];
 // The Hermes compiler has no Linux build for Arm. There the JavaScript bundle is checked instead.
 const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 
 interface ManifestElement {
   $: Record<string, string>;
+}
+
+interface IntentFilter {
+  action: ManifestElement[];
+  data?: ManifestElement[];
+}
+
+interface IosTarget {
+  entitlements: Record<string, unknown>;
+}
+
+interface IosApp extends IosTarget {
+  infoPlist: { CFBundleURLTypes: { CFBundleURLSchemes: string[] }[] };
+}
+
+function checkAndroidIntentFilters(intentFilters: IntentFilter[]): void {
+  function listDataValues(action: string, attribute: string): string[] {
+    return intentFilters
+      .filter(filter => filter.action[0].$['android:name'] === `android.intent.action.${action}`)
+      .flatMap(filter => filter.data ?? [])
+      .map(({ $ }) => $[`android:${attribute}`]);
+  }
+
+  assert(listDataValues('VIEW', 'scheme').includes(EXPECTED_URL_SCHEME), `Android lacks the URL scheme (${EXPECTED_URL_SCHEME})`);
+  for (const action of ['SEND', 'SEND_MULTIPLE']) {
+    for (const mimeType of EXPECTED_SHARED_MIME_TYPES) {
+      assert(listDataValues(action, 'mimeType').includes(mimeType), `Android's ${action} filter lacks mimeType (${mimeType})`);
+    }
+  }
+}
+
+/** The extension passes files through the app group, and opens the app by its URL scheme. */
+function checkIosShareExtension(app: IosApp, extensions: IosTarget[] = []): void {
+  const urlSchemes = app.infoPlist.CFBundleURLTypes.flatMap(type => type.CFBundleURLSchemes);
+  assert(urlSchemes.includes(EXPECTED_URL_SCHEME), `iOS lacks the URL scheme (${EXPECTED_URL_SCHEME})`);
+  assert.equal(extensions.length, 1, 'iOS lacks the share extension');
+  for (const { entitlements } of [app, ...extensions]) {
+    assert.deepEqual(entitlements['com.apple.security.application-groups'], [EXPECTED_APP_GROUP]);
+  }
 }
 
 async function checkBundle(platform: string): Promise<void> {
@@ -63,7 +110,10 @@ async function checkNativeConfig(): Promise<void> {
   assert.deepEqual(iosPermissions.sort(), EXPECTED_IOS_PERMISSIONS);
   for (const key of iosPermissions) assert.match(ios.infoPlist[key], /^Kvist använder/);
   assert('aps-environment' in ios.entitlements, 'iOS lacks the push entitlement (aps-environment)');
-  console.log('The native config has the expected permissions.');
+
+  checkAndroidIntentFilters(manifest.application[0].activity[0]['intent-filter']);
+  checkIosShareExtension(ios, config.extra.eas?.build.experimental.ios.appExtensions);
+  console.log('The native config has the expected permissions, URL scheme and share targets.');
 }
 
 await checkNativeConfig();

@@ -8,6 +8,7 @@ import { browserImages } from './images';
 import { browserPickers } from './pickers';
 import { browserPrinter } from './printer';
 import { createBrowserPush } from './push';
+import { createBrowserShares } from './shares';
 import { browserSystem } from './system';
 import type { DeviceServices } from '../../src/services/device/deviceServices';
 import type { NetworkService } from '../../src/services/device/network';
@@ -45,6 +46,7 @@ export async function createBrowserServices(): Promise<DeviceServices> {
     printer: browserPrinter,
     push: createBrowserPush(),
     authSession: createBrowserAuthSession(),
+    shares: createBrowserShares(),
     storage: asyncStorage,
     system: browserSystem,
   };

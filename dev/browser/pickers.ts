@@ -2,7 +2,7 @@ import { requestFakePermission } from './permissions';
 import type { PickedFile } from '../../src/services/device/files';
 import type { PickerService } from '../../src/services/device/pickers';
 
-function toPickedFile(file: File): PickedFile {
+export function toPickedFile(file: File): PickedFile {
   return { uri: URL.createObjectURL(file), fileName: file.name, mime: file.type, bytes: file.size };
 }
 

@@ -27,11 +27,11 @@ interface ApiQueryOptions<Data> {
   enabled?: boolean;
   /** False for routes that span schools, such as `/children`. */
   isScoped?: boolean;
+  /** False when only a response fetched for this screen will do. */
+  isCached?: boolean;
 }
 
 interface RecordQueryOptions<Data> extends ApiQueryOptions<Data> {
-  /** False when only a response fetched for this screen will do. */
-  isCached?: boolean;
   /** Milliseconds for which a response counts as fresh, for data that rarely changes. */
   staleTime?: number;
 }
@@ -92,6 +92,7 @@ export function useApiListQuery<Item>({
   schema,
   enabled,
   isScoped,
+  isCached = true,
 }: ApiQueryOptions<Page<Item>>): ListQueryResult<Item> {
   const sendRequest = useSendRequest();
   return useInfiniteQuery({
@@ -102,6 +103,7 @@ export function useApiListQuery<Item>({
     getNextPageParam: page => page.nextCursor,
     select: flattenPages<Item>,
     enabled,
+    ...(!isCached && { persister: undefined, gcTime: 0 }),
   });
 }
 

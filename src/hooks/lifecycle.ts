@@ -2,12 +2,13 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useAppRuntime } from './runtime';
+import { useShareReceiver } from './shares';
 import { lockSharedTablet } from '../services/auth/signOut';
 import { revokeEndedTokens } from '../services/auth/tokenRevocation';
 
 const SHARED_TABLET_LOCK_DELAY_MS = 5 * 60_000;
 
-/** Connects the device's network and foreground state to queries, the sync queue and the lock. */
+/** Connects the device's events to queries, the sync queue, the lock and the share inbox. */
 export function useDeviceLifecycle(): void {
   const runtime = useAppRuntime();
 
@@ -31,4 +32,6 @@ export function useDeviceLifecycle(): void {
       focusManager.setFocused(isForeground);
     });
   }, [runtime]);
+
+  useShareReceiver();
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NotificationListener } from './NotificationListener';
 import { getScreenComponent, SCREEN_NAMES, SCREENS } from './screenRegistry';
+import { ShareListener } from './ShareListener';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 import { getTabNames } from '../config/tabs';
@@ -81,6 +82,7 @@ export function MainNavigator(): ReactElement {
         ))}
       </Stack.Navigator>
       {isReady && <NotificationListener />}
+      {isReady && <ShareListener />}
     </NavigationContainer>
   );
 }

@@ -9,6 +9,7 @@ import { readKeystoreState } from './auth/keystoreEntries';
 import { findSavedSession } from './auth/savedSignIn';
 import { withValueLimit } from './cache/valueLimit';
 import type { DeviceServices } from './device/deviceServices';
+import { createShareInbox, type ShareInbox } from './shares/shareInbox';
 
 /** The state that exists whether or not anyone is signed in. */
 export interface AppRuntime {
@@ -18,6 +19,7 @@ export interface AppRuntime {
   settingsStore: StoreApi<SettingsState>;
   authStore: StoreApi<AuthState>;
   toastStore: StoreApi<ToastState>;
+  shareInbox: ShareInbox;
 }
 
 async function loadAuthStore(services: DeviceServices): Promise<StoreApi<AuthState>> {
@@ -35,9 +37,10 @@ export async function createAppRuntime(
   deviceServices: DeviceServices
 ): Promise<AppRuntime> {
   const services = { ...deviceServices, storage: withValueLimit(deviceServices.storage) };
-  const [settingsStore, authStore] = await Promise.all([
+  const [settingsStore, authStore, shareInbox] = await Promise.all([
     createSettingsStore(services.storage),
     loadAuthStore(services),
+    createShareInbox(services),
   ]);
   const language =
     settingsStore.getState().language ?? selectLanguage(services.system.listLanguageCodes());
@@ -48,5 +51,6 @@ export async function createAppRuntime(
     settingsStore,
     authStore,
     toastStore: createToastStore(),
+    shareInbox,
   };
 }

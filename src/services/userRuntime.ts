@@ -4,6 +4,7 @@ import type { StoreApi } from 'zustand';
 
 import { createCollectionStore } from '../store/collectionStore';
 import { createPreferencesStore, type PreferencesState } from '../store/preferencesStore';
+import { createSearchStore, type SearchState } from '../store/searchStore';
 import { getUserKeyPrefix } from '../store/storageKeys';
 import type { Draft, QueueItem } from '../types/sync';
 import { createApiClient, type ApiClient } from './api/client';
@@ -20,6 +21,7 @@ export interface UserRuntime {
   api: ApiClient;
   cache: UserQueryCache;
   preferencesStore: StoreApi<PreferencesState>;
+  searchStore: StoreApi<SearchState>;
   sync: SyncContext;
   queueRunner: QueueRunner;
   dispose(): void;
@@ -62,7 +64,9 @@ export async function createUserRuntime(app: AppRuntime, session: Session): Prom
     cache.close();
     // A toast's action, such as Undo, would run with this user's token.
     toastStore.setState({ toast: null });
+    app.shareInbox.store.setState({ target: null });
   }
 
-  return { session, api, cache, preferencesStore, sync, queueRunner, dispose };
+  const searchStore = createSearchStore();
+  return { session, api, cache, preferencesStore, searchStore, sync, queueRunner, dispose };
 }

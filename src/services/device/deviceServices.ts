@@ -10,6 +10,7 @@ import { createNetInfoNetwork, type NetworkService } from './network';
 import { expoPickers, type PickerService } from './pickers';
 import { expoPrinter, type PrinterService } from './printer';
 import { expoPush, type PushService } from './push';
+import { expoShares, type ShareService } from './shares';
 import { asyncStorage } from './storage';
 import { expoSystem, type SystemService } from './system';
 import type { KeyValueStorage, SecureStorage } from '../../types/storage';
@@ -27,6 +28,7 @@ export interface DeviceServices {
   printer: PrinterService;
   push: PushService;
   authSession: AuthSessionService;
+  shares: ShareService;
   storage: KeyValueStorage;
   system: SystemService;
 }
@@ -45,6 +47,7 @@ export function createExpoDeviceServices(apiUrl: string): DeviceServices {
     printer: expoPrinter,
     push: expoPush,
     authSession: expoAuthSession,
+    shares: expoShares,
     storage: asyncStorage,
     system: expoSystem,
   };

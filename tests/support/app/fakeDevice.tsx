@@ -8,6 +8,7 @@ import { createStore } from 'zustand';
 import { createFakeAuthSession } from './fakeAuthSession';
 import { createFakeDocuments } from './fakeDocuments';
 import { createFakePush } from './fakePush';
+import { createFakeShareService } from '../../../dev/fakes/shareService';
 import { createImage } from '../factories/media';
 
 export function createFakeStorage() {
@@ -100,6 +101,7 @@ export function createFakeDevice() {
     },
     push: createFakePush(),
     authSession: createFakeAuthSession(),
+    shares: createFakeShareService(),
     storage: createFakeStorage(),
     system: {
       listLanguageCodes: () => ['en'],

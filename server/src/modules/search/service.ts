@@ -8,7 +8,7 @@ import { narrowContext } from '../../access/scope';
 import { canSearchPeople, listSearchSources } from '../../access/search';
 import type { Principal, RequestContext } from '../../context';
 import { toPage, toSinglePage } from '../../db/pagination';
-import { recordLogRead } from '../learningLog/auditedReads';
+import { recordReadEvent } from '../audit/events';
 import { listGroupMembers } from '../people/queries';
 
 const MAX_LEADING_PEOPLE_COUNT = 5;
@@ -59,7 +59,7 @@ async function searchRecords(
     ...toSearchResult(document, sourceByType[document.type].kind, stems),
     ...findResultScope(principal, document),
   }));
-  if (items.some(item => item.kind === 'log')) await recordLogRead(context, principal.schoolId);
+  if (items.some(item => item.kind === 'log')) { await recordReadEvent(context, 'log.read', principal.schoolId); }
   return { ...page, items };
 }
 
