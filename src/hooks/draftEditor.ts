@@ -1,7 +1,7 @@
 import type { Media } from '@kvist/contract/media';
 import { isEqual } from 'es-toolkit/predicate';
 import { use, useEffect, useEffectEvent, useState } from 'react';
-import type { FieldValues, Path, PathValue, UseFormReturn } from 'react-hook-form';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
@@ -157,9 +157,9 @@ export function useDraftEditor<Values extends FieldValues>({
     editorRoute,
     getAttachments: () => store.getState().attachments,
     appendTexts(fieldName, texts) {
-      const path = fieldName as Path<Values>;
-      const value = appendSharedTexts(form.getValues(path), texts);
-      form.setValue(path, value as PathValue<Values, Path<Values>>);
+      const values = form.getValues();
+      // Not setValue: until the form has mounted, getValues returns the default values.
+      form.reset({ ...values, [fieldName]: appendSharedTexts(values[fieldName], texts) });
     },
     saveAttachments(attachments) {
       store.setState({ attachments });

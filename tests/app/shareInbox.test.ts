@@ -48,11 +48,12 @@ test('keeps a file that was shared while signed out through a restart', async ()
 
 test('reopens the draft, and not the chooser, after a restart', async () => {
   const device = await renderSignedInApp(fixture.guardian);
-  await sharePdf(device);
+  await shareItems(device, { files: [SHARED_PDF], texts: ['Vecka 3'] });
   await chooseLog();
 
   restartApp(device);
   await submitSignInForm(fixture.guardian);
+  await screen.findByDisplayValue('Vecka 3');
   await pressControl('Publish');
 
   expect(await listPublishedFileNames()).toEqual(['Schema.pdf']);

@@ -10,6 +10,7 @@ import { HOMEWORK_PERMISSIONS, homeworkAccess } from './homework';
 import { LEARNING_LOG_PERMISSIONS, logEntryAccess } from './learningLog';
 import { broadcastAccess, MESSAGE_PERMISSIONS, messageAccess } from './messages';
 import { PERMISSIONS, type PermissionTable } from './permissions';
+import { PLAN_PERMISSIONS, planAccess } from './plans';
 import type { RecordAccess } from './recordAccess';
 import { WEEKLY_LETTER_PERMISSIONS, weeklyLetterAccess } from './weeklyLetters';
 import { buildSql, joinFilters } from '../db/query';
@@ -28,6 +29,7 @@ export interface SearchSource {
 const SEARCH_SOURCES: SearchSource[] = [
   { kind: 'blog', access: blogPostAccess, roles: BLOG_PERMISSIONS.read },
   { kind: 'log', access: logEntryAccess, roles: LEARNING_LOG_PERMISSIONS.use },
+  { kind: 'plan', access: planAccess, roles: PLAN_PERMISSIONS.read },
   { kind: 'assignment', access: assignmentAccess, roles: ASSIGNMENT_PERMISSIONS.read },
   { kind: 'homework', access: homeworkAccess, roles: HOMEWORK_PERMISSIONS.read },
   { kind: 'weeklyLetter', access: weeklyLetterAccess, roles: WEEKLY_LETTER_PERMISSIONS.read },

@@ -20,6 +20,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { QueryList } from '../../components/ui/QueryList';
 import { TextField } from '../../components/ui/TextField';
+import { useIsOnline } from '../../hooks/network';
 import { useUserRuntime } from '../../hooks/runtime';
 import { useScope } from '../../hooks/scope';
 import { useSearchQuery } from '../../hooks/search';
@@ -31,7 +32,8 @@ const MIN_QUERY_LENGTH = 2;
 function SearchResults(search: SearchState): ReactElement {
   const { t } = useTranslation();
   const query = useSearchQuery(search);
-  if (query.isPaused && !query.data) {
+  const isOnline = useIsOnline();
+  if (!isOnline && !query.data) {
     return (
       <ScrollContent>
         <EmptyState icon={WifiOff} tone="warning" title={t('states.offline')} message={t('search.offline')} />

@@ -13,7 +13,7 @@ function getResultRoute({ id, kind, threadId, childId, role }: SearchResult): Sc
     case 'log':
       return { name: 'LogEntry', params };
     case 'plan':
-      return { name: 'Plans', params };
+      return { name: 'Planning', params };
     case 'assignment':
       return { name: 'Assignments', params };
     case 'homework':

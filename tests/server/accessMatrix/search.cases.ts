@@ -4,6 +4,7 @@ import { insertBlogPost } from '../../support/factories/blog';
 import { insertHomework } from '../../support/factories/homework';
 import { insertLogEntry } from '../../support/factories/learningLog';
 import { insertBroadcast, insertMessage, insertThread } from '../../support/factories/messages';
+import { insertPlan } from '../../support/factories/plans';
 import { insertWeeklyLetter } from '../../support/factories/weeklyLetters';
 
 const TEXT = 'Igelkott';
@@ -31,6 +32,8 @@ export const CASES = [
   createCase(['student'], ({ student }) => insertLogEntry(student, student, DRAFT)),
   createCase(GROUP_ADULTS, fixture => insertWeeklyLetter(fixture, TITLED)),
   createCase(GROUP_STAFF, fixture => insertWeeklyLetter(fixture, { ...TITLED, publishAt: '2100-01-01T00:00:00Z' })),
+  createCase(GROUP_ADULTS, fixture => insertPlan(fixture, { ...TITLED, status: 'published' })),
+  createCase(GROUP_STAFF, fixture => insertPlan(fixture, DRAFT)),
   createCase(CLASS_READERS, fixture => insertAssignment(fixture, TITLED)),
   createCase(['schoolTeacher'], fixture => insertAssignment(fixture, DRAFT)),
   createCase(CLASS_READERS, fixture => insertHomework(fixture, TITLED)),

@@ -13,6 +13,10 @@ const DOCUMENT_QUERIES = {
     select id, 'log', school_id, array[owner_user_id], sort_at, title, true,
       concat_ws(' ', extract_plain_text(body), per_child_note, child_quote), staff_note
     from changed_rows`,
+  plans: `
+    select id, 'plan', school_id, array[group_id], coalesce(published_at, created_at), title, true,
+      extract_plain_text(body), ''
+    from changed_rows`,
   assignments: `
     select id, 'assignment', school_id, array[group_id], coalesce(published_at, created_at), title,
       true, concat_ws(' · ', nullif(subject, ''), extract_plain_text(instructions)), ''
