@@ -46,10 +46,16 @@ function checkAndroidIntentFilters(intentFilters: IntentFilter[]): void {
       .map(({ $ }) => $[`android:${attribute}`]);
   }
 
-  assert(listDataValues('VIEW', 'scheme').includes(EXPECTED_URL_SCHEME), `Android lacks the URL scheme (${EXPECTED_URL_SCHEME})`);
+  assert(
+    listDataValues('VIEW', 'scheme').includes(EXPECTED_URL_SCHEME),
+    `Android lacks the URL scheme (${EXPECTED_URL_SCHEME})`
+  );
   for (const action of ['SEND', 'SEND_MULTIPLE']) {
     for (const mimeType of EXPECTED_SHARED_MIME_TYPES) {
-      assert(listDataValues(action, 'mimeType').includes(mimeType), `Android's ${action} filter lacks mimeType (${mimeType})`);
+      assert(
+        listDataValues(action, 'mimeType').includes(mimeType),
+        `Android's ${action} filter lacks mimeType (${mimeType})`
+      );
     }
   }
 }
@@ -57,7 +63,10 @@ function checkAndroidIntentFilters(intentFilters: IntentFilter[]): void {
 /** The extension passes files through the app group, and opens the app by its URL scheme. */
 function checkIosShareExtension(app: IosApp, extensions: IosTarget[] = []): void {
   const urlSchemes = app.infoPlist.CFBundleURLTypes.flatMap(type => type.CFBundleURLSchemes);
-  assert(urlSchemes.includes(EXPECTED_URL_SCHEME), `iOS lacks the URL scheme (${EXPECTED_URL_SCHEME})`);
+  assert(
+    urlSchemes.includes(EXPECTED_URL_SCHEME),
+    `iOS lacks the URL scheme (${EXPECTED_URL_SCHEME})`
+  );
   assert.equal(extensions.length, 1, 'iOS lacks the share extension');
   for (const { entitlements } of [app, ...extensions]) {
     assert.deepEqual(entitlements['com.apple.security.application-groups'], [EXPECTED_APP_GROUP]);

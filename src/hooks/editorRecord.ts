@@ -16,7 +16,8 @@ export function useEditorRecord({ recordId }: EditorParams): EditorRecord {
   const { sync } = useUserRuntime();
   const { shareInbox } = useAppRuntime();
   const [editorRecord] = useState(() => {
-    const isNew = recordId === undefined || recordId === shareInbox.store.getState().target?.newRecordId;
+    const isNew =
+      recordId === undefined || recordId === shareInbox.store.getState().target?.newRecordId;
     return {
       recordId: recordId ?? randomUUID(),
       needsRemoteRecord: !isNew && !findEditableDraft(sync, recordId),

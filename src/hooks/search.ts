@@ -6,5 +6,11 @@ import type { SearchState } from '../store/searchStore';
 
 export function useSearchQuery(search: SearchState): ListQueryResult<SearchResult> {
   const isOnline = useIsOnline();
-  return useApiListQuery({ enabled: isOnline, path: '/search', params: search, schema: searchResultPageSchema, isCached: false });
+  return useApiListQuery({
+    enabled: isOnline,
+    path: '/search',
+    params: search,
+    schema: searchResultPageSchema,
+    isCached: false,
+  });
 }

@@ -57,7 +57,9 @@ export function useShareDelivery(recipient: ShareRecipient): void {
   const { showError } = useFeedback();
 
   async function moveItems({ textFieldName }: ShareTarget): Promise<void> {
-    const items = sortBySequence(shareInbox.items.listItems().filter(item => item.userId === userId));
+    const items = sortBySequence(
+      shareInbox.items.listItems().filter(item => item.userId === userId)
+    );
     const texts = compact(items.map(item => item.text));
     const attachments = uniqBy(
       [...recipient.getAttachments(), ...compact(items.map(item => item.attachment))],
@@ -67,7 +69,9 @@ export function useShareDelivery(recipient: ShareRecipient): void {
 
     if (texts.length > 0) recipient.appendTexts(textFieldName, texts);
     await recipient.saveAttachments(attachments.slice(0, MAX_ATTACHMENT_COUNT));
-    const movedItems = items.filter(({ attachment }) => !attachment || !excessAttachments.includes(attachment));
+    const movedItems = items.filter(
+      ({ attachment }) => !attachment || !excessAttachments.includes(attachment)
+    );
     await Promise.all(movedItems.map(item => shareInbox.items.removeItem(item.id)));
     if (excessAttachments.length > 0) {
       throw new AppError('shared_files_remain', `Exceeds ${MAX_ATTACHMENT_COUNT} attachments`);

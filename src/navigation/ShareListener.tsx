@@ -16,7 +16,8 @@ export function ShareListener(): null {
   const navigation = useNavigation();
 
   const openChooser = useEffectEvent(() => {
-    if (hasItems || isImporting) navigation.dispatch(CommonActions.navigate('ShareChooser', {}, { pop: true }));
+    if (hasItems || isImporting)
+      navigation.dispatch(CommonActions.navigate('ShareChooser', {}, { pop: true }));
   });
   useEffect(() => {
     if (isForeground) openChooser();

@@ -28,7 +28,10 @@ export function isSupportedSharedFile(fileName: string, mime: string): boolean {
 function toBlocks(text: string): RichTextBlock[] {
   if (!isAllowedLink(text)) return createRichText(text).content;
   return [
-    { type: 'paragraph', content: [{ type: 'text', text, marks: [{ type: 'link', attrs: { href: text } }] }] },
+    {
+      type: 'paragraph',
+      content: [{ type: 'text', text, marks: [{ type: 'link', attrs: { href: text } }] }],
+    },
   ];
 }
 

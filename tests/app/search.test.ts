@@ -13,7 +13,9 @@ async function searchFor(text) {
 
 test('opens the thread of a message that is found', async () => {
   const fixture = await createFixture();
-  await insertMessage(fixture.guardian, await insertThread(fixture), { body: 'Vantarna är borta.' });
+  await insertMessage(fixture.guardian, await insertThread(fixture), {
+    body: 'Vantarna är borta.',
+  });
   await renderSignedInApp(fixture.guardian);
 
   await searchFor('vante');

@@ -4,7 +4,14 @@ import { act, screen } from '@testing-library/react-native';
 import { createFixture } from '../support/app/appServer';
 import { createFakeDevice } from '../support/app/fakeDevice';
 import { startChildMode, waitForLogEntries } from '../support/app/logActions';
-import { pressControl, renderApp, renderSignedInApp, restartApp, signIn, submitSignInForm } from '../support/app/renderApp';
+import {
+  pressControl,
+  renderApp,
+  renderSignedInApp,
+  restartApp,
+  signIn,
+  submitSignInForm,
+} from '../support/app/renderApp';
 import { SHARED_PDF, shareItems, sharePdf } from '../support/app/shareActions';
 
 let fixture;
@@ -72,7 +79,11 @@ test('sends what was shared offline when the connection returns', async () => {
 });
 
 test.each([
-  ['Stor.pdf', { ...SHARED_PDF, content: Buffer.alloc(MAX_ATTACHMENT_BYTES + 1) }, 'The file is larger than 25 MB.'],
+  [
+    'Stor.pdf',
+    { ...SHARED_PDF, content: Buffer.alloc(MAX_ATTACHMENT_BYTES + 1) },
+    'The file is larger than 25 MB.',
+  ],
   ['Film.mp4', { mime: 'video/mp4' }, 'This kind of file cannot be attached.'],
 ])('names %s as refused and keeps the other file', async (fileName, file, reason) => {
   const device = await renderSignedInApp(fixture.guardian);

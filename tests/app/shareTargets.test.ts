@@ -28,7 +28,10 @@ test('puts photos and a link in a new post', async () => {
   const device = await renderSignedInApp(teacher);
   const href = 'https://example.se/igelkott';
 
-  await shareItems(device, { files: [{ fileName: 'a.jpg' }, { fileName: 'b.jpg' }], texts: [href] });
+  await shareItems(device, {
+    files: [{ fileName: 'a.jpg' }, { fileName: 'b.jpg' }],
+    texts: [href],
+  });
   await pressControl(/Blog post/);
   await screen.findByDisplayValue(href);
   await pressControl('Publish');
@@ -44,7 +47,9 @@ test('puts photos and a link in a new post', async () => {
 });
 
 test('writes to the log of the sibling whom a guardian chooses', async () => {
-  const { guardian, otherChild } = await createFixture({ guardian: { guardianOf: ['child', 'otherChild'] } });
+  const { guardian, otherChild } = await createFixture({
+    guardian: { guardianOf: ['child', 'otherChild'] },
+  });
   const device = await renderSignedInApp(guardian);
 
   await sharePdf(device);
@@ -52,7 +57,9 @@ test('writes to the log of the sibling whom a guardian chooses', async () => {
   await pressControl(/Nora Ek/);
   await pressControl('Publish');
 
-  expect(await waitForLogEntries(guardian, otherChild, 1)).toMatchObject([{ media: [{ fileName: 'Schema.pdf' }] }]);
+  expect(await waitForLogEntries(guardian, otherChild, 1)).toMatchObject([
+    { media: [{ fileName: 'Schema.pdf' }] },
+  ]);
 });
 
 test('adds to the text that is already typed in an open thread', async () => {
@@ -99,7 +106,9 @@ describe('a submission', () => {
 
   beforeEach(async () => {
     const fixture = await createFixture();
-    await insertDraftSubmission(fixture.student, await insertAssignment(fixture), { text: 'Solen värmer.' });
+    await insertDraftSubmission(fixture.student, await insertAssignment(fixture), {
+      text: 'Solen värmer.',
+    });
     device = await renderSignedInApp(fixture.student);
   });
 

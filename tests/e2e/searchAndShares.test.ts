@@ -6,7 +6,9 @@ import { fillField, getControl, signIn, tapControl } from '../../dev/automation/
 import { shareItems } from '../../dev/automation/shares';
 import { test } from '../support/e2e/test';
 
-test('finds a log entry that was made from a shared PDF and text', async ({ page }, { project }) => {
+test('finds a log entry that was made from a shared PDF and text', async ({ page }, {
+  project,
+}) => {
   const text = `Simhopp ${project.name}`;
   const buffer = await readFile('dev/documents/welcome.pdf');
   await signIn(page, 'henrik.sjogren');

@@ -76,7 +76,10 @@ describe('snippets', () => {
 
     const [result] = await listSearchResults(fixture.guardian, 'löv');
 
-    expect(result).toMatchObject({ snippet: '<b>Löv</b> & kottar', snippetMatches: [{ start: 3, end: 6 }] });
+    expect(result).toMatchObject({
+      snippet: '<b>Löv</b> & kottar',
+      snippetMatches: [{ start: 3, end: 6 }],
+    });
   });
 
   test('cuts a long text between words around the match', async () => {
@@ -107,7 +110,9 @@ describe('changes', () => {
   });
 
   test('omits a withdrawn message', async () => {
-    const message = await insertMessage(fixture.guardian, await insertThread(fixture), { body: 'Igelkott' });
+    const message = await insertMessage(fixture.guardian, await insertThread(fixture), {
+      body: 'Igelkott',
+    });
 
     await getBody(fixture.guardian.delete(`/messages/${message.id}`));
 
@@ -125,7 +130,10 @@ describe('changes', () => {
 
 describe('staff notes', () => {
   beforeEach(async () => {
-    await insertLogEntry(fixture.teacher, fixture.child, { title: 'Balans', staffNote: 'Balansen oroar.' });
+    await insertLogEntry(fixture.teacher, fixture.child, {
+      title: 'Balans',
+      staffNote: 'Balansen oroar.',
+    });
   });
 
   test('marks a snippet that comes from the note', async () => {
@@ -147,7 +155,9 @@ describe('staff notes', () => {
   test('audits a result from a log as a read', async () => {
     await listSearchResults(fixture.colleague, 'oroar');
 
-    const events = await server.db('auditEvents').where({ actorUserId: fixture.colleague.id, action: 'log.read' });
+    const events = await server
+      .db('auditEvents')
+      .where({ actorUserId: fixture.colleague.id, action: 'log.read' });
     expect(events).toHaveLength(1);
   });
 });
@@ -185,7 +195,9 @@ describe('results', () => {
     await insertPostWithText('Matsäck');
     const letter = await insertWeeklyLetter(fixture, { reminders: ['Matsäck'] });
 
-    expect(await listSearchIds(fixture.guardian, 'matsäck', { kind: 'weeklyLetter' })).toEqual([letter.id]);
+    expect(await listSearchIds(fixture.guardian, 'matsäck', { kind: 'weeklyLetter' })).toEqual([
+      letter.id,
+    ]);
   });
 
   test('pages through every match, newest first', async () => {
@@ -195,7 +207,9 @@ describe('results', () => {
     }
 
     const firstPage = await getBody(fixture.guardian.get('/search', { query: 'torn', limit: 2 }));
-    const laterIds = await listSearchIds(fixture.guardian, 'torn', { cursor: firstPage.nextCursor });
+    const laterIds = await listSearchIds(fixture.guardian, 'torn', {
+      cursor: firstPage.nextCursor,
+    });
 
     expect([...firstPage.items.map(({ id }) => id), ...laterIds]).toEqual(entryIds);
   });

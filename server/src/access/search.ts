@@ -57,19 +57,28 @@ export function buildCandidateFilter(
   sources: SearchSource[]
 ): Knex.Raw {
   const { role, groupIds, childIds, membershipPeriods } = principal;
-  const scopeIds = uniq([...groupIds, ...childIds, ...membershipPeriods.map(({ groupId }) => groupId)]);
+  const scopeIds = uniq([
+    ...groupIds,
+    ...childIds,
+    ...membershipPeriods.map(({ groupId }) => groupId),
+  ]);
   return joinFilters(db, [
     buildSql(db, 'scope_ids && :scopeIds and type = any(:types)', {
       scopeIds,
       types: sources.map(source => source.access.type),
     }),
     !isStaffRole(role) &&
-      buildSql(db, `type not in ('message', 'broadcastCopy') or scope_ids && :childIds`, { childIds }),
+      buildSql(db, `type not in ('message', 'broadcastCopy') or scope_ids && :childIds`, {
+        childIds,
+      }),
   ]);
 }
 
 /** Applies the read filter of its type to the record of the row that is aliased as `document`. */
-export function buildDocumentReadFilter(context: RequestContext, sources: SearchSource[]): Knex.Raw {
+export function buildDocumentReadFilter(
+  context: RequestContext,
+  sources: SearchSource[]
+): Knex.Raw {
   const branches = sources.map(({ access }) =>
     buildSql(
       context.db,

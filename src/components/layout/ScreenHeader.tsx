@@ -46,7 +46,12 @@ export function ScreenHeader({
       </View>
       {children}
       {hasSearchButton && (
-        <IconButton icon={Search} variant="surface" label={t('search.title')} onPress={() => openScreen('Search')} />
+        <IconButton
+          icon={Search}
+          variant="surface"
+          label={t('search.title')}
+          onPress={() => openScreen('Search')}
+        />
       )}
       {!isTablet && <SettingsButton />}
     </View>

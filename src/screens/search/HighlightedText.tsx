@@ -15,7 +15,9 @@ export function HighlightedText({ text, ranges }: HighlightedTextProps): ReactEl
       {ranges.map(({ start, end }, index) => (
         <Fragment key={start}>
           {text.slice(ranges[index - 1]?.end, start)}
-          <Text className="bg-primary-tint font-inter-semibold text-primary">{text.slice(start, end)}</Text>
+          <Text className="bg-primary-tint font-inter-semibold text-primary">
+            {text.slice(start, end)}
+          </Text>
         </Fragment>
       ))}
       {text.slice(ranges.at(-1)?.end)}

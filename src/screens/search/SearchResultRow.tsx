@@ -45,7 +45,9 @@ export function SearchResultRow({ result }: { result: SearchResult }): ReactElem
           <AppText variant="strong">
             <HighlightedText text={title || kindLabel} ranges={result.titleMatches} />
           </AppText>
-          <AppText variant="caption" color="muted">{details.join(' · ')}</AppText>
+          <AppText variant="caption" color="muted">
+            {details.join(' · ')}
+          </AppText>
           {snippet !== '' && (
             <AppText variant="small" numberOfLines={3} className="pt-0.5">
               <HighlightedText text={snippet} ranges={result.snippetMatches} />

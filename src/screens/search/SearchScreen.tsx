@@ -36,7 +36,12 @@ function SearchResults(search: SearchState): ReactElement {
   if (!isOnline && !query.data) {
     return (
       <ScrollContent>
-        <EmptyState icon={WifiOff} tone="warning" title={t('states.offline')} message={t('search.offline')} />
+        <EmptyState
+          icon={WifiOff}
+          tone="warning"
+          title={t('states.offline')}
+          message={t('search.offline')}
+        />
       </ScrollContent>
     );
   }
@@ -45,7 +50,12 @@ function SearchResults(search: SearchState): ReactElement {
       <QueryList
         query={query}
         items={query.data}
-        emptyState={{ icon: SearchX, tone: 'secondary', title: t('search.noResults'), message: t('search.noResultsHint') }}
+        emptyState={{
+          icon: SearchX,
+          tone: 'secondary',
+          title: t('search.noResults'),
+          message: t('search.noResultsHint'),
+        }}
         renderItem={result => <SearchResultRow result={result} />}
       />
     </KeyboardAvoidingView>
@@ -77,7 +87,12 @@ export function SearchScreen(): ReactElement {
     <View className="w-full max-w-[820px] flex-1 self-center">
       <View className="gap-3 px-4 py-3">
         <View className="flex-row items-center gap-3">
-          <IconButton icon={ChevronLeft} variant="surface" label={t('common.back')} onPress={navigation.goBack} />
+          <IconButton
+            icon={ChevronLeft}
+            variant="surface"
+            label={t('common.back')}
+            onPress={navigation.goBack}
+          />
           <TextField
             variant="compact"
             icon={Search}

@@ -12,7 +12,10 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import type { Scope } from '../../hooks/scope';
 import type { Tone } from '../../theme/tokens';
 
-export const KIND_APPEARANCES: Record<Exclude<SearchKind, 'person'>, { icon: LucideIcon; tone: Tone }> = {
+export const KIND_APPEARANCES: Record<
+  Exclude<SearchKind, 'person'>,
+  { icon: LucideIcon; tone: Tone }
+> = {
   blog: { icon: Images, tone: 'primary' },
   log: { icon: Sprout, tone: 'success' },
   plan: { icon: ClipboardList, tone: 'accent' },
@@ -24,7 +27,8 @@ export const KIND_APPEARANCES: Record<Exclude<SearchKind, 'person'>, { icon: Luc
 };
 
 export function listSearchKinds({ school, isStaff }: Scope): SearchKind[] {
-  const schoolKinds: SearchKind[] = school.kind === 'preschool' ? ['blog'] : ['assignment', 'homework'];
+  const schoolKinds: SearchKind[] =
+    school.kind === 'preschool' ? ['blog'] : ['assignment', 'homework'];
   const staffKinds: SearchKind[] = isStaff ? ['broadcast', 'person'] : [];
   return [...schoolKinds, 'log', 'plan', 'weeklyLetter', 'message', ...staffKinds];
 }

@@ -31,7 +31,10 @@ function getResultRoute({ id, kind, threadId, childId, role }: SearchResult): Sc
   }
 }
 
-function findStaffGroupId({ group, groups }: Scope, { groupId, childId }: SearchResult): string | undefined {
+function findStaffGroupId(
+  { group, groups }: Scope,
+  { groupId, childId }: SearchResult
+): string | undefined {
   return [group, ...groups].find(
     candidate => candidate?.id === groupId || candidate?.children?.some(({ id }) => id === childId)
   )?.id;
@@ -45,7 +48,8 @@ export function useOpenSearchResult(): (result: SearchResult) => void {
   return result => {
     const groupId = scope.isStaff && findStaffGroupId(scope, result);
     if (groupId) preferencesStore.setState({ groupId });
-    if (scope.role === 'parent' && result.childId) preferencesStore.setState({ childId: result.childId });
+    if (scope.role === 'parent' && result.childId)
+      preferencesStore.setState({ childId: result.childId });
     const { name, params } = getResultRoute(result);
     openScreen(name, params);
   };

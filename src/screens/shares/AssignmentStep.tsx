@@ -28,7 +28,11 @@ export function AssignmentStep(): ReactElement {
     <QueryList
       query={query}
       items={query.data?.filter(canSubmit)}
-      emptyState={{ icon: ClipboardCheck, title: t('shares.noAssignments'), message: t('shares.noAssignmentsHint') }}
+      emptyState={{
+        icon: ClipboardCheck,
+        title: t('shares.noAssignments'),
+        message: t('shares.noAssignmentsHint'),
+      }}
       renderItem={({ id, title, subject, studentStatuses: [{ dueAt }] }) => (
         <Card>
           <ListRow

@@ -14,7 +14,12 @@ export function ChildStep(): ReactElement {
     <ScrollContent>
       <RowGroup>
         {children.map(({ id, displayName }) => (
-          <ListRow key={id} title={displayName} leading={<Avatar name={displayName} size="small" />} onPress={() => openLogEntry(id)} />
+          <ListRow
+            key={id}
+            title={displayName}
+            leading={<Avatar name={displayName} size="small" />}
+            onPress={() => openLogEntry(id)}
+          />
         ))}
       </RowGroup>
     </ScrollContent>

@@ -87,13 +87,21 @@ export function ShareChooserScreen(): ReactElement {
             {t('shares.title')}
           </AppText>
         </View>
-        <IconButton icon={X} variant="surface" label={t('common.close')} isDisabled={isImporting} onPress={discardItems} />
+        <IconButton
+          icon={X}
+          variant="surface"
+          label={t('common.close')}
+          isDisabled={isImporting}
+          onPress={discardItems}
+        />
       </View>
       <ScrollContent>
         <SharedItemsPreview items={items} />
         {isImporting && <Notice tone="primary" icon={Hourglass} message={t('shares.importing')} />}
         {!isImporting && hasContent && <TargetList onOpenStep={setStep} />}
-        {!isImporting && !hasContent && <AppText color="muted">{t('shares.supportedTypes')}</AppText>}
+        {!isImporting && !hasContent && (
+          <AppText color="muted">{t('shares.supportedTypes')}</AppText>
+        )}
       </ScrollContent>
     </View>
   );

@@ -28,7 +28,12 @@ export function SharedItemsPreview({ items }: { items: SharedItem[] }): ReactEle
   return (
     <>
       {photos.length > 0 && (
-        <View accessible role="img" aria-label={t('shares.photoCount', { count: photos.length })} className="flex-row flex-wrap gap-2">
+        <View
+          accessible
+          role="img"
+          aria-label={t('shares.photoCount', { count: photos.length })}
+          className="flex-row flex-wrap gap-2"
+        >
           {photos.map(photo => (
             <Photo key={photo.id} photo={photo} className="h-20 w-20 rounded-control" />
           ))}

@@ -17,7 +17,11 @@ import { useScope } from '../../hooks/scope';
 
 export type ChooserStep = 'child' | 'assignment' | 'thread';
 
-export function TargetList({ onOpenStep }: { onOpenStep: (step: ChooserStep) => void }): ReactElement {
+export function TargetList({
+  onOpenStep,
+}: {
+  onOpenStep: (step: ChooserStep) => void;
+}): ReactElement {
   const { t } = useTranslation();
   const { role, user, group } = useScope();
   const { openNewRecord, openLogEntry } = useShareTargets();

@@ -23,7 +23,9 @@ export function ThreadStep(): ReactElement {
 
   function describeAudience({ participants, groupName, childName }: Thread): string {
     const teamName = groupName && t('messages.teamAsReader', { groupName });
-    const readers = formatList(compact([...participants.map(person => person.displayName), teamName]));
+    const readers = formatList(
+      compact([...participants.map(person => person.displayName), teamName])
+    );
     return t('messages.audience', { name: getFirstName(childName), readers });
   }
 
@@ -35,7 +37,11 @@ export function ThreadStep(): ReactElement {
         items={query.data?.filter(thread => thread.canReply)}
         header={
           <Card className="mb-3">
-            <ListRow title={t('messages.newMessage')} leading={<IconTile icon={Plus} />} onPress={() => openNewRecord('ThreadEditor')} />
+            <ListRow
+              title={t('messages.newMessage')}
+              leading={<IconTile icon={Plus} />}
+              onPress={() => openNewRecord('ThreadEditor')}
+            />
           </Card>
         }
         renderItem={thread => (

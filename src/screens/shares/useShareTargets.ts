@@ -24,9 +24,16 @@ export function useShareTargets(): ShareTargets {
   const openScreen = useOpenScreen();
   const setTarget = (target: ShareTarget): void => shareInbox.store.setState({ target });
 
-  function openNewRecord(name: 'BlogPostEditor' | 'ThreadEditor' | 'LogEntryEditor', params: object = {}): void {
+  function openNewRecord(
+    name: 'BlogPostEditor' | 'ThreadEditor' | 'LogEntryEditor',
+    params: object = {}
+  ): void {
     const recordId = randomUUID();
-    setTarget({ editorRoute: { name, params: { recordId } }, textFieldName: 'body', newRecordId: recordId });
+    setTarget({
+      editorRoute: { name, params: { recordId } },
+      textFieldName: 'body',
+      newRecordId: recordId,
+    });
     navigation.dispatch(StackActions.replace(name, { ...params, recordId }));
   }
 
@@ -41,7 +48,9 @@ export function useShareTargets(): ShareTargets {
       const editorRoute = { name: 'SubmissionEditor', params: { recordId } } as const;
       setTarget({ editorRoute, textFieldName: 'text' });
       // Two editors of one draft would overwrite each other, so an open one is reused.
-      const openIndex = routes.findIndex(({ name, params }) => isEqual({ name, params }, editorRoute));
+      const openIndex = routes.findIndex(({ name, params }) =>
+        isEqual({ name, params }, editorRoute)
+      );
       navigation.dispatch(
         openIndex === -1
           ? StackActions.replace(editorRoute.name, editorRoute.params)
@@ -49,7 +58,10 @@ export function useShareTargets(): ShareTargets {
       );
     },
     openThread(selectedId) {
-      setTarget({ editorRoute: { name: 'Messages', params: { selectedId } }, textFieldName: 'body' });
+      setTarget({
+        editorRoute: { name: 'Messages', params: { selectedId } },
+        textFieldName: 'body',
+      });
       openScreen('Messages', { selectedId });
     },
   };

@@ -25,7 +25,13 @@ function isFile({ shareType, contentUri }: Payload): boolean {
   return Boolean(contentUri) || (shareType !== 'text' && shareType !== 'url');
 }
 
-function toPickedFile({ value, mimeType, contentUri, contentSize, originalName }: Payload): PickedFile {
+function toPickedFile({
+  value,
+  mimeType,
+  contentUri,
+  contentSize,
+  originalName,
+}: Payload): PickedFile {
   return {
     // File normalizes Android's `file:/path` to `file:///path`.
     uri: new File(contentUri ?? value).uri,

@@ -51,12 +51,22 @@ async function importSharedFile(
 
 export async function createShareInbox(services: DeviceServices): Promise<ShareInbox> {
   const items = await createCollectionStore<SharedItem>(services.storage, STORAGE_KEY_PREFIX);
-  const store = createStore<ShareInboxState>(() => ({ arrivalCount: 0, isImporting: false, target: null }));
+  const store = createStore<ShareInboxState>(() => ({
+    arrivalCount: 0,
+    isImporting: false,
+    target: null,
+  }));
   let lastReceipt = Promise.resolve();
 
   function addItem(content: SharedContent): Promise<void> {
     const sequence = Math.max(0, ...items.listItems().map(item => item.sequence)) + 1;
-    return items.saveItem({ ...content, formatVersion: 1, id: randomUUID(), sequence, userId: null });
+    return items.saveItem({
+      ...content,
+      formatVersion: 1,
+      id: randomUUID(),
+      sequence,
+      userId: null,
+    });
   }
 
   async function importShare({ files, texts }: IncomingShare): Promise<void> {
@@ -69,14 +79,19 @@ export async function createShareInbox(services: DeviceServices): Promise<ShareI
     }
     for (const text of uniq(compact(texts.map(untrimmedText => untrimmedText.trim())))) {
       if (text.length > MAX_RICH_TEXT_LENGTH) {
-        throw new AppError('body_too_large', `Text length (${text.length}) exceeds ${MAX_RICH_TEXT_LENGTH}`);
+        throw new AppError(
+          'body_too_large',
+          `Text length (${text.length}) exceeds ${MAX_RICH_TEXT_LENGTH}`
+        );
       }
       await addItem({ text });
     }
   }
 
   function consumeShare(): Promise<void> {
-    return services.shares.consumeShare(importShare).finally(() => store.setState({ isImporting: false }));
+    return services.shares
+      .consumeShare(importShare)
+      .finally(() => store.setState({ isImporting: false }));
   }
 
   return {

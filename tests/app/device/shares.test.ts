@@ -1,4 +1,8 @@
-import { clearSharedPayloads, getResolvedSharedPayloadsAsync, getSharedPayloads } from 'expo-sharing';
+import {
+  clearSharedPayloads,
+  getResolvedSharedPayloadsAsync,
+  getSharedPayloads,
+} from 'expo-sharing';
 
 import { expoShares } from '../../../src/services/device/shares';
 
@@ -20,7 +24,10 @@ async function readShare() {
 
 test('reads a link and a file from iOS without fetching the link', async () => {
   const uri = 'file:///group/V%C3%A5r%20plan.pdf';
-  getSharedPayloads.mockReturnValue([LINK_PAYLOAD, { shareType: 'file', value: uri, mimeType: 'application/pdf' }]);
+  getSharedPayloads.mockReturnValue([
+    LINK_PAYLOAD,
+    { shareType: 'file', value: uri, mimeType: 'application/pdf' },
+  ]);
 
   expect(await readShare()).toEqual({
     texts: ['https://example.se/'],

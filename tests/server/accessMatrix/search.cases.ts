@@ -10,7 +10,13 @@ import { insertWeeklyLetter } from '../../support/factories/weeklyLetters';
 const TEXT = 'Igelkott';
 const TITLED = { title: TEXT };
 const DRAFT = { title: TEXT, status: 'draft' };
-const CLASS_READERS = ['schoolTeacher', 'student', 'studentGuardian', 'classmate', 'classmateGuardian'];
+const CLASS_READERS = [
+  'schoolTeacher',
+  'student',
+  'studentGuardian',
+  'classmate',
+  'classmateGuardian',
+];
 
 function createCase(allowed, insertRecord, query = TEXT) {
   async function prepare(fixture) {
@@ -26,12 +32,18 @@ export const CASES = [
   createCase([...GROUP_ADULTS, 'departmentTeacher', 'departmentGuardian'], fixture =>
     insertBlogPost(fixture, { ...TITLED, audience: 'department' })
   ),
-  createCase([...GROUP_STAFF, ...CHILD_GUARDIANS], ({ teacher, child }) => insertLogEntry(teacher, child, TITLED)),
+  createCase([...GROUP_STAFF, ...CHILD_GUARDIANS], ({ teacher, child }) =>
+    insertLogEntry(teacher, child, TITLED)
+  ),
   createCase(GROUP_STAFF, ({ teacher, child }) => insertLogEntry(teacher, child, DRAFT)),
-  createCase(GROUP_STAFF, ({ teacher, child }) => insertLogEntry(teacher, child, { staffNote: TEXT })),
+  createCase(GROUP_STAFF, ({ teacher, child }) =>
+    insertLogEntry(teacher, child, { staffNote: TEXT })
+  ),
   createCase(['student'], ({ student }) => insertLogEntry(student, student, DRAFT)),
   createCase(GROUP_ADULTS, fixture => insertWeeklyLetter(fixture, TITLED)),
-  createCase(GROUP_STAFF, fixture => insertWeeklyLetter(fixture, { ...TITLED, publishAt: '2100-01-01T00:00:00Z' })),
+  createCase(GROUP_STAFF, fixture =>
+    insertWeeklyLetter(fixture, { ...TITLED, publishAt: '2100-01-01T00:00:00Z' })
+  ),
   createCase(GROUP_ADULTS, fixture => insertPlan(fixture, { ...TITLED, status: 'published' })),
   createCase(GROUP_STAFF, fixture => insertPlan(fixture, DRAFT)),
   createCase(CLASS_READERS, fixture => insertAssignment(fixture, TITLED)),
@@ -41,7 +53,10 @@ export const CASES = [
     insertMessage(fixture.guardian, await insertThread(fixture), { body: TEXT })
   ),
   createCase(['teacher', 'guardian'], async fixture => {
-    const thread = await insertThread(fixture, { groupId: null, participantIds: [fixture.teacher.id] });
+    const thread = await insertThread(fixture, {
+      groupId: null,
+      participantIds: [fixture.teacher.id],
+    });
     await insertMessage(fixture.guardian, thread, { body: TEXT });
   }),
   createCase(GROUP_ADULTS, fixture => insertBroadcast(fixture, { body: TEXT })),

@@ -2,7 +2,12 @@ import type { Page } from '@kvist/contract/common';
 import type { SearchKind, SearchQuery, SearchResult } from '@kvist/contract/search';
 import { keyBy } from 'es-toolkit';
 
-import { listMatchingDocuments, parseSearchText, type ParsedQuery, type SearchDocument } from './queries';
+import {
+  listMatchingDocuments,
+  parseSearchText,
+  type ParsedQuery,
+  type SearchDocument,
+} from './queries';
 import { createSnippet, findMatches, normalizeText } from './snippets';
 import { narrowContext } from '../../access/scope';
 import { canSearchPeople, listSearchSources } from '../../access/search';
@@ -27,7 +32,8 @@ function findResultScope(
 
 function toSearchResult(document: SearchDocument, kind: SearchKind, stems: string[]): SearchResult {
   const { id, sortAt, body, staffNote, threadId } = document;
-  const isStaffNote = findMatches(staffNote, stems).length > 0 && findMatches(body, stems).length === 0;
+  const isStaffNote =
+    findMatches(staffNote, stems).length > 0 && findMatches(body, stems).length === 0;
   const title = normalizeText(document.title);
   const snippet = createSnippet(isStaffNote ? staffNote : body, stems);
   return {
@@ -59,12 +65,17 @@ async function searchRecords(
     ...toSearchResult(document, sourceByType[document.type].kind, stems),
     ...findResultScope(principal, document),
   }));
-  if (items.some(item => item.kind === 'log')) { await recordReadEvent(context, 'log.read', principal.schoolId); }
+  if (items.some(item => item.kind === 'log')) {
+    await recordReadEvent(context, 'log.read', principal.schoolId);
+  }
   return { ...page, items };
 }
 
 /** Names are not stemmed, so "Nora" does not find "Norberg". */
-async function searchPeople(context: RequestContext, { words }: ParsedQuery): Promise<SearchResult[]> {
+async function searchPeople(
+  context: RequestContext,
+  { words }: ParsedQuery
+): Promise<SearchResult[]> {
   if (!canSearchPeople(context.principal)) return [];
   const members = await listGroupMembers(context);
   return members

@@ -26,5 +26,8 @@ export function createSnippet(fullText: string, prefixes: string[]): string {
       : leadingText;
   const snippet = leadingContext + text.slice(matchStart);
   if (snippet.length <= MAX_SNIPPET_LENGTH) return snippet;
-  return `${snippet.slice(0, MAX_SNIPPET_LENGTH).replace(/ \S{0,30}$/, '').toWellFormed()}…`;
+  return `${snippet
+    .slice(0, MAX_SNIPPET_LENGTH)
+    .replace(/ \S{0,30}$/, '')
+    .toWellFormed()}…`;
 }
