@@ -9,12 +9,12 @@ import { useFeedback } from './feedback';
 import { useSchemaForm } from './form';
 import { useUserRuntime } from './runtime';
 import { RequestScopeContext } from './scope';
+import { useShareDelivery } from './shares';
 import { deleteDraft, findEditableDraft, saveDraft, submitDraft } from '../services/sync/drafts';
 import type { ScreenRoute } from '../types/navigation';
 import type { Attachment, Draft, DraftKind, SyncRequest } from '../types/sync';
 import { toAttachment } from '../utils/attachments';
 import { appendSharedTexts } from '../utils/shares';
-import { useShareDelivery } from './shares';
 
 interface DraftEditorOptions<Values> {
   recordId: string;

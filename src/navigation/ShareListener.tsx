@@ -1,10 +1,10 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 
 import { useIsForeground } from '../hooks/foreground';
 import { useAppRuntime } from '../hooks/runtime';
 import { useSharedItems } from '../hooks/shares';
-import { CommonActions, useNavigation } from '@react-navigation/native';
 
 /** Opens the chooser for waiting items. Child mode has no navigator, so a share cannot leave it. */
 export function ShareListener(): null {

@@ -1,18 +1,18 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Search from 'lucide-react-native/icons/search';
 
 import { HeaderBar, type HeaderBarProps } from './HeaderBar';
 import { SettingsButton } from './SettingsButton';
 import { getTabNames } from '../../config/tabs';
 import { useIsTablet } from '../../hooks/layout';
+import { useOpenScreen } from '../../hooks/navigation';
 import { useScope } from '../../hooks/scope';
 import { ScopeSwitcher } from '../scope/ScopeSwitcher';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
-import { useOpenScreen } from '../../hooks/navigation';
 
 /** A tab gets the large title with the scope switcher; any other screen gets a back button. */
 export function ScreenHeader({

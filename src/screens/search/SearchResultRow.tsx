@@ -1,9 +1,9 @@
 import type { SearchResult } from '@kvist/contract/search';
 import { compact } from 'es-toolkit/array';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import Lock from 'lucide-react-native/icons/lock';
 
 import { HighlightedText } from './HighlightedText';
 import { KIND_APPEARANCES } from './searchKinds';

@@ -1,15 +1,15 @@
 import { MAX_SEARCH_QUERY_LENGTH } from '@kvist/contract/search';
 import { useNavigation } from '@react-navigation/native';
 import { debounce } from 'es-toolkit/function';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import { listSearchKinds } from './searchKinds';
 import { SearchResultRow } from './SearchResultRow';

@@ -1,9 +1,9 @@
 import type { Assignment } from '@kvist/contract/assignments';
 import { getDeadlineBlockReason, isSubmitted } from '@kvist/contract/submissions';
 import { compact } from 'es-toolkit/array';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 
 import { useShareTargets } from './useShareTargets';
 import { Card } from '../../components/ui/Card';

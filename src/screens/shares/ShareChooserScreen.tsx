@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit/array';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import X from 'lucide-react-native/icons/x';
 
 import { AssignmentStep } from './AssignmentStep';
 import { ChildStep } from './ChildStep';

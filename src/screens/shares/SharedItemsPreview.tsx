@@ -1,8 +1,8 @@
 import { compact, partition } from 'es-toolkit/array';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 
 import { DocumentIcon } from '../../components/documents/DocumentIcon';
 import { Photo } from '../../components/media/Photo';

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Images from 'lucide-react-native/icons/images';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Sprout from 'lucide-react-native/icons/sprout';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useShareTargets } from './useShareTargets';
 import { IconTile } from '../../components/ui/IconTile';

@@ -1,8 +1,8 @@
 import type { Thread } from '@kvist/contract/messages';
 import { compact } from 'es-toolkit/array';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import Plus from 'lucide-react-native/icons/plus';
 
 import { useShareTargets } from './useShareTargets';
 import { ChildSwitcher } from '../../components/scope/ChildSwitcher';
