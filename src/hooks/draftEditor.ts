@@ -9,10 +9,12 @@ import { useFeedback } from './feedback';
 import { useSchemaForm } from './form';
 import { useUserRuntime } from './runtime';
 import { RequestScopeContext } from './scope';
+import { useShareDelivery } from './shares';
 import { deleteDraft, findEditableDraft, saveDraft, submitDraft } from '../services/sync/drafts';
 import type { ScreenRoute } from '../types/navigation';
 import type { Attachment, Draft, DraftKind, SyncRequest } from '../types/sync';
 import { toAttachment } from '../utils/attachments';
+import { appendSharedTexts } from '../utils/shares';
 
 interface DraftEditorOptions<Values> {
   recordId: string;
@@ -150,6 +152,20 @@ export function useDraftEditor<Values extends FieldValues>({
       handleUnmount();
     };
   }, [form, content]);
+
+  useShareDelivery({
+    editorRoute,
+    getAttachments: () => store.getState().attachments,
+    appendTexts(fieldName, texts) {
+      const values = form.getValues();
+      // Not setValue: until the form has mounted, getValues returns the default values.
+      form.reset({ ...values, [fieldName]: appendSharedTexts(values[fieldName], texts) });
+    },
+    saveAttachments(attachments) {
+      store.setState({ attachments });
+      return persist();
+    },
+  });
 
   function validateValues(): Promise<Values | undefined> {
     return new Promise(resolve => void form.handleSubmit(resolve, () => resolve(undefined))());

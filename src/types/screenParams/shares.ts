@@ -1,1 +1,3 @@
-export type ShareScreenParams = Record<never, never>;
+export type ShareScreenParams = {
+  ShareChooser: undefined;
+};
