@@ -4,6 +4,9 @@ import { createPageSchema, dateSchema, idSchema } from './common';
 import { photoPermissionLevelSchema } from './photoPermission';
 import { roleSchema, schoolKindSchema } from './roles';
 
+/** Registers can hold an end date years ahead, so guardians are reminded only this close to it. */
+export const LEAVING_REMINDER_DAYS = 60;
+
 const groupChildSchema = z.object({
   id: idSchema,
   displayName: z.string(),
@@ -45,6 +48,8 @@ const linkedChildSchema = z.object({
   photoPermissionAnswer: photoPermissionLevelSchema.nullable(),
   /** Includes important broadcasts that are read but not confirmed. */
   unreadMessageCount: z.number(),
+  /** The child's last day in the school, when the roster gives one. */
+  leavingDate: dateSchema.nullable(),
 });
 
 export const groupFilterSchema = z.object({ groupId: idSchema.optional() });

@@ -32,6 +32,11 @@ export const browserDocuments: DocumentService = {
   async shareTextFile({ fileName, mime, text }) {
     saveFile(URL.createObjectURL(new Blob([text], { type: mime })), fileName);
   },
+  async shareRemoteFile({ url, headers, signal, fileName }) {
+    const response = await fetch(url, { headers, signal }).catch(() => undefined);
+    if (!response?.ok) throw new AppError('network', `Cannot download url (${url})`);
+    saveFile(URL.createObjectURL(await response.blob()), fileName);
+  },
   readPhotoDataUri: ({ url }) => readDataUri(url),
   async clearCache() {
     await caches.delete(CACHE_NAME);

@@ -3,6 +3,7 @@ import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LogDownloadSection } from './LogDownloadSection';
 import { PhotoPermissionChoices } from './PhotoPermissionChoices';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -16,6 +17,7 @@ import { useOpenScreen } from '../../hooks/navigation';
 import { useSavePhotoPermissionMutation } from '../../hooks/photoPermissions';
 import { useUserRuntime } from '../../hooks/runtime';
 import { useScope } from '../../hooks/scope';
+import { findUpcomingLeavingDate } from '../../utils/leavingDates';
 import { getFirstName } from '../../utils/names';
 
 function GuardianPhotoPermission({ child }: { child: LinkedChild }): ReactElement {
@@ -57,6 +59,7 @@ export function ChildProfileScreen(): ReactElement | null {
   const { child } = useScope();
   if (!child) return null;
   const placement = [child.schoolName, ...child.groups.map(group => group.name)].join(' · ');
+  const isLeaving = findUpcomingLeavingDate(child) !== undefined;
 
   return (
     <>
@@ -69,8 +72,10 @@ export function ChildProfileScreen(): ReactElement | null {
             leading={<Avatar name={child.displayName} size="large" />}
           />
         </Card>
+        {isLeaving && <LogDownloadSection child={child} />}
         {child.schoolKind === 'preschool' && <ChildModeRow child={child} />}
         {child.schoolKind === 'preschool' && <GuardianPhotoPermission child={child} />}
+        {!isLeaving && <LogDownloadSection child={child} />}
       </ScrollContent>
     </>
   );

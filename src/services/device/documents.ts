@@ -17,6 +17,11 @@ export interface LocalDocument extends Pick<Media, 'fileName' | 'mime'> {
   uri: string;
 }
 
+interface RemoteFile extends Pick<Media, 'url' | 'fileName' | 'mime'> {
+  headers: Record<string, string>;
+  signal: AbortSignal;
+}
+
 export interface DocumentService {
   /** Returns the URI of the file that `downloadDocument` stored, if it still exists. */
   findCachedDocument(document: Pick<Media, 'id' | 'fileName'>): Promise<string | undefined>;
@@ -26,6 +31,8 @@ export interface DocumentService {
   openInAnotherApp(document: LocalDocument): Promise<void>;
   /** Opens the share sheet for a file made of `text`, such as a calendar event. */
   shareTextFile(file: { fileName: string; mime: string; text: string }): Promise<void>;
+  /** Streams a response of any size to a file, and opens the share sheet for it. */
+  shareRemoteFile(file: RemoteFile): Promise<void>;
   /** Downloads a photo as a data URI, the only image source that printing supports on iOS. */
   readPhotoDataUri(photo: Pick<Media, 'id' | 'url'>): Promise<string>;
   clearCache(): Promise<void>;
@@ -78,6 +85,14 @@ export const expoDocuments: DocumentService = {
     const file = createCachedFile('text', fileName);
     file.write(text);
     await Sharing.shareAsync(file.uri, { mimeType: mime });
+  },
+  async shareRemoteFile({ url, headers, signal, fileName, mime }) {
+    const file = createCachedFile('shared', fileName);
+    await File.downloadFileAsync(url, file, { headers, signal, idempotent: true }).catch(error => {
+      if (file.exists) file.delete();
+      throw new AppError('network', `Cannot download url (${url}): ${error}`);
+    });
+    await Sharing.shareAsync(file.uri, { mimeType: mime, dialogTitle: fileName });
   },
   async readPhotoDataUri({ id, url }) {
     const file = await File.downloadFileAsync(url, createCachedFile('print', id), {

@@ -73,7 +73,9 @@ export function listLinkedChildren(context: SessionContext): Promise<LinkedChild
           and threads.school_id = schools.id
           and child.id = any(threads.child_id || threads.sibling_ids)
           and exists (select from (:familyReaders) reader where reader.user_id = :userId)
-       ) as unread_message_count
+       ) as unread_message_count,
+       (select leaving_date from leaving_dates(:now) leaving
+        where leaving.child_id = child.id and leaving.school_id = schools.id) as leaving_date
      from active_guardian_links(:now) link
      join users child on child.id = link.child_user_id
      join active_child_memberships(:now) membership on membership.user_id = child.id

@@ -1,9 +1,11 @@
 import { subHours } from 'date-fns/subHours';
 import { chunk } from 'es-toolkit';
+import type { Knex } from 'knex';
 import { z } from 'zod';
 
 import type { DatabaseContext } from '../../context';
 import { queryRows, runInTransaction } from '../../db/query';
+import type { MediaStorage } from '../../integrations/storage/mediaStorage';
 import { enqueueJob } from '../../jobs/enqueueJob';
 import type { Job } from '../../jobs/job';
 import { getStorageKey } from '../media/service';
@@ -14,15 +16,32 @@ const IS_ATTACHED = 'exists (select from attachments where media_id = media.id)'
 
 const payloadSchema = z.object({ storageRefs: z.array(z.string()) });
 
+export interface MediaContext extends DatabaseContext {
+  mediaStorage: MediaStorage;
+}
+
+export async function deleteMediaObjects(
+  mediaStorage: MediaStorage,
+  storageRefs: string[]
+): Promise<void> {
+  for (const storageRef of storageRefs) {
+    await mediaStorage.deleteObject(getStorageKey(storageRef, 'full'));
+    await mediaStorage.deleteObject(getStorageKey(storageRef, 'thumbnail'));
+  }
+}
+
 export const DELETE_MEDIA_OBJECTS_JOB: Job = {
   name: 'deleteMediaObjects',
-  async run({ mediaStorage }, payload) {
-    for (const storageRef of payloadSchema.parse(payload).storageRefs) {
-      await mediaStorage.deleteObject(getStorageKey(storageRef, 'full'));
-      await mediaStorage.deleteObject(getStorageKey(storageRef, 'thumbnail'));
-    }
-  },
+  run: ({ mediaStorage }, payload) =>
+    deleteMediaObjects(mediaStorage, payloadSchema.parse(payload).storageRefs),
 };
+
+/** Call it in the transaction that deletes the rows. A job is retried if the media store fails. */
+export async function enqueueMediaObjectDeletion(db: Knex, storageRefs: string[]): Promise<void> {
+  for (const batch of chunk(storageRefs, STORAGE_REFS_PER_JOB)) {
+    await enqueueJob(db, DELETE_MEDIA_OBJECTS_JOB.name, { storageRefs: batch });
+  }
+}
 
 async function markUnattachedMedia({ db, clock }: DatabaseContext): Promise<void> {
   await queryRows(
@@ -36,7 +55,6 @@ async function markUnattachedMedia({ db, clock }: DatabaseContext): Promise<void
   );
 }
 
-/** The objects are deleted by jobs, so that a failure of the media store is retried. */
 export async function purgeUnattachedMedia(context: DatabaseContext): Promise<void> {
   await markUnattachedMedia(context);
   await runInTransaction(context, async ({ db, clock }) => {
@@ -46,9 +64,7 @@ export async function purgeUnattachedMedia(context: DatabaseContext): Promise<vo
        returning storage_ref`,
       { cutoff: subHours(clock.getCurrentTime(), UNATTACHED_RETENTION_HOURS) }
     );
-    for (const batch of chunk(rows, STORAGE_REFS_PER_JOB)) {
-      const storageRefs = batch.map(row => row.storageRef);
-      await enqueueJob(db, DELETE_MEDIA_OBJECTS_JOB.name, { storageRefs });
-    }
+    const storageRefs = rows.map(row => row.storageRef);
+    await enqueueMediaObjectDeletion(db, storageRefs);
   });
 }
