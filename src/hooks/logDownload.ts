@@ -4,7 +4,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from './feedback';
-import { useServices, useUserRuntime } from './runtime';
+import { useAppRuntime, useUserRuntime } from './runtime';
 
 interface LogDownload {
   isDownloading: boolean;
@@ -15,14 +15,14 @@ interface LogDownload {
 /** Unmounting cancels the download, so that no share sheet opens in child mode or after sign-out. */
 export function useLogDownload(child: LinkedChild): LogDownload {
   const { t } = useTranslation();
-  const { documents } = useServices();
-  const { apiUrl, session } = useUserRuntime();
+  const { apiUrl, services } = useAppRuntime();
+  const { session } = useUserRuntime();
   const { showError } = useFeedback();
   const abortController = useRef<AbortController>(undefined);
 
   const mutation = useMutation({
     mutationFn: (signal: AbortSignal) =>
-      documents.shareRemoteFile({
+      services.documents.shareRemoteFile({
         url: `${apiUrl}/children/${child.id}/log-archive`,
         headers: {
           Authorization: `Bearer ${session.token}`,

@@ -34,12 +34,12 @@ export function LogDownloadSection({ child }: { child: LinkedChild }): ReactElem
       <Button
         label={t('logDownload.start')}
         icon={Download}
-        variant={leavingDate ? 'primary' : 'secondary'}
+        variant={leavingDate ? 'primary' : 'outline'}
         isLoading={isDownloading}
         onPress={startDownload}
       />
       {isDownloading && (
-        <Button label={t('logDownload.cancel')} variant="secondary" onPress={cancelDownload} />
+        <Button label={t('logDownload.cancel')} variant="text" onPress={cancelDownload} />
       )}
       <AppText variant="small" color="muted">
         {t('logDownload.hint')}

@@ -71,6 +71,7 @@ const DOCUMENTATION_SECTIONS = {
     ':personId = any(child_ids)'
   ),
   weeklyLetters: getGroupMaterialQuery('weekly_letters', 'array[weekly_letters.group_id]'),
+  plans: getGroupMaterialQuery('plans', 'array[plans.group_id]'),
   developmentTalks: `
     select id, created_at, status, scheduled_at as starts_at, location,
       jsonb_path_query_array(questions, '$[*].text') as questions,
