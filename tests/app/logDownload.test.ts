@@ -19,7 +19,9 @@ async function startPendingDownload() {
 test("downloads the log from Home's reminder", async () => {
   const { guardian } = await createFixture({ child: { endDate: buildPeriod(20).endDate } });
   const { documents } = await renderSignedInApp(guardian);
-  documents.shareRemoteFile = jest.fn(async ({ url, headers }) => supertest(url).get('').set(headers));
+  documents.shareRemoteFile = jest.fn(async ({ url, headers }) =>
+    supertest(url).get('').set(headers)
+  );
 
   await pressControl(/Elsa leaves on/);
   await pressControl('Download the learning log');

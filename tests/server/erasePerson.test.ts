@@ -8,7 +8,13 @@ import { getBody, listIds } from '../support/actors';
 import { insertBlogPost, insertComment, insertPhotoPost } from '../support/factories/blog';
 import { insertLogBatch, insertLogEntry, listLogEntries } from '../support/factories/learningLog';
 import { answerPhotoPermission, insertPhoto } from '../support/factories/media';
-import { insertBroadcast, insertMessage, insertThread, listMessages, listThreads } from '../support/factories/messages';
+import {
+  insertBroadcast,
+  insertMessage,
+  insertThread,
+  listMessages,
+  listThreads,
+} from '../support/factories/messages';
 import { createFixture } from '../support/server/fixture';
 import { createFullScenario } from '../support/server/fullScenario';
 import { blockGuardian, listTableNames, listTablesContaining } from '../support/server/privacy';
@@ -83,7 +89,9 @@ describe('erasing a child', () => {
     await erasePerson(server, fixture[erasedKey].rosterId);
 
     const [thread] = await listThreads(fixture.guardian, { childId: fixture[siblingKey].id });
-    expect(await listMessages(fixture.guardian, thread)).toMatchObject([{ body: 'Ta med matsäck.' }]);
+    expect(await listMessages(fixture.guardian, thread)).toMatchObject([
+      { body: 'Ta med matsäck.' },
+    ]);
   });
 
   test('shows the photos tagged with them to staff only', async () => {
@@ -94,7 +102,9 @@ describe('erasing a child', () => {
     await erasePerson(server, fixture.otherChild.rosterId);
 
     expect((await getPost(fixture.guardian, post)).media).toEqual([]);
-    expect((await getPost(fixture.teacher, post)).media).toMatchObject([{ restriction: 'staffOnly' }]);
+    expect((await getPost(fixture.teacher, post)).media).toMatchObject([
+      { restriction: 'staffOnly' },
+    ]);
   });
 
   test('keeps the photos that awaited their review hidden', async () => {
@@ -120,7 +130,10 @@ describe('erasing a child', () => {
     await erasePerson(server, fixture.sibling.rosterId);
     await fixture.changeRoster({ sibling: null, guardian: {} });
 
-    const request = fixture.otherGuardian.get('/comments', { parentType: 'blog', parentId: post.id });
+    const request = fixture.otherGuardian.get('/comments', {
+      parentType: 'blog',
+      parentId: post.id,
+    });
     expect(await listIds(request)).toEqual([otherComment.id]);
   });
 
@@ -141,7 +154,11 @@ describe('erasing a child', () => {
     await erasePerson(server, child.rosterId);
 
     const { items } = await getBody(admin.get('/audit-events', { category: 'write' }));
-    expect(items[0]).toMatchObject({ action: 'person.delete', targetId: child.id, targetPerson: null });
+    expect(items[0]).toMatchObject({
+      action: 'person.delete',
+      targetId: child.id,
+      targetPerson: null,
+    });
   });
 });
 
@@ -165,7 +182,9 @@ describe('erasing an adult', () => {
     await erasePerson(server, guardian.rosterId);
     await erasePerson(server, teacher.rosterId);
 
-    expect(await listLogEntries(colleague, child)).toMatchObject([{ id: staffEntry.id, authorName: null }]);
+    expect(await listLogEntries(colleague, child)).toMatchObject([
+      { id: staffEntry.id, authorName: null },
+    ]);
   });
 
   test("keeps the other guardian's messages in a shared thread", async () => {

@@ -7,7 +7,12 @@ import { insertAssignment, insertDraftSubmission } from '../support/factories/as
 import { insertNotice, PICKUP } from '../support/factories/attendance';
 import { insertComment, insertPhotoPost } from '../support/factories/blog';
 import { insertTalk, putAnswer, updateTalk } from '../support/factories/developmentTalks';
-import { insertLogBatch, insertLogComment, insertLogEntry, insertUnapprovedEntry } from '../support/factories/learningLog';
+import {
+  insertLogBatch,
+  insertLogComment,
+  insertLogEntry,
+  insertUnapprovedEntry,
+} from '../support/factories/learningLog';
 import { insertMessage, insertThread } from '../support/factories/messages';
 import { createFixture } from '../support/server/fixture';
 import { createFullScenario } from '../support/server/fullScenario';
@@ -20,6 +25,7 @@ const OMISSION_REASON_BY_TABLE = {
   activation_codes: 'A credential',
   development_talk_log_entries: 'Links two exported records',
   'graphile_worker._private_jobs': 'Holds ids until a notification is sent',
+  leaving_reminders: 'Repeats the end of an exported membership',
   photo_reviews: 'Staff only',
   photo_tags: 'Staff only',
   record_updates: 'Holds request hashes',
@@ -47,7 +53,9 @@ test("every table with a family member's data is exported or has a reason not to
   const { child, student, guardian, markers } = await createFullScenario();
   const tables = await listTablesContaining([...markers.child, ...markers.student, guardian.id]);
 
-  const archives = await Promise.all([child, student, guardian].map(person => exportPerson(person)));
+  const archives = await Promise.all(
+    [child, student, guardian].map(person => exportPerson(person))
+  );
 
   const keys = archives.flatMap(archive => listPopulatedKeys(archive.sections));
   const missingTables = difference(tables, Object.keys(OMISSION_REASON_BY_TABLE)).filter(

@@ -50,7 +50,9 @@ test('sends one push however often the job runs', async () => {
 
   await deliverReminders(guardian);
 
-  expect(await deliverReminders(guardian)).toMatchObject([{ data: { kind: 'childProfile', childId: child.id } }]);
+  expect(await deliverReminders(guardian)).toMatchObject([
+    { data: { kind: 'childProfile', childId: child.id } },
+  ]);
 });
 
 test('sends no push to another family', async () => {

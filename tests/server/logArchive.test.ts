@@ -71,7 +71,9 @@ test('is audited', async () => {
   await downloadLog(guardian, child);
 
   const { items } = await getBody(admin.get('/audit-events', { category: 'export' }));
-  expect(items).toMatchObject([{ action: 'log.export', actorUserId: guardian.id, targetId: child.id }]);
+  expect(items).toMatchObject([
+    { action: 'log.export', actorUserId: guardian.id, targetId: child.id },
+  ]);
 });
 
 test('aborts the response when a photo cannot be read', async () => {

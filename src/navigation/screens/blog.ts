@@ -20,7 +20,7 @@ export const BLOG_SCREENS = {
     create: { labelKey: 'blog.newPost', icon: Images, roles: ['preschoolTeacher'] },
   },
   UnassignedPhotos: { component: UnassignedPhotosScreen },
-  ChildProfile: { component: ChildProfileScreen },
+  ChildProfile: { component: ChildProfileScreen, notificationKinds: ['childProfile'] },
   PhotoPermissions: { component: PhotoPermissionsScreen },
   PhotoReview: { component: PhotoReviewScreen },
 } satisfies Partial<ScreenDefinitions>;

@@ -21,7 +21,10 @@ async function insertPastGroupMaterial(fixture) {
 describe('after a move to another group', () => {
   test('the family keeps everything from before it', async () => {
     const fixture = await createFixture();
-    const records = { ...(await insertChildRecords(fixture)), ...(await insertPastGroupMaterial(fixture)) };
+    const records = {
+      ...(await insertChildRecords(fixture)),
+      ...(await insertPastGroupMaterial(fixture)),
+    };
 
     await fixture.changeRoster(MOVE);
 
@@ -52,7 +55,11 @@ describe('after a move to another group', () => {
 
     await fixture.changeRoster(MOVE);
 
-    expect(await listReadableCollections(fixture.colleague, records)).toEqual(['attendance-notices', 'messages', 'threads']);
+    expect(await listReadableCollections(fixture.colleague, records)).toEqual([
+      'attendance-notices',
+      'messages',
+      'threads',
+    ]);
   });
 
   test("the new staff get everything except the old team's thread", async () => {
@@ -62,25 +69,34 @@ describe('after a move to another group', () => {
     await fixture.changeRoster(MOVE);
 
     expect(await listReadableCollections(fixture.otherDepartmentTeacher, records)).toEqual([
-      'attendance-notices', 'comments', 'development-talks', 'log-entries', 'media',
+      'attendance-notices',
+      'comments',
+      'development-talks',
+      'log-entries',
+      'media',
     ]);
   });
 
-  test.each(['student', 'studentGuardian'])('%s keeps the school work of the old class', async key => {
-    const fixture = await createFixture();
-    const records = await insertStudentRecords(fixture);
+  test.each(['student', 'studentGuardian'])(
+    '%s keeps the school work of the old class',
+    async key => {
+      const fixture = await createFixture();
+      const records = await insertStudentRecords(fixture);
 
-    await fixture.changeRoster({ student: { group: 'otherClass' } });
+      await fixture.changeRoster({ student: { group: 'otherClass' } });
 
-    expect(await listReadableCollections(fixture[key], records)).toEqual(Object.keys(records));
-  });
+      expect(await listReadableCollections(fixture[key], records)).toEqual(Object.keys(records));
+    }
+  );
 });
 
 test('no record follows a child to another school', async () => {
-  const fixture = await createFixture();
+  // The import recognizes a person from another school by name and birth date.
+  const birthDate = '2023-05-14';
+  const fixture = await createFixture({ child: { birthDate } });
   const records = await insertChildRecords(fixture);
 
-  await fixture.changeRoster({ child: { group: 'otherSchoolGroup' } });
+  await fixture.changeRoster({ child: { birthDate, group: 'otherSchoolGroup' } });
 
   expect(await listReadableCollections(fixture.otherSchoolTeacher, records)).toEqual([]);
 });

@@ -82,14 +82,17 @@ describe('a teacher who acts as a guardian', () => {
 });
 
 describe('child mode', () => {
-  test.each(['teacher', 'guardian'])('started by the %s reads only the log and its photos', async key => {
-    const fixture = await createFixture();
-    const childMode = fixture[key].withHeaders({ 'X-Child-Id': fixture.child.id });
+  test.each(['teacher', 'guardian'])(
+    'started by the %s reads only the log and its photos',
+    async key => {
+      const fixture = await createFixture();
+      const childMode = fixture[key].withHeaders({ 'X-Child-Id': fixture.child.id });
 
-    const records = await insertChildRecords(fixture);
+      const records = await insertChildRecords(fixture);
 
-    expect(await listReadableCollections(childMode, records)).toEqual(['log-entries', 'media']);
-  });
+      expect(await listReadableCollections(childMode, records)).toEqual(['log-entries', 'media']);
+    }
+  );
 
   test('reads nothing staff-only on a staff device', async () => {
     const fixture = await createFixture();
@@ -116,7 +119,10 @@ test.each(['teacher', 'parent'])(
     const { student, schoolTeacher } = fixture;
     const assignment = await insertAssignment(fixture);
     const photo = await insertPhoto(student);
-    const submission = await insertDraftSubmission(student, assignment, { text: 'Secret', attachmentIds: [photo.id] });
+    const submission = await insertDraftSubmission(student, assignment, {
+      text: 'Secret',
+      attachmentIds: [photo.id],
+    });
     await fixture.changeRoster({ schoolTeacher: { guardianOf: ['student'] } });
     const paths = [
       '/feed',
@@ -128,6 +134,8 @@ test.each(['teacher', 'parent'])(
 
     const pattern = /Secret|foto\.jpg/;
     expect(await readPaths(student, paths)).toMatch(pattern);
-    expect(await readPaths(schoolTeacher.withHeaders({ 'X-Role': role }), paths)).not.toMatch(pattern);
+    expect(await readPaths(schoolTeacher.withHeaders({ 'X-Role': role }), paths)).not.toMatch(
+      pattern
+    );
   }
 );

@@ -5,7 +5,13 @@ import { getBody } from '../../support/actors';
 import { downloadLog } from '../../support/archives';
 import { insertNotice, PICKUP } from '../../support/factories/attendance';
 import { insertBlogPost, insertComment } from '../../support/factories/blog';
-import { insertTalk, insertTimeSlots, putAnswer, putBooking, updateTalk } from '../../support/factories/developmentTalks';
+import {
+  insertTalk,
+  insertTimeSlots,
+  putAnswer,
+  putBooking,
+  updateTalk,
+} from '../../support/factories/developmentTalks';
 import { insertLogComment, insertLogEntry } from '../../support/factories/learningLog';
 import { insertThread } from '../../support/factories/messages';
 import { deliverPushes, registerDevice } from '../../support/factories/notifications';
@@ -35,8 +41,19 @@ async function createProtectedGuardianScenario() {
   await getBody(putBooking(guardian, talk, timeSlot));
 
   const paths = [
-    ...['/feed', '/children', '/groups', '/blog-posts', '/log-entries', '/threads', '/attendance-notices', '/development-talks'],
-    ...['', '/export', '/log-entries', '/calendar'].map(suffix => `/development-talks/${talk.id}${suffix}`),
+    ...[
+      '/feed',
+      '/children',
+      '/groups',
+      '/blog-posts',
+      '/log-entries',
+      '/threads',
+      '/attendance-notices',
+      '/development-talks',
+    ],
+    ...['', '/export', '/log-entries', '/calendar'].map(
+      suffix => `/development-talks/${talk.id}${suffix}`
+    ),
     `/comments?parentType=blog&parentId=${post.id}`,
     `/comments?parentType=log&parentId=${entry.id}`,
     `/message-contacts?childId=${child.id}`,

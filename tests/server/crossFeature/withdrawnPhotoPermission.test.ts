@@ -44,13 +44,18 @@ const PUBLISHERS = {
 /** `otherChild` has `group` until `withdrawPermission` is called. */
 async function createPhotoFixture(isTagged) {
   const fixture = await createFixture();
-  const { teacher, otherGuardian, otherChild } = fixture;
+  const { teacher, guardian, coGuardian, child, otherGuardian, otherChild } = fixture;
+  await answerPhotoPermission(guardian, child, 'group');
+  await answerPhotoPermission(coGuardian, child, 'group');
   await answerPhotoPermission(otherGuardian, otherChild, 'group');
   const photo = await insertPhoto(teacher);
   return {
     ...fixture,
     photo,
-    photoFields: { mediaIds: [photo.id], photoTags: { [photo.id]: isTagged ? [otherChild.id] : [] } },
+    photoFields: {
+      mediaIds: [photo.id],
+      photoTags: { [photo.id]: isTagged ? [child.id, otherChild.id] : [] },
+    },
     withdrawPermission: () => answerPhotoPermission(otherGuardian, otherChild, 'ownLog'),
   };
 }
@@ -66,7 +71,10 @@ describe.each([
 ])('a withdrawal hides %s photo from another family', (_, isTagged) => {
   test.each(Object.entries(PUBLISHERS))('in %s', async (_, publishPhoto) => {
     const fixture = await createPhotoFixture(isTagged);
-    const paths = [...(await publishPhoto(fixture, fixture.photoFields)), `/media/${fixture.photo.id}`];
+    const paths = [
+      ...(await publishPhoto(fixture, fixture.photoFields)),
+      `/media/${fixture.photo.id}`,
+    ];
     expect(await listPathsWithPhoto(fixture, paths)).toEqual(paths);
 
     await fixture.withdrawPermission();

@@ -10,9 +10,21 @@ import { insertAssessment, insertMatrix } from '../factories/assessments';
 import { insertAssignment, insertSubmittedSubmission } from '../factories/assignments';
 import { buildPeriod, insertNotice, PICKUP } from '../factories/attendance';
 import { insertComment, insertPhotoPost } from '../factories/blog';
-import { insertTalk, insertTimeSlots, putAnswer, putBooking, updateTalk } from '../factories/developmentTalks';
+import {
+  insertTalk,
+  insertTimeSlots,
+  putAnswer,
+  putBooking,
+  updateTalk,
+} from '../factories/developmentTalks';
 import { insertHomework } from '../factories/homework';
-import { insertGoal, insertLogComment, insertLogEntry, insertUnapprovedEntry, updateLogEntry } from '../factories/learningLog';
+import {
+  insertGoal,
+  insertLogComment,
+  insertLogEntry,
+  insertUnapprovedEntry,
+  updateLogEntry,
+} from '../factories/learningLog';
 import { answerPhotoPermission, insertPhoto, insertUnassignedPhoto } from '../factories/media';
 import { insertBroadcast, insertMessage, insertThread } from '../factories/messages';
 import { registerDevice } from '../factories/notifications';
@@ -70,7 +82,10 @@ async function insertStudentRecords(fixture, text) {
   const { schoolTeacher, student, groupIds } = fixture;
   const photo = await insertPhoto(student);
   const assignment = await insertAssignment(fixture);
-  const submission = await insertSubmittedSubmission(student, assignment, { text, attachmentIds: [photo.id] });
+  const submission = await insertSubmittedSubmission(student, assignment, {
+    text,
+    attachmentIds: [photo.id],
+  });
   await getBody(schoolTeacher.post(`/submissions/${submission.id}/return`, { comment: text }));
   await getBody(student.post(`/submissions/${submission.id}/read`));
   await getBody(
@@ -82,7 +97,11 @@ async function insertStudentRecords(fixture, text) {
     await insertComment(schoolTeacher, submission, { parentType: 'submission', body: text }),
     await insertAssessment(fixture, await insertMatrix(fixture), { comment: text }),
     await insertLogEntry(student, student, { title: text, status: 'draft' }),
-    await insertThread(fixture, { childId: student.id, groupId: groupIds.class, body: text }, student),
+    await insertThread(
+      fixture,
+      { childId: student.id, groupId: groupIds.class, body: text },
+      student
+    ),
   ];
 }
 

@@ -13,7 +13,10 @@ export const FIELD_LABELS: Labels = {
   weeklyLetters: { sv: 'Veckobrev', en: 'Weekly letters' },
   plans: { sv: 'Planeringar', en: 'Plans' },
   developmentTalks: { sv: 'Utvecklingssamtal', en: 'Development talks' },
-  developmentTalkAnswers: { sv: 'Svar inför utvecklingssamtal', en: 'Answers for development talks' },
+  developmentTalkAnswers: {
+    sv: 'Svar inför utvecklingssamtal',
+    en: 'Answers for development talks',
+  },
   timeSlotBookings: { sv: 'Bokade samtalstider', en: 'Booked talk times' },
   submissions: { sv: 'Inlämningar', en: 'Submissions' },
   submissionVersions: { sv: 'Versioner', en: 'Versions' },

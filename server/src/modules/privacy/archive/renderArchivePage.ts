@@ -12,15 +12,49 @@ const ENUM_FIELDS = ['kind', 'level', 'role', 'status'];
 const UNLABELLED_FIELDS = ['id', 'title', 'body', 'text', 'attachments'];
 
 const STYLE = html`<style>
-  body { font: 16px/1.5 system-ui, sans-serif; max-width: 46rem; margin: 2rem auto; padding: 0 1rem; overflow-wrap: anywhere; }
-  article { border-top: 1px solid #ccc; padding: 0.75rem 0; }
-  article article { margin-left: 1.5rem; }
-  h3, h4, p, dl, figure { margin: 0.5rem 0; }
-  dl { display: grid; grid-template-columns: 9rem 1fr; gap: 0 1rem; }
-  dt, figcaption { color: #555; }
-  dd { margin: 0; }
-  dd, .text { white-space: pre-wrap; }
-  img { max-width: 100%; max-height: 32rem; }
+  body {
+    font:
+      16px/1.5 system-ui,
+      sans-serif;
+    max-width: 46rem;
+    margin: 2rem auto;
+    padding: 0 1rem;
+    overflow-wrap: anywhere;
+  }
+  article {
+    border-top: 1px solid #ccc;
+    padding: 0.75rem 0;
+  }
+  article article {
+    margin-left: 1.5rem;
+  }
+  h3,
+  h4,
+  p,
+  dl,
+  figure {
+    margin: 0.5rem 0;
+  }
+  dl {
+    display: grid;
+    grid-template-columns: 9rem 1fr;
+    gap: 0 1rem;
+  }
+  dt,
+  figcaption {
+    color: #555;
+  }
+  dd {
+    margin: 0;
+  }
+  dd,
+  .text {
+    white-space: pre-wrap;
+  }
+  img {
+    max-width: 100%;
+    max-height: 32rem;
+  }
 </style>`;
 
 interface PageContext {
@@ -44,7 +78,10 @@ function getFieldLabel(fieldName: string, locale: Locale): string {
 function renderField({ locale }: PageContext, fieldName: string, value: unknown): Html | undefined {
   const label = getFieldLabel(fieldName, locale);
   const text = isRecordList(value) ? '' : formatValue(fieldName, value, locale);
-  return text ? html`<dt>${label}</dt><dd>${text}</dd>` : undefined;
+  return text
+    ? html`<dt>${label}</dt>
+        <dd>${text}</dd>`
+    : undefined;
 }
 
 function renderAttachment(context: PageContext, attachment: ArchiveAttachment): Html {

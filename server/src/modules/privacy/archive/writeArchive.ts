@@ -42,7 +42,10 @@ export async function writeArchive(
   archive: Archive,
   destination: Writable
 ): Promise<void> {
-  const attachments = uniqBy(listAttachments(Object.values(archive.sections).flat()), ({ id }) => id);
+  const attachments = uniqBy(
+    listAttachments(Object.values(archive.sections).flat()),
+    ({ id }) => id
+  );
   const pathByMediaId = Object.fromEntries(
     attachments.map((attachment, index) => [attachment.id, getFilePath(attachment, index)])
   );
@@ -55,7 +58,9 @@ export async function writeArchive(
   // Photos are already compressed.
   const zip = new ZipArchive({ zlib: { level: 1 } });
   zip.append(renderArchivePage(archive, pathByMediaId), { name: 'index.html' });
-  zip.append(JSON.stringify({ ...archive.sections, pathByMediaId }, null, 2), { name: 'data.json' });
+  zip.append(JSON.stringify({ ...archive.sections, pathByMediaId }, null, 2), {
+    name: 'data.json',
+  });
   const outputPromise = pipeline(zip, destination);
 
   async function appendMedia(): Promise<void> {
