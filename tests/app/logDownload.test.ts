@@ -1,9 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import supertest from 'supertest';
 
-import { createFixture } from '../support/app/appServer';
+import { createFixture, runServerCommand } from '../support/app/appServer';
 import { pressControl, renderSignedInApp } from '../support/app/renderApp';
 import { buildPeriod } from '../support/factories/attendance';
+import { deliverAppServerPushes, registerDevice } from '../support/factories/notifications';
 
 async function startPendingDownload() {
   const { documents } = await renderSignedInApp((await createFixture()).guardian);
@@ -55,4 +56,16 @@ test('cancels a download when its screen is closed', async () => {
   await pressControl('Back');
 
   await waitFor(() => expect(signal.aborted).toBe(true));
+});
+
+test('opens the download from the leaving push', async () => {
+  const { guardian } = await createFixture({ child: { endDate: buildPeriod(20).endDate } });
+  await registerDevice(guardian);
+  await runServerCommand('runJobs', 'sendLeavingReminders');
+  const [{ data }] = await deliverAppServerPushes(runServerCommand, guardian);
+  const { push } = await renderSignedInApp(guardian);
+
+  await act(async () => push.tapPush(data));
+
+  expect(await screen.findByText('Download the learning log')).toBeOnTheScreen();
 });

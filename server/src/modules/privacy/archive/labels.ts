@@ -6,7 +6,7 @@ type Labels = Partial<Record<string, Record<Locale, string>>>;
 export const FIELD_LABELS: Labels = {
   person: { sv: 'Person', en: 'Person' },
   memberships: { sv: 'Placeringar och roller', en: 'Placements and roles' },
-  guardianLinks: { sv: 'Vårdnadshavare för', en: 'Guardian of' },
+  guardianLinks: { sv: 'Vårdnad', en: 'Guardianship' },
   photoPermissionAnswers: { sv: 'Fototillstånd', en: 'Photo permission' },
   logEntries: { sv: 'Lärlogg', en: 'Learning log' },
   blogPosts: { sv: 'Blogginlägg', en: 'Blog posts' },
