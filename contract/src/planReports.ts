@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createPageSchema, dateSchema, idSchema, instantSchema } from './common';
+import { createPageSchema, idSchema, instantSchema } from './common';
 import { goalAreaSchema } from './goals';
 import { mediaSchema } from './media';
 import { planReflectionSchema } from './planReflections';

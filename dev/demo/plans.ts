@@ -25,7 +25,7 @@ export const DEMO_PLANS: DemoPlan[] = [
   {
     ...EKORREN,
     title: 'Vinterns spår',
-    period: [-10, 43],
+    period: [-17, 43],
     illustration: 'animal-tracks',
     sections: {
       'Var är vi?': 'Barnen stannar vid varje spår på gården och undrar vem som varit här i natt.',

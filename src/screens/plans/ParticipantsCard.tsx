@@ -12,7 +12,7 @@ import { useFormatters } from '../../hooks/format';
 import { useScope } from '../../hooks/scope';
 import { getFirstName } from '../../utils/names';
 
-const MAX_AVATAR_COUNT = 6;
+const MAX_AVATAR_COUNT = 5;
 
 export function ParticipantsCard({
   groupChildren,
