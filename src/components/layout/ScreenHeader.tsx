@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { HeaderBar, type HeaderBarProps } from './HeaderBar';
 import { SettingsButton } from './SettingsButton';
@@ -13,6 +13,9 @@ import { useScope } from '../../hooks/scope';
 import { ScopeSwitcher } from '../scope/ScopeSwitcher';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
+
+// In a narrower window, "Meddelanden" does not fit beside two buttons.
+const MIN_LARGE_TITLE_WIDTH = 360;
 
 /** A tab gets the large title with the scope switcher; any other screen gets a back button. */
 export function ScreenHeader({
@@ -25,6 +28,7 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const { school, role, isStaff } = useScope();
   const isTablet = useIsTablet();
+  const isNarrow = useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH;
   const openScreen = useOpenScreen();
   // Staff have search among Home's shortcuts, which leaves room for the greeting.
   const hasSearchButton = role !== 'admin' && !(isStaff && route.name === 'Home');
@@ -40,7 +44,11 @@ export function ScreenHeader({
     <View className="w-full max-w-[820px] flex-row items-end gap-2 self-center px-4 pb-3">
       <View className="flex-1 items-start">
         <ScopeSwitcher />
-        <AppText role="heading" variant="display" maxFontSizeMultiplier={1.5}>
+        <AppText
+          role="heading"
+          variant={isNarrow ? 'title' : 'display'}
+          maxFontSizeMultiplier={1.5}
+        >
           {title}
         </AppText>
       </View>

@@ -8,7 +8,7 @@ import {
 } from '../../access/search';
 import type { RequestContext } from '../../context';
 import { buildKeysetFilter } from '../../db/pagination';
-import { joinFilters, queryRows } from '../../db/query';
+import { queryRows } from '../../db/query';
 
 export interface ParsedQuery {
   words: string[];
@@ -36,10 +36,11 @@ interface DocumentQuery extends PageQuery {
 
 const RECENT_DOCUMENT_COUNT = 150;
 
+// "is true" rules out the GIN index on scope_ids, which would read the caller's whole history.
 const RECENT_MATCHES_SQL = `
   select * from (
     select id, type, sort_at from search_documents
-    where school_id = :schoolId and :candidateFilter
+    where school_id = :schoolId and :keysetFilter and (:candidateFilter) is true
     order by sort_at desc, id desc limit ${RECENT_DOCUMENT_COUNT}
   ) recent
   where (select lexemes @@ :tsquery from search_documents where id = recent.id)`;
@@ -47,7 +48,7 @@ const RECENT_MATCHES_SQL = `
 // The lexemes imply the school. Without school_id the planner cannot scan the school's history.
 const ALL_MATCHES_SQL = `
   select id, type, sort_at from search_documents
-  where lexemes @@ :tsquery and :candidateFilter`;
+  where lexemes @@ :tsquery and :keysetFilter and :candidateFilter`;
 
 /** Returns undefined when `text` has no letter or digit. No character acts as an operator. */
 export async function parseSearchText(
@@ -88,10 +89,8 @@ export async function listMatchingDocuments(
     rowCount: limit + 1,
     includesStaffNotes: canSearchStaffNotes(principal),
     readFilter: buildDocumentReadFilter(context, sources),
-    candidateFilter: joinFilters(db, [
-      buildCandidateFilter(context, sources),
-      buildKeysetFilter(db, { columns: 'sort_at, id', order: 'desc', cursor }),
-    ]),
+    candidateFilter: buildCandidateFilter(context, sources),
+    keysetFilter: buildKeysetFilter(db, { columns: 'sort_at, id', order: 'desc', cursor }),
   };
 
   function listReadableDocuments(matchesSql: string): Promise<SearchDocument[]> {
