@@ -7,7 +7,7 @@ import { readArchive } from '../support/archives';
 import { test } from '../support/e2e/test';
 
 test("downloads a child's log with its photos", async ({ page }) => {
-  await signIn(page, 'anders.berg');
+  await signIn(page, 'anders.berg', 'Förskolan Ängen');
   await tapControl(page, 'Om Elsa');
   const downloadPromise = page.waitForEvent('download');
   await tapControl(page, 'Ladda ner lärloggen');

@@ -14,7 +14,7 @@ export const TOURS: Record<string, Tour> = {
       const items = body.items.map(child => ({ ...child, leavingDate }));
       await route.fulfill({ response, json: { ...body, items } });
     });
-    await signIn(page, 'anders.berg');
+    await signIn(page, 'anders.berg', 'Förskolan Ängen');
     await capture('home-leaving-reminder');
     await tapControl(page, /Spara lärloggen/);
     await capture('log-download');

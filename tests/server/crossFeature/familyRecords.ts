@@ -1,4 +1,3 @@
-import { getBody } from '../../support/actors';
 import { insertAssessment, insertMatrix } from '../../support/factories/assessments';
 import { insertAssignment, insertSubmittedSubmission } from '../../support/factories/assignments';
 import { insertNotice } from '../../support/factories/attendance';
