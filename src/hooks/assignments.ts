@@ -58,24 +58,6 @@ export function useSetAssignmentStatusMutation({
   });
 }
 
-export function useDeleteAssignmentMutation(id: string): ApiMutation<void> {
-  const { t } = useTranslation();
-  const { showSuccess } = useFeedback();
-  const restoreMutation = useApiMutation({
-    buildRequest: () => ({ method: 'post', path: `${ASSIGNMENTS_PATH}/${id}/restore` }),
-    invalidatedPaths: INVALIDATED_PATHS,
-  });
-  return useApiMutation({
-    buildRequest: () => ({ method: 'delete', path: `${ASSIGNMENTS_PATH}/${id}` }),
-    invalidatedPaths: INVALIDATED_PATHS,
-    onSuccess: () =>
-      showSuccess(t('assignments.deleted'), {
-        label: t('common.undo'),
-        onPress: () => restoreMutation.mutate(),
-      }),
-  });
-}
-
 export function useRemindMutation(id: string): ApiMutation<void> {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();

@@ -1,6 +1,6 @@
 import { createHeading, createRichText } from '@kvist/contract/richText';
 
-import { mergeTextFields } from '../../src/utils/conflicts';
+import { mergeTextFields } from '../../src/utils/conflictTexts';
 import { omitUnansweredQuestions } from '../../src/utils/plans';
 
 /** A line that ends with a question mark becomes a heading. */

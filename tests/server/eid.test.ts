@@ -1,5 +1,5 @@
 import supertest from 'supertest';
-import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 
 import { FAKE_PERSONAL_NUMBER } from '../../dev/fakes/eidProvider';
 import { createActor } from '../support/actors';
@@ -141,4 +141,16 @@ describe('a new password without the current one', () => {
 
     expect((await actor.put('/me/password', { newPassword })).body.code).toBe('no_username');
   });
+});
+
+test('refuses an address that has started too many sign-ins', async () => {
+  await startAuthorization(client, '/auth/eid');
+  const selectCounters = () => server.db('rateLimits').whereLike('key', 'eidStart:%');
+  onTestFinished(() => selectCounters().delete());
+  await selectCounters().update({ points: 3000 });
+
+  const { codeChallenge } = createPkcePair();
+  const response = await client.post('/auth/eid/start').send({ codeChallenge, state: 'app-state' });
+
+  expect(response.status).toBe(429);
 });

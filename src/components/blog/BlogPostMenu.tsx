@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBlogPostText } from '../../hooks/blogPostText';
-import { useDeleteDocumentationMutation } from '../../hooks/documentationDeletion';
 import { useOpenScreen } from '../../hooks/navigation';
+import { useDeleteRecordMutation } from '../../hooks/recordDeletion';
 import { MenuButton } from '../ui/MenuButton';
 
 interface BlogPostMenuProps {
@@ -19,7 +19,7 @@ export function BlogPostMenu({ post, variant, onDeleted }: BlogPostMenuProps): R
   const { t } = useTranslation();
   const { title } = useBlogPostText(post);
   const openScreen = useOpenScreen();
-  const deleteMutation = useDeleteDocumentationMutation('blog');
+  const deleteMutation = useDeleteRecordMutation('blog');
   return (
     <MenuButton
       title={title}

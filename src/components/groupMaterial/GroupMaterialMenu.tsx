@@ -3,8 +3,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteMaterialMutation, type GroupMaterialKind } from '../../hooks/groupMaterial';
 import { useOpenScreen, useSelectId } from '../../hooks/navigation';
+import { useDeleteRecordMutation } from '../../hooks/recordDeletion';
 import { useScope } from '../../hooks/scope';
 import type { SheetAction } from '../ui/ActionSheet';
 import { MenuButton } from '../ui/MenuButton';
@@ -14,6 +14,8 @@ const EDITOR_NAMES = {
   plans: 'PlanEditor',
   weeklyLetters: 'WeeklyLetterEditor',
 } as const;
+
+export type GroupMaterialKind = keyof typeof EDITOR_NAMES;
 
 interface GroupMaterialMenuProps {
   kind: GroupMaterialKind;
@@ -34,12 +36,12 @@ export function GroupMaterialMenu({
   const { isStaff } = useScope();
   const openScreen = useOpenScreen();
   const selectId = useSelectId();
-  const deleteMutation = useDeleteMaterialMutation(kind);
+  const deleteMutation = useDeleteRecordMutation(kind);
   if (!isStaff) return null;
 
   const openEditor = (): void => openScreen(EDITOR_NAMES[kind], { recordId });
   const deleteRecord = (): void =>
-    deleteMutation.mutate(recordId, { onSuccess: () => selectId(undefined) });
+    deleteMutation.mutate({ id: recordId }, { onSuccess: () => selectId(undefined) });
   return (
     <MenuButton
       title={title}

@@ -2,7 +2,8 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRestoreMaterialMutation, type GroupMaterialKind } from '../../hooks/groupMaterial';
+import type { GroupMaterialKind } from './GroupMaterialMenu';
+import { useRestoreRecordMutation } from '../../hooks/recordDeletion';
 import { IconButton } from '../ui/IconButton';
 
 interface RestoreButtonProps {
@@ -12,13 +13,13 @@ interface RestoreButtonProps {
 
 export function RestoreButton({ kind, recordId }: RestoreButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { mutate: restoreRecord } = useRestoreMaterialMutation(kind);
+  const { mutate: restoreRecord } = useRestoreRecordMutation(kind);
   return (
     <IconButton
       icon={Undo2}
       variant="tinted"
       label={t('common.restore')}
-      onPress={() => restoreRecord(recordId)}
+      onPress={() => restoreRecord({ id: recordId })}
     />
   );
 }

@@ -11,7 +11,8 @@ export const assignments = defineTranslations({
       close: 'Stäng uppgiften',
       closeHint: 'Ingen kan lämna in mer',
       reopen: 'Öppna igen',
-      deleted: 'Uppgiften är borttagen',
+      deleted: 'Uppgiften är raderad',
+      restored: 'Uppgiften är återställd',
       statusChanged: {
         closed: 'Uppgiften är stängd',
         published: 'Uppgiften är öppen igen',
@@ -151,6 +152,7 @@ export const assignments = defineTranslations({
       closeHint: 'Nobody can hand in any more',
       reopen: 'Reopen',
       deleted: 'The assignment was deleted',
+      restored: 'The assignment was restored',
       statusChanged: {
         closed: 'The assignment is closed',
         published: 'The assignment is open again',

@@ -8,18 +8,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuButton } from '../../components/ui/MenuButton';
-import {
-  useDeleteAssignmentMutation,
-  useSetAssignmentStatusMutation,
-} from '../../hooks/assignments';
+import { useSetAssignmentStatusMutation } from '../../hooks/assignments';
 import { useOpenScreen } from '../../hooks/navigation';
+import { useDeleteRecordMutation } from '../../hooks/recordDeletion';
 
 export function AssignmentMenu({ assignment }: { assignment: Assignment }): ReactElement {
   const { t } = useTranslation();
   const { id, title, status } = assignment;
   const openScreen = useOpenScreen();
   const statusMutation = useSetAssignmentStatusMutation(assignment);
-  const deleteMutation = useDeleteAssignmentMutation(id);
+  const deleteMutation = useDeleteRecordMutation('assignments');
   return (
     <MenuButton
       title={title}
@@ -54,7 +52,7 @@ export function AssignmentMenu({ assignment }: { assignment: Assignment }): Reac
           icon: Trash,
           tone: 'danger',
           onPress: () =>
-            deleteMutation.mutate(undefined, { onSuccess: () => openScreen('Assignments', {}) }),
+            deleteMutation.mutate({ id }, { onSuccess: () => openScreen('Assignments', {}) }),
         },
       ]}
     />

@@ -1,8 +1,7 @@
 import type { BlogPost } from '@kvist/contract/blog';
 import { isRichTextEmpty } from '@kvist/contract/richText';
-import Eye from 'lucide-react-native/icons/eye';
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BlogPostMenu } from '../../components/blog/BlogPostMenu';
@@ -11,13 +10,11 @@ import { GoalList } from '../../components/goals/GoalList';
 import { DetailHeader } from '../../components/layout/DetailHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { MediaGallery } from '../../components/media/MediaGallery';
-import { ReadReceiptsSheet } from '../../components/people/ReadReceiptsSheet';
+import { ReadReceiptsRow } from '../../components/people/ReadReceiptsRow';
 import { PlanLinkCard } from '../../components/plans/PlanLinkCard';
 import { RichTextView } from '../../components/richText/RichTextView';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { IconTile } from '../../components/ui/IconTile';
-import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import {
@@ -29,28 +26,6 @@ import { useBlogPostText } from '../../hooks/blogPostText';
 import { useOpenScreen, useSelectId } from '../../hooks/navigation';
 import { useIsOnline } from '../../hooks/network';
 import { useUserRuntime } from '../../hooks/runtime';
-
-function ReadReceiptsRow({ post }: { post: BlogPost }): ReactElement {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <Card>
-      <ListRow
-        title={t('readReceipts.summary', {
-          readCount: post.readChildCount,
-          count: post.audienceChildCount,
-        })}
-        leading={<IconTile icon={Eye} tone="secondary" />}
-        onPress={() => setIsOpen(true)}
-      />
-      <ReadReceiptsSheet
-        recordPath={`${BLOG_POSTS_PATH}/${post.id}`}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-      />
-    </Card>
-  );
-}
 
 function LoadedBlogPost({ post }: { post: BlogPost }): ReactElement {
   const { t } = useTranslation();
@@ -94,7 +69,7 @@ function LoadedBlogPost({ post }: { post: BlogPost }): ReactElement {
         <MediaGallery media={post.media} />
         <PlanLinkCard link={post} />
         <GoalList goals={post.goals} />
-        {post.audienceChildCount ? <ReadReceiptsRow post={post} /> : null}
+        <ReadReceiptsRow collectionPath={BLOG_POSTS_PATH} record={post} />
         {post.status === 'published' && (
           <CommentSection
             parent={{ parentType: 'blog', parentId: id }}

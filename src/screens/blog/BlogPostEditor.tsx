@@ -1,7 +1,6 @@
 import type { BlogPost } from '@kvist/contract/blog';
 import Eye from 'lucide-react-native/icons/eye';
 import Images from 'lucide-react-native/icons/images';
-import Send from 'lucide-react-native/icons/send';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { useBlogPostEditor, type BlogPostEditorActions } from './useBlogPostEdit
 import { AttachmentField } from '../../components/attachments/AttachmentField';
 import { RichTextField } from '../../components/richText/RichTextField';
 import { EditorScreen } from '../../components/sync/EditorScreen';
+import { PublishButtons } from '../../components/sync/PublishButtons';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { FormTextField } from '../../components/ui/FormTextField';
@@ -67,23 +67,7 @@ export function BlogPostEditor({ params, post }: BlogPostEditorProps): ReactElem
       headerAction={
         <IconButton icon={Eye} label={t('blog.preview')} onPress={() => setIsPreviewOpen(true)} />
       }
-      footer={
-        <>
-          {!isPublished && (
-            <Button
-              variant="outline"
-              label={t('common.saveDraft')}
-              onPress={() => submitPost('draft')}
-            />
-          )}
-          <Button
-            icon={Send}
-            label={t(isPublished ? 'common.saveChanges' : 'common.publish')}
-            onPress={() => submitPost('published')}
-            className="grow"
-          />
-        </>
-      }
+      footer={<PublishButtons isPublished={isPublished} onSubmit={submitPost} />}
     >
       <AttachmentField
         picker={picker}

@@ -12,9 +12,9 @@ import type { EmptyStateProps } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { QueryList } from '../../components/ui/QueryList';
 import { useBlogPostsQuery, type BlogPostFilter } from '../../hooks/blogPosts';
-import { useRestoreDocumentationMutation } from '../../hooks/documentationDeletion';
 import { useIsTablet } from '../../hooks/layout';
 import { useSelectId } from '../../hooks/navigation';
+import { useRestoreRecordMutation } from '../../hooks/recordDeletion';
 import { useScope } from '../../hooks/scope';
 import { usePendingRecords } from '../../hooks/syncQueue';
 import { mergePendingRecords } from '../../utils/pendingRecords';
@@ -32,7 +32,7 @@ export function BlogPostList({ filter, selectedId, onCreate }: BlogPostListProps
   const isTablet = useIsTablet();
   const selectId = useSelectId();
   const query = useBlogPostsQuery(filter);
-  const restoreMutation = useRestoreDocumentationMutation('blog');
+  const restoreMutation = useRestoreRecordMutation('blog');
   const pendingPosts = usePendingRecords<BlogPostForm>('blogPost').filter(
     ({ draft }) => draft.values.groupId === group?.id
   );

@@ -7,10 +7,9 @@ import { useTranslation } from 'react-i18next';
 
 import { BLOG_POSTS_PATH } from '../../hooks/blogPosts';
 import { useDraftEditor, type DraftEditor } from '../../hooks/draftEditor';
+import { useExitEditor } from '../../hooks/editorExit';
 import { useFeedback } from '../../hooks/feedback';
 import { UNASSIGNED_MEDIA_PATH } from '../../hooks/media';
-import { useOpenScreen } from '../../hooks/navigation';
-import { useIsOnline } from '../../hooks/network';
 import { usePhotoPermissionCheck, type PhotoAudienceGroups } from '../../hooks/photoPermissions';
 import { useScope } from '../../hooks/scope';
 import { buildRecordRequest } from '../../services/sync/drafts';
@@ -32,8 +31,7 @@ export function useBlogPostEditor(
 ): BlogPostEditorActions {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openScreen = useOpenScreen();
-  const isOnline = useIsOnline();
+  const exitEditor = useExitEditor();
   const { group, groups } = useScope();
   const { showSuccess, showError } = useFeedback();
   const { confirmUntaggedPhotos, getKnownRestrictedChildIds } = usePhotoPermissionCheck();
@@ -100,9 +98,7 @@ export function useBlogPostEditor(
       },
     });
     if (!isQueued) return;
-    showSuccess(isOnline ? t(`blog.queued.${status}`) : t('drafts.queuedOfflineToast'));
-    if (post) navigation.goBack();
-    else openScreen('Blog', {});
+    exitEditor(t(`blog.queued.${status}`), post ? undefined : { name: 'Blog', params: {} });
   }
 
   async function submitAsUnassignedMedia(): Promise<void> {

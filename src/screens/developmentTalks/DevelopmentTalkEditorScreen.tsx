@@ -1,5 +1,4 @@
 import { developmentTalkBatchFormSchema } from '@kvist/contract/developmentTalks';
-import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import Send from 'lucide-react-native/icons/send';
 import Users from 'lucide-react-native/icons/users';
@@ -16,9 +15,8 @@ import { FieldError } from '../../components/ui/FieldError';
 import { Section } from '../../components/ui/Section';
 import { TALKS_PATH } from '../../hooks/developmentTalks';
 import { useDraftEditor } from '../../hooks/draftEditor';
+import { useExitEditor } from '../../hooks/editorExit';
 import { useEditorRecord } from '../../hooks/editorRecord';
-import { useFeedback } from '../../hooks/feedback';
-import { useIsOnline } from '../../hooks/network';
 import { useStaffChildren } from '../../hooks/people';
 import { useScope } from '../../hooks/scope';
 import type { ScreenProps } from '../../types/navigation';
@@ -36,10 +34,8 @@ export function DevelopmentTalkEditorScreen({
   route: { params },
 }: ScreenProps<'DevelopmentTalkEditor'>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { school, group } = useScope();
-  const { showSuccess } = useFeedback();
-  const isOnline = useIsOnline();
+  const exitEditor = useExitEditor();
   const staffChildren = useStaffChildren();
   const { recordId } = useEditorRecord(params);
   const editor = useDraftEditor({
@@ -72,8 +68,7 @@ export function DevelopmentTalkEditorScreen({
       }),
     });
     if (!isQueued) return;
-    showSuccess(t(isOnline ? 'talks.queued' : 'drafts.queuedOfflineToast'));
-    navigation.goBack();
+    exitEditor(t('talks.queued'));
   }
 
   return (

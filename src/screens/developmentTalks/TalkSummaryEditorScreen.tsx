@@ -3,7 +3,6 @@ import {
   talkSummaryFormSchema,
   type DevelopmentTalk,
 } from '@kvist/contract/developmentTalks';
-import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
@@ -21,9 +20,8 @@ import { TextListCard } from '../../components/ui/TextListCard';
 import { TextListField } from '../../components/ui/TextListField';
 import { TALKS_PATH, useDevelopmentTalkQuery } from '../../hooks/developmentTalks';
 import { useDraftEditor } from '../../hooks/draftEditor';
+import { useExitEditor } from '../../hooks/editorExit';
 import { useEditorRecord } from '../../hooks/editorRecord';
-import { useFeedback } from '../../hooks/feedback';
-import { useIsOnline } from '../../hooks/network';
 import { buildRecordRequest } from '../../services/sync/drafts';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -35,9 +33,7 @@ interface TalkSummaryEditorProps {
 
 function TalkSummaryEditor({ recordId, talk }: TalkSummaryEditorProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { showSuccess } = useFeedback();
-  const isOnline = useIsOnline();
+  const exitEditor = useExitEditor();
   const editor = useDraftEditor({
     recordId,
     kind: 'talkSummary',
@@ -57,8 +53,7 @@ function TalkSummaryEditor({ recordId, talk }: TalkSummaryEditorProps): ReactEle
         buildRecordRequest(TALKS_PATH, { id, ...values }, baseVersion),
     });
     if (!isQueued) return;
-    showSuccess(t(isOnline ? 'talks.summaryQueued' : 'drafts.queuedOfflineToast'));
-    navigation.goBack();
+    exitEditor(t('talks.summaryQueued'));
   }
 
   return (

@@ -14,7 +14,8 @@ import { useFormatters } from '../../hooks/format';
 import { useIsTablet } from '../../hooks/layout';
 import type { Attachment } from '../../types/sync';
 import { isImage } from '../../utils/attachments';
-import type { RecordSettings, TextFields } from '../../utils/conflicts';
+import { listSettingTexts, type RecordSettings } from '../../utils/conflictSettings';
+import type { TextFields } from '../../utils/conflictTexts';
 
 interface VersionCardProps {
   title: string;
@@ -28,7 +29,7 @@ interface VersionCardProps {
 export function VersionCard({
   title,
   texts,
-  settings: { date, startDate, endDate, goalIds = [] },
+  settings,
   attachments,
   actionLabel,
   onChoose,
@@ -36,8 +37,9 @@ export function VersionCard({
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const isTablet = useIsTablet();
+  const { date, occurredOn, startDate, endDate, dueDate, dueAt, goalIds = [] } = settings;
   const details = compact([
-    compact([date, startDate, endDate]).map(formatDay).join(' – '),
+    compact([date, occurredOn, startDate, endDate, dueDate, dueAt]).map(formatDay).join(' – '),
     goalIds.length > 0 && `${t('goals.title')}: ${goalIds.length}`,
   ]);
   return (
@@ -55,6 +57,9 @@ export function VersionCard({
             <RichTextView key={name} document={text} />
           )
         )}
+        {listSettingTexts(settings).map((text, index) => (
+          <AppText key={index} selectable>{`• ${text}`}</AppText>
+        ))}
         {details.length > 0 && (
           <AppText variant="small" color="muted">
             {details.join(' · ')}

@@ -1,7 +1,6 @@
 import { homeworkFormSchema, type Homework } from '@kvist/contract/homework';
 import { createRichText } from '@kvist/contract/richText';
 import { addDaysToDate, toSchoolDate } from '@kvist/contract/time';
-import { useNavigation } from '@react-navigation/native';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
@@ -19,10 +18,9 @@ import { DateTimeRow } from '../../components/ui/DateTimeRow';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { useAttachmentPicker } from '../../hooks/attachmentPicker';
 import { useDraftEditor } from '../../hooks/draftEditor';
+import { useExitEditor } from '../../hooks/editorExit';
 import { useEditorRecord } from '../../hooks/editorRecord';
-import { useFeedback } from '../../hooks/feedback';
 import { HOMEWORK_PATH, useHomeworkQuery } from '../../hooks/homework';
-import { useIsOnline } from '../../hooks/network';
 import { useScope } from '../../hooks/scope';
 import { buildRecordRequest } from '../../services/sync/drafts';
 import type { ScreenProps } from '../../types/navigation';
@@ -38,10 +36,8 @@ interface HomeworkEditorProps {
 
 function HomeworkEditor({ recordId, homework }: HomeworkEditorProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { group } = useScope();
-  const { showSuccess } = useFeedback();
-  const isOnline = useIsOnline();
+  const exitEditor = useExitEditor();
   const editor = useDraftEditor({
     recordId,
     kind: 'homework',
@@ -73,8 +69,7 @@ function HomeworkEditor({ recordId, homework }: HomeworkEditorProps): ReactEleme
       },
     });
     if (!isQueued) return;
-    showSuccess(t(isOnline ? 'homework.queued' : 'drafts.queuedOfflineToast'));
-    navigation.goBack();
+    exitEditor(t('homework.queued'));
   }
 
   return (

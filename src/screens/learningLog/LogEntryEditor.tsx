@@ -1,4 +1,3 @@
-import Send from 'lucide-react-native/icons/send';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +7,7 @@ import { useLogEntryEditor, type LogEntryEditorProps } from './useLogEntryEditor
 import { AttachmentField } from '../../components/attachments/AttachmentField';
 import { RichTextField } from '../../components/richText/RichTextField';
 import { EditorScreen } from '../../components/sync/EditorScreen';
-import { Button } from '../../components/ui/Button';
+import { PublishButtons } from '../../components/sync/PublishButtons';
 import { Card } from '../../components/ui/Card';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { useAttachmentPicker } from '../../hooks/attachmentPicker';
@@ -35,21 +34,11 @@ export function LogEntryEditor(props: LogEntryEditorProps): ReactElement {
       editor={editor}
       title={t(entry ? 'learningLog.editEntry' : 'learningLog.newEntry')}
       footer={
-        <>
-          {!isPublished && (
-            <Button
-              variant="outline"
-              label={t('common.saveDraft')}
-              onPress={() => submitEntry('draft')}
-            />
-          )}
-          <Button
-            icon={Send}
-            label={isPublished ? saveLabel : t('common.publish')}
-            onPress={() => submitEntry('published')}
-            className="grow"
-          />
-        </>
+        <PublishButtons
+          isPublished={isPublished}
+          label={isPublished ? saveLabel : undefined}
+          onSubmit={submitEntry}
+        />
       }
     >
       <LogOwnerFields editor={editor} otherCopyCount={entry?.otherCopyCount ?? 0} />

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { SheetAction } from '../../components/ui/ActionSheet';
 import { MenuButton } from '../../components/ui/MenuButton';
-import { useDeleteDocumentationMutation } from '../../hooks/documentationDeletion';
 import { useOpenScreen } from '../../hooks/navigation';
+import { useDeleteRecordMutation } from '../../hooks/recordDeletion';
 
 interface LogEntryMenuProps {
   entry: LogEntry;
@@ -17,7 +17,7 @@ interface LogEntryMenuProps {
 export function LogEntryMenu({ entry, onDeleted }: LogEntryMenuProps): ReactElement {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
-  const deleteMutation = useDeleteDocumentationMutation('learningLog');
+  const deleteMutation = useDeleteRecordMutation('learningLog');
   const { id, canEdit, canDelete, otherCopyCount = 0 } = entry;
 
   function createDeleteAction(label: string, applyToCopies: boolean): SheetAction {

@@ -16,10 +16,10 @@ import { Button } from '../../components/ui/Button';
 import { CreateButton } from '../../components/ui/CreateButton';
 import type { EmptyStateProps } from '../../components/ui/EmptyState';
 import { QueryList } from '../../components/ui/QueryList';
-import { useRestoreDocumentationMutation } from '../../hooks/documentationDeletion';
 import { useFormatters } from '../../hooks/format';
 import { useLogEntriesQuery } from '../../hooks/logEntries';
 import { useOpenScreen } from '../../hooks/navigation';
+import { useRestoreRecordMutation } from '../../hooks/recordDeletion';
 import { usePendingRecords } from '../../hooks/syncQueue';
 import { mergePendingRecords } from '../../utils/pendingRecords';
 
@@ -60,7 +60,7 @@ export function LogTimeline({
   const openScreen = useOpenScreen();
   const [filter, setFilter] = useState<LogFilter>({});
   const query = useLogEntriesQuery({ ownerUserId: owner.id, ...filter });
-  const restoreMutation = useRestoreDocumentationMutation('learningLog');
+  const restoreMutation = useRestoreRecordMutation('learningLog');
   const pendingEntries = usePendingRecords<LogEntryForm>('logEntry').filter(({ draft }) =>
     draft.values.ownerUserIds.includes(owner.id)
   );

@@ -2,14 +2,13 @@ import type { PublicationStatus } from '@kvist/contract/common';
 import { hasContent, isAttachmentForChild } from '@kvist/contract/documentation';
 import type { LogEntry } from '@kvist/contract/learningLog';
 import { toSchoolDate } from '@kvist/contract/time';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useLogOwners } from './logOwner';
 import { useDraftEditor, type DraftEditor } from '../../hooks/draftEditor';
+import { useExitEditor } from '../../hooks/editorExit';
 import { useFeedback } from '../../hooks/feedback';
 import { LOG_ENTRIES_PATH } from '../../hooks/logEntries';
-import { useIsOnline } from '../../hooks/network';
 import { usePhotoPermissionCheck, type PhotoAudienceGroups } from '../../hooks/photoPermissions';
 import { useScope } from '../../hooks/scope';
 import { buildRecordRequest } from '../../services/sync/drafts';
@@ -64,11 +63,10 @@ export function useLogEntryEditor({
   activityValues,
 }: LogEntryEditorProps): LogEntryEditorActions {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isOnline = useIsOnline();
+  const exitEditor = useExitEditor();
   const { isStaff, groups } = useScope();
   const owners = useLogOwners();
-  const { showSuccess, showError } = useFeedback();
+  const { showError } = useFeedback();
   const { confirmUntaggedPhotos, getKnownRestrictedChildIds } = usePhotoPermissionCheck();
   const newValues = isStaff
     ? createLogEntryValues(initialOwnerIds, 'batch')
@@ -143,8 +141,7 @@ export function useLogEntryEditor({
       },
     });
     if (!isQueued) return;
-    showSuccess(isOnline ? t(`learningLog.queued.${status}`) : t('drafts.queuedOfflineToast'));
-    navigation.goBack();
+    exitEditor(t(`learningLog.queued.${status}`));
   }
 
   return { editor, submitEntry };

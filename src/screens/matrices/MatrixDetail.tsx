@@ -6,8 +6,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClassOverview } from './ClassOverview';
-import { DetailFallback } from '../../components/assessments/DetailFallback';
 import { MatrixView } from '../../components/assessments/MatrixView';
+import { DetailFallback } from '../../components/layout/DetailFallback';
 import { DetailHeader } from '../../components/layout/DetailHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { MenuButton } from '../../components/ui/MenuButton';

@@ -9,9 +9,7 @@ import { Button } from '../../components/ui/Button';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { useAttachmentPicker } from '../../hooks/attachmentPicker';
 import type { DraftEditor } from '../../hooks/draftEditor';
-import { useFeedback } from '../../hooks/feedback';
-import { useOpenScreen } from '../../hooks/navigation';
-import { useIsOnline } from '../../hooks/network';
+import { useExitEditor } from '../../hooks/editorExit';
 
 type ComposeValues = { subject: string; body: string };
 
@@ -32,16 +30,13 @@ export function ComposeScreen<Values extends ComposeValues>({
   children,
 }: ComposeScreenProps<Values>): ReactElement {
   const { t } = useTranslation();
-  const { showSuccess } = useFeedback();
-  const isOnline = useIsOnline();
-  const openScreen = useOpenScreen();
+  const exitEditor = useExitEditor();
   const picker = useAttachmentPicker(editor);
   const { control } = editor.form;
 
   async function sendDraft(): Promise<void> {
     if (!(await onSubmit())) return;
-    showSuccess(t(isOnline ? 'messages.queued' : 'drafts.queuedOfflineToast'));
-    openScreen('Messages', {});
+    exitEditor(t('messages.queued'), { name: 'Messages', params: {} });
   }
 
   return (

@@ -1,6 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Eye from 'lucide-react-native/icons/eye';
-import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +10,7 @@ import { AttachmentField } from '../../components/attachments/AttachmentField';
 import { GroupField } from '../../components/groupMaterial/GroupField';
 import { EditorFallback } from '../../components/sync/EditorFallback';
 import { EditorScreen } from '../../components/sync/EditorScreen';
-import { Button } from '../../components/ui/Button';
+import { PublishButtons } from '../../components/sync/PublishButtons';
 import { Notice } from '../../components/ui/Notice';
 import { useAttachmentPicker } from '../../hooks/attachmentPicker';
 import { useEditorRecord } from '../../hooks/editorRecord';
@@ -30,23 +29,7 @@ function PlanEditor(props: PlanEditorProps): ReactElement {
     <EditorScreen
       editor={editor}
       title={t(savedPlan ? 'plans.edit' : 'plans.new')}
-      footer={
-        <>
-          {!isPublished && (
-            <Button
-              variant="outline"
-              label={t('common.saveDraft')}
-              onPress={() => submitPlan('draft')}
-            />
-          )}
-          <Button
-            icon={Send}
-            label={t(isPublished ? 'common.saveChanges' : 'common.publish')}
-            onPress={() => submitPlan('published')}
-            className="grow"
-          />
-        </>
-      }
+      footer={<PublishButtons isPublished={isPublished} onSubmit={submitPlan} />}
     >
       {copyFromId && <Notice tone="primary" icon={Copy} message={t('plans.copyNotice')} />}
       {previousPlan && <Notice tone="warning" icon={Eye} message={t('plans.evaluationNotice')} />}

@@ -2,16 +2,13 @@ import type { PublicationStatus } from '@kvist/contract/common';
 import type { Media } from '@kvist/contract/media';
 import { planFormSchema, type Period, type Plan, type PlanForm } from '@kvist/contract/plans';
 import { addDaysToDate, toSchoolDate } from '@kvist/contract/time';
-import { useNavigation } from '@react-navigation/native';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 
 import { usePlanTemplate } from './usePlanTemplate';
 import { useDraftEditor, type DraftEditor } from '../../hooks/draftEditor';
-import { useFeedback } from '../../hooks/feedback';
-import { useOpenScreen } from '../../hooks/navigation';
-import { useIsOnline } from '../../hooks/network';
+import { useExitEditor } from '../../hooks/editorExit';
 import { usePhotoPermissionCheck, type PhotoAudienceGroups } from '../../hooks/photoPermissions';
 import { PLANS_PATH } from '../../hooks/plans';
 import { useScope } from '../../hooks/scope';
@@ -77,11 +74,8 @@ function useInitialContent({ source, copyFromId, previousPlan }: PlanEditorProps
 export function usePlanEditor(props: PlanEditorProps): PlanEditorActions {
   const { t } = useTranslation();
   const { recordId } = props;
-  const navigation = useNavigation();
-  const openScreen = useOpenScreen();
-  const isOnline = useIsOnline();
+  const exitEditor = useExitEditor();
   const { groups } = useScope();
-  const { showSuccess } = useFeedback();
   const { confirmUntaggedPhotos, getKnownRestrictedChildIds } = usePhotoPermissionCheck();
   const initial = useInitialContent(props);
   const editor = useDraftEditor({
@@ -115,9 +109,8 @@ export function usePlanEditor(props: PlanEditorProps): PlanEditorActions {
         status === 'draft' || confirmUntaggedPhotos(attachments, getAudience(values)),
     });
     if (!isQueued) return;
-    showSuccess(isOnline ? t(`plans.queued.${status}`) : t('drafts.queuedOfflineToast'));
-    if (initial.version) navigation.goBack();
-    else openScreen('Planning', { selectedId: undefined });
+    const listRoute = { name: 'Planning', params: { selectedId: undefined } } as const;
+    exitEditor(t(`plans.queued.${status}`), initial.version ? undefined : listRoute);
   }
 
   return { editor, submitPlan };

@@ -2,7 +2,6 @@ import { isRichTextEmpty } from '@kvist/contract/richText';
 import type { WeeklyLetter, WeeklyLetterTemplate } from '@kvist/contract/weeklyLetters';
 import { union } from 'es-toolkit/array';
 import Clock from 'lucide-react-native/icons/clock';
-import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +15,7 @@ import { GroupField } from '../../components/groupMaterial/GroupField';
 import { RichTextField } from '../../components/richText/RichTextField';
 import { EditorFallback } from '../../components/sync/EditorFallback';
 import { EditorScreen } from '../../components/sync/EditorScreen';
-import { Button } from '../../components/ui/Button';
+import { PublishButtons } from '../../components/sync/PublishButtons';
 import { Card } from '../../components/ui/Card';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { Section } from '../../components/ui/Section';
@@ -54,21 +53,12 @@ function WeeklyLetterEditor({ recordId, letter }: WeeklyLetterEditorProps): Reac
   }
 
   const footer = (
-    <>
-      {!isVisible && (
-        <Button
-          variant="outline"
-          label={t('common.saveDraft')}
-          onPress={() => submitLetter('draft')}
-        />
-      )}
-      <Button
-        icon={isDeferred ? Clock : Send}
-        label={isVisible ? t('common.saveChanges') : publishLabel}
-        onPress={() => submitLetter('published')}
-        className="grow"
-      />
-    </>
+    <PublishButtons
+      isPublished={isVisible}
+      label={isVisible ? undefined : publishLabel}
+      icon={isDeferred ? Clock : undefined}
+      onSubmit={submitLetter}
+    />
   );
 
   return (

@@ -8,14 +8,13 @@ import {
   type WeeklyLetterForm,
 } from '@kvist/contract/weeklyLetters';
 import { getIsoWeek } from '@kvist/contract/weeks';
-import { useNavigation } from '@react-navigation/native';
 import { isFuture } from 'date-fns/isFuture';
 import { pick } from 'es-toolkit/object';
 import { useTranslation } from 'react-i18next';
 
 import { useDraftEditor, type DraftEditor } from '../../hooks/draftEditor';
+import { useExitEditor } from '../../hooks/editorExit';
 import { useFeedback } from '../../hooks/feedback';
-import { useIsOnline } from '../../hooks/network';
 import { usePhotoPermissionCheck, type PhotoAudienceGroups } from '../../hooks/photoPermissions';
 import { useScope } from '../../hooks/scope';
 import { WEEKLY_LETTERS_PATH } from '../../hooks/weeklyLetters';
@@ -49,10 +48,9 @@ export function useWeeklyLetterEditor(
   letter: WeeklyLetter | undefined
 ): WeeklyLetterEditorActions {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isOnline = useIsOnline();
+  const exitEditor = useExitEditor();
   const { group, groups } = useScope();
-  const { showSuccess, showError } = useFeedback();
+  const { showError } = useFeedback();
   const { confirmUntaggedPhotos, getKnownRestrictedChildIds } = usePhotoPermissionCheck();
   const editor = useDraftEditor({
     recordId,
@@ -100,8 +98,7 @@ export function useWeeklyLetterEditor(
     const isScheduled =
       status === 'published' && isPublicationDeferred(editor.form.getValues('publishAt'));
     const message = t(`weeklyLetters.queued.${isScheduled ? 'scheduled' : status}`);
-    showSuccess(isOnline ? message : t('drafts.queuedOfflineToast'));
-    navigation.goBack();
+    exitEditor(message);
   }
 
   return { editor, submitLetter };

@@ -5,14 +5,8 @@ import { removeQueueItems, saveDraft } from './drafts';
 import { listRecordItems, type SyncContext } from './syncContext';
 import type { Attachment, Draft, QueueItem } from '../../types/sync';
 import { toAttachment } from '../../utils/attachments';
-import {
-  mergeSettings,
-  mergeTextFields,
-  pickSettings,
-  pickTextFields,
-  type RecordSettings,
-  type TextFields,
-} from '../../utils/conflicts';
+import { mergeSettings, pickSettings, type RecordSettings } from '../../utils/conflictSettings';
+import { mergeTextFields, pickTextFields, type TextFields } from '../../utils/conflictTexts';
 
 /** What conflict resolution needs from a record of any type. */
 export const remoteRecordSchema = z.looseObject({

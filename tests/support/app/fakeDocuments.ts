@@ -20,6 +20,7 @@ export function createFakeDocuments(files) {
     },
     openInAnotherApp: jest.fn(async () => {}),
     shareTextFile: jest.fn(),
+    shareRemoteFile: jest.fn(async () => {}),
     readPhotoDataUri: jest.fn(async ({ id }) => `data:image/jpeg;base64,${id}`),
     clearCache: jest.fn(async () => cachedContents.clear()),
   };

@@ -9,6 +9,7 @@ const WINDOW_SECONDS = 15 * 60;
 const MAX_FAILURES_PER_ACCOUNT = 10;
 // A whole school can share one address. Successful sign-ins do not count.
 const MAX_FAILURES_PER_ADDRESS = 300;
+const MAX_EID_STARTS_PER_ADDRESS = 3000;
 
 interface Attempt {
   accountKey: string;
@@ -58,5 +59,19 @@ export function createThrottle({ db, config }: Dependencies): Throttle {
       if (error instanceof HttpError) await addressLimiter.penalty(addressKey);
       throw error;
     }
+  };
+}
+
+/** Returns a function that counts an e-ID start, which stores a row before anyone has signed in. */
+export function createEidStartThrottle({
+  db,
+  config,
+}: Dependencies): (address: string | undefined) => Promise<void> {
+  const limiter = createLimiter(db, 'eidStart', MAX_EID_STARTS_PER_ADDRESS);
+  return async address => {
+    const state = await limiter.penalty(
+      hashWithSecret(config.APP_SECRET, 'throttle', address ?? '')
+    );
+    if (state.consumedPoints > MAX_EID_STARTS_PER_ADDRESS) throw createThrottledError(state);
   };
 }

@@ -15,7 +15,7 @@ import { addGoalIds, buildGoalsColumn } from '../goals/recordGoals';
 import { buildAttachmentsColumn } from '../media/queries';
 import { signRecordMedia, type WithUnsignedMedia } from '../media/signedUrls';
 import { buildPlanLinkColumns } from '../plans/links';
-import { getRestoreCutoff } from '../records/deletion';
+import { buildDeletedFilter } from '../records/deletedFilter';
 import { buildUnreadFilter, type Publication } from '../records/readReceipts';
 
 // Older posts keep their unread mark but no longer count towards the badge.
@@ -77,13 +77,6 @@ async function selectBlogPosts(
   return rows.map(row => addGoalIds(signRecordMedia(context, row)));
 }
 
-function buildDeletedFilter(context: RequestContext): Knex.Raw {
-  return buildSql(context.db, 'blog_posts.deleted_at >= :restoreCutoff and :editFilter', {
-    restoreCutoff: getRestoreCutoff(context.clock),
-    editFilter: blogPostAccess.buildEditFilter(context),
-  });
-}
-
 function buildMonthFilter(db: Knex, month: string): Knex.Raw {
   return buildSql(
     db,
@@ -101,7 +94,9 @@ export async function listBlogPosts(
   const { groupId, status, month, cursor, limit } = query;
   const scope = narrowContext(context, query);
   const filter = joinFilters(db, [
-    status === 'deleted' ? buildDeletedFilter(scope) : blogPostAccess.buildReadFilter(scope),
+    status === 'deleted'
+      ? buildDeletedFilter(scope, blogPostAccess)
+      : blogPostAccess.buildReadFilter(scope),
     status && status !== 'deleted' && buildSql(db, 'status = :status', { status }),
     groupId && buildSql(db, ':groupId = any(audience_group_ids)', { groupId }),
     month && buildMonthFilter(db, month),

@@ -8,8 +8,11 @@ import {
 import { completeEidSignIn, startEidSignIn } from './service';
 import { registerRoute, type ApiRouter } from '../../http/router';
 import { callbackQuerySchema, receiveCallback } from '../auth/authorizations';
+import { createEidStartThrottle } from '../auth/throttle';
 
 export function registerEidRoutes(router: ApiRouter): void {
+  const countStart = createEidStartThrottle(router.dependencies);
+
   registerRoute(
     router,
     {
@@ -18,7 +21,10 @@ export function registerEidRoutes(router: ApiRouter): void {
       permission: 'public',
       schemas: { body: authorizationStartSchema, response: authorizationUrlSchema },
     },
-    (dependencies, { body }) => startEidSignIn(dependencies, body)
+    async (dependencies, { body, request }) => {
+      await countStart(request.ip);
+      return startEidSignIn(dependencies, body);
+    }
   );
 
   registerRoute(

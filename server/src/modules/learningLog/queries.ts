@@ -15,7 +15,7 @@ import { addGoalIds, buildAreaFilter, buildGoalsColumn } from '../goals/recordGo
 import { buildAttachmentsColumn } from '../media/queries';
 import { signRecordMedia, type WithUnsignedMedia } from '../media/signedUrls';
 import { buildPlanLinkColumns } from '../plans/links';
-import { getRestoreCutoff } from '../records/deletion';
+import { buildDeletedFilter } from '../records/deletedFilter';
 
 type SelectedRow = Omit<WithUnsignedMedia<LogEntry>, 'goalIds' | 'canEdit'> & { sortAt: string };
 
@@ -75,13 +75,8 @@ export async function selectLogEntries(
 }
 
 function buildStatusFilter(context: RequestContext, status: LogFilter['status']): Knex.Raw {
-  const { db, clock } = context;
-  if (status === 'deleted') {
-    return buildSql(db, 'deleted_at >= :restoreCutoff and :editFilter', {
-      restoreCutoff: getRestoreCutoff(clock),
-      editFilter: logEntryAccess.buildEditFilter(context),
-    });
-  }
+  const { db } = context;
+  if (status === 'deleted') return buildDeletedFilter(context, logEntryAccess);
   return joinFilters(db, [
     logEntryAccess.buildReadFilter(context),
     status === 'awaitingApproval'

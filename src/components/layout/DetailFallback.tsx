@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { DetailHeader } from '../layout/DetailHeader';
-import { ScrollContent } from '../layout/ScrollContent';
+import { DetailHeader } from './DetailHeader';
+import { ScrollContent } from './ScrollContent';
 import { QueryFallback, type QueryStatus } from '../ui/QueryFallback';
 
 /** Fills a detail pane until its record has loaded. */

@@ -2,18 +2,27 @@ import type { CopyScope } from '@kvist/contract/documentation';
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation, type ApiMutation } from './api';
+import { ASSIGNMENTS_PATH } from './assignments';
 import { BLOG_POSTS_PATH } from './blogPosts';
 import { useFeedback } from './feedback';
+import { HOMEWORK_PATH } from './homework';
 import { LOG_ENTRIES_PATH } from './logEntries';
+import { PLANS_PATH } from './plans';
+import { WEEKLY_LETTERS_PATH } from './weeklyLetters';
 
-const COLLECTION_PATHS = { blog: BLOG_POSTS_PATH, learningLog: LOG_ENTRIES_PATH };
+const COLLECTION_PATHS = {
+  assignments: ASSIGNMENTS_PATH,
+  blog: BLOG_POSTS_PATH,
+  homework: HOMEWORK_PATH,
+  learningLog: LOG_ENTRIES_PATH,
+  plans: PLANS_PATH,
+  weeklyLetters: WEEKLY_LETTERS_PATH,
+};
 
 type Collection = keyof typeof COLLECTION_PATHS;
 type DeletionTarget = { id: string } & Partial<CopyScope>;
 
-export function useRestoreDocumentationMutation(
-  collection: Collection
-): ApiMutation<DeletionTarget> {
+export function useRestoreRecordMutation(collection: Collection): ApiMutation<DeletionTarget> {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
   return useApiMutation({
@@ -26,13 +35,11 @@ export function useRestoreDocumentationMutation(
   });
 }
 
-/** Deletes a blog post or log entry, and offers Undo. */
-export function useDeleteDocumentationMutation(
-  collection: Collection
-): ApiMutation<DeletionTarget> {
+/** Deletes a record, and offers Undo. */
+export function useDeleteRecordMutation(collection: Collection): ApiMutation<DeletionTarget> {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
-  const restoreMutation = useRestoreDocumentationMutation(collection);
+  const restoreMutation = useRestoreRecordMutation(collection);
   return useApiMutation({
     buildRequest: ({ id, ...params }) => ({
       method: 'delete',

@@ -1,44 +1,19 @@
 import { richTextSchema, type RichText, type RichTextBlock } from '@kvist/contract/richText';
-import { union } from 'es-toolkit/array';
-import { pick, pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
-import { z } from 'zod';
 
 export type TextFields = Record<string, string | RichText>;
 
 /** Every rich text field is compared too. Other strings are ids, dates and enum values. */
-const PLAIN_TEXT_FIELD_NAMES = ['title', 'body', 'text', 'childQuote', 'staffNote', 'summary'];
-
-/** The choices that a conflict must not lose, for the records that have them. */
-const settingsSchema = z
-  .object({
-    startDate: z.string(),
-    endDate: z.string(),
-    date: z.string(),
-    goalIds: z.array(z.string()),
-    matrixId: z.string().nullable(),
-    planId: z.string().nullable(),
-    responsibleUserId: z.string().nullable(),
-    isDone: z.boolean(),
-  })
-  .partial();
-
-export type RecordSettings = z.infer<typeof settingsSchema>;
-
-export function pickSettings(
-  values: Record<string, unknown>,
-  fieldNames: string[]
-): RecordSettings {
-  return settingsSchema.safeParse(pick(values, fieldNames)).data ?? {};
-}
-
-/** Keeps the goals of both versions, and each remote choice that the local version leaves unset. */
-export function mergeSettings(remote: RecordSettings, local: RecordSettings): RecordSettings {
-  const merged: RecordSettings = { ...remote, ...pickBy(local, Boolean) };
-  return local.goalIds
-    ? { ...merged, goalIds: union(remote.goalIds ?? [], local.goalIds) }
-    : merged;
-}
+const PLAIN_TEXT_FIELD_NAMES = [
+  'title',
+  'subject',
+  'body',
+  'text',
+  'comment',
+  'childQuote',
+  'staffNote',
+  'summary',
+];
 
 export function pickTextFields(values: Record<string, unknown>, fieldNames: string[]): TextFields {
   const fields: TextFields = {};
@@ -77,9 +52,13 @@ function mergeRichText(remote: RichText, local: RichText): RichText {
   return { type: 'doc', content };
 }
 
+export function mergePlainText(remote: string, local: string): string {
+  return [...new Set([remote, local])].filter(Boolean).join(' / ');
+}
+
 function mergeText(remote: TextFields[string], local: TextFields[string]): TextFields[string] {
   if (typeof remote === 'object' && typeof local === 'object') return mergeRichText(remote, local);
-  return [...new Set([remote, local])].filter(Boolean).join(' / ');
+  return mergePlainText(String(remote), String(local));
 }
 
 /** Keeps the text of both versions: the remote text, then whatever only the local one has. */
