@@ -34,7 +34,6 @@ test('plans, documents, reflects, evaluates and starts the next plan', async ({ 
   await takePhotos(page, 1);
   await tapControl(page, 'Klar');
   await tapControl(page, 'Publicera');
-  await tapControl(page, 'Nej, publicera');
   await openTab(page, 'Planering');
   await expect(getControl(page, new RegExp(`^${activityTitle} \\d`))).toBeVisible();
 
