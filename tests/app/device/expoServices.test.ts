@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import * as SecureStore from 'expo-secure-store';
-import { Alert } from 'react-native';
+import { Alert, AppState, Platform } from 'react-native';
 
 import { nativeDialogs } from '../../../src/services/device/dialogs';
 import { expoImages } from '../../../src/services/device/images';
@@ -13,6 +13,7 @@ import { expoPickers } from '../../../src/services/device/pickers';
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
+  refresh: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -69,6 +70,28 @@ test.each([
   createNetInfoNetwork('http://localhost:4000').subscribe(listener);
 
   expect(listener).toHaveBeenCalledWith(expectedIsOnline);
+});
+
+test('is online when the API answers on a network that the OS reports as unreachable', async () => {
+  const listener = jest.fn();
+  NetInfo.addEventListener.mockImplementation(callback =>
+    callback({ isConnected: true, isInternetReachable: false })
+  );
+  createNetInfoNetwork('http://localhost:4000').subscribe(listener);
+  const [{ reachabilityTest }] = NetInfo.configure.mock.lastCall;
+
+  await reachabilityTest({ status: 200 });
+
+  expect(listener).toHaveBeenLastCalledWith(true);
+});
+
+test('reads the network state again on return to the foreground, on iOS only', () => {
+  createNetInfoNetwork('http://localhost:4000').subscribe(jest.fn());
+  const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+
+  handleAppStateChange('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
 });
 
 test('returns no photos from a cancelled picker', async () => {
