@@ -1,6 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
-import type { ComponentType, ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ComponentType, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 /** Values are wall-clock text, YYYY-MM-DD or HH:mm, so the device's time zone does not matter. */
@@ -19,29 +19,46 @@ export interface DateTimePickerService {
   Picker: ComponentType<DateTimePickerProps>;
 }
 
-function NativePicker({
-  mode,
-  language,
-  value,
-  onChange,
-  onDismiss,
-}: DateTimePickerProps): ReactElement {
-  const isDate = mode === 'date';
-  const iosDisplay = isDate ? 'inline' : 'spinner';
+function parseValue(mode: DateTimePickerProps['mode'], value: string): Date {
+  return new Date(mode === 'date' ? `${value}T12:00:00` : `2000-01-01T${value}:00`);
+}
+
+function formatValue(mode: DateTimePickerProps['mode'], date: Date): string {
+  return lightFormat(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm');
+}
+
+function IosPicker({ mode, language, value, onChange }: DateTimePickerProps): ReactElement {
   return (
     <DateTimePicker
       mode={mode}
-      display={Platform.OS === 'ios' ? iosDisplay : 'default'}
+      display={mode === 'date' ? 'inline' : 'spinner'}
       locale={language === 'sv' ? 'sv-SE' : 'en-GB'}
-      is24Hour
-      value={new Date(isDate ? `${value}T12:00:00` : `2000-01-01T${value}:00`)}
-      onValueChange={(_event, date) => onChange(lightFormat(date, isDate ? 'yyyy-MM-dd' : 'HH:mm'))}
-      onDismiss={onDismiss}
+      value={parseValue(mode, value)}
+      onValueChange={(_event, date) => onChange(formatValue(mode, date))}
     />
   );
 }
 
-export const nativeDateTimePicker: DateTimePickerService = {
-  isDialog: Platform.OS === 'android',
-  Picker: NativePicker,
-};
+/** Opens the dialog once. The library's component resets the selection when a callback changes. */
+function AndroidPicker({ mode, value, onChange, onDismiss }: DateTimePickerProps): null {
+  const handleChange = useEffectEvent(onChange);
+  const handleDismiss = useEffectEvent(onDismiss);
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      is24Hour: true,
+      value: parseValue(mode, value),
+      onValueChange: (_event, date) => handleChange(formatValue(mode, date)),
+      onDismiss: () => handleDismiss(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode, value]);
+
+  return null;
+}
+
+export const nativeDateTimePicker: DateTimePickerService =
+  Platform.OS === 'android'
+    ? { isDialog: true, Picker: AndroidPicker }
+    : { isDialog: false, Picker: IosPicker };
