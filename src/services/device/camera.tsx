@@ -50,6 +50,8 @@ function ExpoCameraPreview({
       style={{ flex: 1 }}
       facing={facing}
       flash={isFlashOn ? 'on' : 'off'}
+      // Without it, iOS saves a portrait photo when the device lies flat or its rotation is locked.
+      responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
       onMountError={onError}
     />
