@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
 import { Notice } from './Notice';
+import { useVoiceOverAnnouncement } from '../../hooks/announcement';
 import { translateErrorCode } from '../../i18n/translateErrorCode';
 import { getErrorCode, isTransientError } from '../../utils/errors';
 
@@ -16,9 +17,11 @@ interface ErrorNoticeProps {
 
 export function ErrorNotice({ error, onRetry }: ErrorNoticeProps): ReactElement | null {
   const { t } = useTranslation();
-  if (!error) return null;
+  const message = error ? translateErrorCode(t, getErrorCode(error)) : undefined;
+  useVoiceOverAnnouncement(message);
+  if (!message) return null;
   return (
-    <Notice tone="danger" icon={CircleAlert} message={translateErrorCode(t, getErrorCode(error))}>
+    <Notice tone="danger" icon={CircleAlert} message={message}>
       {onRetry && isTransientError(error) && (
         <Button variant="outline" size="small" label={t('common.retry')} onPress={onRetry} />
       )}
