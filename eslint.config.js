@@ -11,6 +11,22 @@ const BROWSER_GLOBALS = [
   'structuredClone',
 ];
 const METHODS_MISSING_IN_HERMES = ['toSorted', 'isWellFormed', 'toWellFormed'];
+// Node and Chromium have these, so no test would notice one that the app's runtime lacks.
+const UNPOLYFILLED_STATIC_MEMBERS = {
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try', 'withResolvers'],
+  RegExp: ['escape'],
+};
 
 module.exports = defineConfig([
   globalIgnores(['**/.output/', '**/.expo/', '**/dist/', '**/android/', '**/ios/', '.data/']),
@@ -65,6 +81,9 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         ...METHODS_MISSING_IN_HERMES.map(property => ({ property })),
+        ...Object.entries(UNPOLYFILLED_STATIC_MEMBERS).flatMap(([object, properties]) =>
+          properties.map(property => ({ object, property }))
+        ),
       ],
       'no-restricted-imports': [
         'error',
