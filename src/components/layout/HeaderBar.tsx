@@ -27,11 +27,11 @@ export function HeaderBar({ title, subtitle, children, onBack }: HeaderBarProps)
         />
       )}
       <View className="flex-1">
-        <AppText role="heading" variant="title" numberOfLines={2}>
+        <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.5}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="small" color="muted">
+          <AppText variant="small" color="muted" maxFontSizeMultiplier={1.5}>
             {subtitle}
           </AppText>
         ) : null}

@@ -34,6 +34,8 @@ export function ScrollContent({ children, onRefresh }: ScrollContentProps): Reac
       ref={scrollViewRef}
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
+      // A tap outside dismisses only a TextInput's keyboard, and an iPhone has no key that hides it.
+      keyboardDismissMode="interactive"
       style={{ flex: 1 }}
       contentContainerStyle={{ flexGrow: 1 }}
       refreshControl={onRefresh && <RefreshControl {...pullToRefresh} />}

@@ -19,7 +19,7 @@ export function ImportantBroadcastCard({ thread }: { thread: PendingThread }): R
     <View className="gap-1.5 rounded-card border border-warning bg-warning-tint p-3.5">
       <View className="flex-row items-center gap-2">
         <Icon icon={Megaphone} color="warning" size={18} />
-        <AppText variant="label" color="warning">
+        <AppText variant="label" color="warning" className="shrink">
           {t('broadcasts.important')}
         </AppText>
       </View>

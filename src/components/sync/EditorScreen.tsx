@@ -69,11 +69,20 @@ export function EditorScreen({
           <Button variant="text" label={t('common.close')} onPress={closeEditor} />
         </View>
         <View className="flex-1 items-center">
-          <AppText role="heading" variant="strong" className="text-center">
+          <AppText
+            role="heading"
+            variant="strong"
+            maxFontSizeMultiplier={1.5}
+            className="text-center"
+          >
             {title}
           </AppText>
           {saveStatus !== 'unchanged' && (
-            <AppText variant="caption" color={saveStatus === 'failed' ? 'danger' : 'muted'}>
+            <AppText
+              variant="caption"
+              color={saveStatus === 'failed' ? 'danger' : 'muted'}
+              maxFontSizeMultiplier={1.5}
+            >
               {t(`drafts.saveStatus.${saveStatus}`)}
             </AppText>
           )}

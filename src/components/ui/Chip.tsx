@@ -27,13 +27,13 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
       className={clsx(
-        'min-h-11 flex-row items-center gap-2 rounded-full border bg-surface pr-4 active:opacity-60',
+        'min-h-11 max-w-full flex-row items-center gap-2 rounded-full border bg-surface pr-4 active:opacity-60',
         leading ? 'pl-1.5' : 'pl-4',
         isSelected ? 'border-primary' : 'border-border'
       )}
     >
       {leading}
-      <AppText variant="label" color={isSelected ? 'primary' : 'text'}>
+      <AppText variant="label" color={isSelected ? 'primary' : 'text'} className="shrink">
         {label}
       </AppText>
       {trailing}

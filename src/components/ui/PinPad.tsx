@@ -59,7 +59,9 @@ export function PinPad({ prompt, errorMessage, onComplete }: PinPadProps): React
             onPress={() => appendDigit(digit)}
             className="h-[72px] w-[72px] items-center justify-center rounded-full border border-border bg-surface active:opacity-60"
           >
-            <AppText variant="title">{digit}</AppText>
+            <AppText variant="title" maxFontSizeMultiplier={2}>
+              {digit}
+            </AppText>
           </Pressable>
         ))}
         <View className="h-[72px] w-[72px] items-center justify-center">

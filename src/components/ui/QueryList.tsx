@@ -54,6 +54,8 @@ export function QueryList<Item extends { id: string }>({
       )}
       contentContainerStyle={CONTENT_STYLE}
       keyboardShouldPersistTaps="handled"
+      // The keyboard of a search field above the list would cover the last rows.
+      keyboardDismissMode="on-drag"
       // Otherwise a new first item is inserted above the viewport, out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadNextPage}

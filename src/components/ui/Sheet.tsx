@@ -2,13 +2,16 @@ import { clsx } from 'clsx';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Platform, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SheetScrollView } from './SheetScrollView';
 import { useIsTablet } from '../../hooks/layout';
+
+const VERTICAL_MARGIN = 24;
 
 export interface SheetControlProps {
   isOpen: boolean;
@@ -61,8 +64,13 @@ export function Sheet({
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
-          className={clsx('flex-1 items-center', isTablet ? 'justify-center pb-6' : 'justify-end')}
-          style={{ paddingTop: insets.top + 24 }}
+          className={clsx('flex-1 items-center', isTablet ? 'justify-center' : 'justify-end')}
+          style={{
+            paddingTop: insets.top + VERTICAL_MARGIN,
+            paddingRight: insets.right,
+            paddingBottom: isTablet ? insets.bottom + VERTICAL_MARGIN : 0,
+            paddingLeft: insets.left,
+          }}
         >
           <Pressable
             aria-hidden
@@ -87,12 +95,7 @@ export function Sheet({
             {layout === 'list' ? (
               <View className="flex-1">{children}</View>
             ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-3 px-4 pb-4"
-              >
-                {children}
-              </ScrollView>
+              <SheetScrollView>{children}</SheetScrollView>
             )}
             {footer ? <View className="gap-2 px-4 pb-4 pt-2">{footer}</View> : null}
           </View>
