@@ -8,9 +8,11 @@ import DocumentRenderer from './renderer/DocumentRenderer.dom';
 import type { DocumentRendererHandle, DocumentRendererProps, RenderResult } from './rendererBridge';
 import { IconButton } from '../../components/ui/IconButton';
 import { Spinner } from '../../components/ui/Spinner';
+import { BASE_WEB_VIEW_PROPS } from '../../config/webView';
 import { useServices } from '../../hooks/runtime';
 import type { LocalDocument } from '../../services/device/documents';
 import type { DocumentFormat } from '../../utils/documentFormats';
+import { sanitizeWebViewText } from '../../utils/webViewText';
 
 const ZOOM_STEP = 1.5;
 // A multiple of 4, so that every chunk is valid base64.
@@ -19,13 +21,9 @@ const CHUNK_LENGTH = 1024 * 1024;
 const RENDERER_URL = /^(about:|file:|https?:\/\/[^/]+\/_expo\/@dom\/)/;
 
 const WEB_VIEW_PROPS: DocumentRendererProps['dom'] = {
-  useExpoDOMWebView: false,
-  contentInsetAdjustmentBehavior: 'never',
+  ...BASE_WEB_VIEW_PROPS,
   bounces: false,
-  // Android would scale the text, but not the page, by the system font size.
-  textZoom: 100,
   allowsLinkPreview: false,
-  setSupportMultipleWindows: false,
   onShouldStartLoadWithRequest: ({ url }) => RENDERER_URL.test(url),
 };
 
@@ -63,7 +61,7 @@ export function DocumentWebView({
         ref={rendererRef}
         dom={WEB_VIEW_PROPS}
         format={format}
-        fileName={file.fileName}
+        fileName={sanitizeWebViewText(file.fileName)}
         locale={i18n.language}
         truncationNotice={t('documents.truncatedSheet')}
         readChunk={readChunk}

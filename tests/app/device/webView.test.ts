@@ -1,0 +1,13 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderDocumentPost } from '../../support/app/documentActions';
+import { pressControl } from '../../support/app/renderApp';
+import { PDF_CONTENT } from '../../support/factories/media';
+
+test('opens a document whose fileName contains template literal syntax', async () => {
+  await renderDocumentPost('Tema "höst" `v2` ${1}.pdf', PDF_CONTENT);
+
+  await pressControl(/Tema/);
+
+  expect(await screen.findByText(/%PDF/)).toBeOnTheScreen();
+});
