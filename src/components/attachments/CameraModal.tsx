@@ -38,7 +38,11 @@ export function CameraModal({ picker, secondaryAction }: CameraModalProps): Reac
   const photos = attachments.filter(isImage);
   const isCapturing = status === 'capturing';
   const canCapture = status === 'ready' && picker.remainingCount > 0;
-  const closeCamera = (): void => picker.setOverlay(null);
+
+  // Android's back button also calls this, and unmounting the preview would abort the capture.
+  function closeCamera(): void {
+    if (!isCapturing) picker.setOverlay(null);
+  }
 
   return (
     <FullScreenModal label={t('camera.title')} onClose={closeCamera}>
