@@ -25,7 +25,7 @@ function Statistic({ icon, text }: { icon: LucideIcon; text: string }): ReactEle
   return (
     <View className="flex-row items-center gap-1.5">
       <Icon icon={icon} size={18} />
-      <AppText variant="small" color="muted">
+      <AppText variant="small" color="muted" className="shrink">
         {text}
       </AppText>
     </View>
