@@ -1,1 +1,3 @@
-export type SearchScreenParams = Record<never, never>;
+export type SearchScreenParams = {
+  Search: undefined;
+};
