@@ -5,7 +5,7 @@ import { createI18n, selectLanguage } from '../i18n/createI18n';
 import { createAuthStore, type AuthState } from '../store/authStore';
 import { createSettingsStore, type SettingsState } from '../store/settingsStore';
 import { createToastStore, type ToastState } from '../store/toastStore';
-import { readKeystoreState } from './auth/keystoreEntries';
+import { clearKeystoreState, readKeystoreState } from './auth/keystoreEntries';
 import { findSavedSession } from './auth/savedSignIn';
 import { withValueLimit } from './cache/valueLimit';
 import type { DeviceServices } from './device/deviceServices';
@@ -37,8 +37,10 @@ export async function createAppRuntime(
   deviceServices: DeviceServices
 ): Promise<AppRuntime> {
   const services = { ...deviceServices, storage: withValueLimit(deviceServices.storage) };
-  const [settingsStore, authStore, shareInbox] = await Promise.all([
-    createSettingsStore(services.storage),
+  const settingsStore = await createSettingsStore(services.storage);
+  // The iOS keychain outlasts an uninstall. Entries that predate the first sign-in come from there.
+  if (settingsStore.getState().lastUserId === null) await clearKeystoreState(services.keystore);
+  const [authStore, shareInbox] = await Promise.all([
     loadAuthStore(services),
     createShareInbox(services),
   ]);

@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit/array';
+
 import type {
   ChildMode,
   ChildModePin,
@@ -80,4 +82,15 @@ export async function readEndedTokens(keystore: SecureStorage): Promise<string[]
 
 export function writeEndedTokens(keystore: SecureStorage, tokens: string[]): Promise<void> {
   return writeEntry(keystore, ENDED_TOKENS_KEY, tokens);
+}
+
+/** Deletes every sign-in and PIN, and leaves their tokens for `revokeEndedTokens`. */
+export async function clearKeystoreState(keystore: SecureStorage): Promise<void> {
+  const { savedSignIn, sharedAccounts } = await readKeystoreState(keystore);
+  const tokens = compact([savedSignIn, ...sharedAccounts].map(entry => entry?.token));
+  await writeEndedTokens(keystore, [...(await readEndedTokens(keystore)), ...tokens]);
+  await writeSavedSignIn(keystore, null);
+  for (const { userId } of sharedAccounts) await writeSharedAccount(keystore, userId, null);
+  await writeChildModePin(keystore, null);
+  await writeChildMode(keystore, null);
 }
