@@ -16,6 +16,8 @@ import { TEXT_FORMATS, type RichTextEditorProps, type TextFormat } from './edito
 import { createHeadingPlaceholders } from './headingPlaceholders.dom';
 import { normalizePastedHtml } from './normalizePastedHtml.dom';
 
+const BODY_FONT_SIZE = 16;
+
 const FORMAT_COMMANDS: Record<TextFormat, (chain: ChainedCommands) => ChainedCommands> = {
   bold: chain => chain.toggleBold(),
   italic: chain => chain.toggleItalic(),
@@ -91,6 +93,7 @@ function LoadedEditor({
     '--editor-muted': colors.muted,
     '--editor-primary': colors.primary,
     '--editor-quote': colors['accent-tint'],
+    '--editor-font-size': `${BODY_FONT_SIZE * props.fontScale}px`,
     '--editor-max-height': maxHeight === null ? 'none' : `${maxHeight}px`,
   };
   return (

@@ -1,13 +1,14 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { use, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useController, type FieldValues, type Path } from 'react-hook-form';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { RichTextEditorHandle, RichTextEditorProps, TextFormat } from './editorBridge';
 import { LinkSheet } from './LinkSheet';
 import RichTextEditor from './RichTextEditor.dom';
 import { RichTextToolbar } from './RichTextToolbar';
+import { BASE_WEB_VIEW_PROPS } from '../../config/webView';
 import type { DraftEditor } from '../../hooks/draftEditor';
 import { useThemeColors } from '../../hooks/layout';
 import { ScrollToViewContext } from '../layout/ScrollContent';
@@ -19,13 +20,12 @@ const FLUSH_TIMEOUT_MS = 1500;
 const MAX_HEIGHT_SHARE = 0.3;
 
 const WEB_VIEW_PROPS: RichTextEditorProps['dom'] = {
-  useExpoDOMWebView: false,
+  ...BASE_WEB_VIEW_PROPS,
   matchContents: true,
   containerStyle: { width: '100%', minHeight: 96, flex: 0 },
   scrollEnabled: false,
   hideKeyboardAccessoryView: true,
   keyboardDisplayRequiresUserAction: false,
-  contentInsetAdjustmentBehavior: 'never',
 };
 
 interface RichTextFieldProps<Values extends FieldValues> {
@@ -48,7 +48,7 @@ export function RichTextField<Values extends FieldValues>({
   isLongForm = false,
 }: RichTextFieldProps<Values>): ReactElement {
   const colors = useThemeColors();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const { field, fieldState } = useController({ control: form.control, name });
   const scrollToView = use(ScrollToViewContext);
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
@@ -88,10 +88,13 @@ export function RichTextField<Values extends FieldValues>({
     <View ref={containerRef} collapsable={false}>
       <RichTextEditor
         ref={handleRef}
-        dom={WEB_VIEW_PROPS}
+        // On Android, a drag scrolls either the text or the screen, and a long form can fill the screen.
+        dom={{ ...WEB_VIEW_PROPS, nestedScrollEnabled: !isLongForm }}
         label={label}
         placeholder={placeholder}
         colors={colors}
+        // Android's WebView applies the system font size itself.
+        fontScale={Platform.OS === 'ios' ? fontScale : 1}
         placeholderByHeading={placeholderByHeading}
         maxHeight={isHeightLimited ? Math.round(height * MAX_HEIGHT_SHARE) : null}
         loadDocument={async () => form.getValues(name)}

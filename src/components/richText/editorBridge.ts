@@ -35,6 +35,7 @@ export interface RichTextEditorProps {
   /** A heading's text → the placeholder of the empty paragraph under it. */
   placeholderByHeading: Record<string, string>;
   colors: ThemeColors;
+  fontScale: number;
   /** Null lets the editor grow with its text. */
   maxHeight: number | null;
   /** Called on every mount: a killed WebView reloads with its first props, which are then stale. */

@@ -10,7 +10,7 @@
   color: var(--editor-text);
   caret-color: var(--editor-primary);
   font:
-    16px/23px Inter_400Regular,
+    var(--editor-font-size) / 1.4375 Inter_400Regular,
     system-ui,
     sans-serif;
 }
@@ -30,7 +30,7 @@
 
 .rich-text-editor h2 {
   font:
-    17px/23px Inter_700Bold,
+    1.0625em/1.353 Inter_700Bold,
     system-ui,
     sans-serif;
 }
