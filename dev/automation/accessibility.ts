@@ -14,6 +14,6 @@ export async function listAccessibilityViolations(page: Page): Promise<string[]>
     .disableRules(['scrollable-region-focusable'])
     .analyze();
   return violations.flatMap(({ id, nodes }) =>
-    nodes.map(node => `${id}: ${node.html.slice(0, 200)}`)
+    nodes.map(node => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`)
   );
 }

@@ -29,6 +29,9 @@ async function runTour(browser: Browser, tourName: string, tour: Tour): Promise<
   const context = await browser.newContext({ viewport: VIEWPORTS.phone, locale: 'sv-SE' });
   const page = await context.newPage();
   page.on('pageerror', error => reportProblem(tourName, String(error.stack)));
+  page.on('console', message => {
+    if (message.type() === 'warning') reportProblem(tourName, message.text());
+  });
   await page.goto(options.url ?? PREVIEW_URL, { timeout: 300_000 });
 
   async function capture(name: string): Promise<void> {

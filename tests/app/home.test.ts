@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import axios from 'axios';
 
 import { createFixture } from '../support/app/appServer';
 import {
@@ -12,18 +11,9 @@ import {
   waitUntilTextIsGone,
 } from '../support/app/renderApp';
 import { insertBroadcast, insertThread, listThreads } from '../support/factories/messages';
+import { interceptResponses } from '../support/app/interceptResponses';
 
 const SIBLINGS = { guardian: { guardianOf: ['child', 'otherChild'] } };
-
-/** Awaits `handleResponse(requestConfig)` before each response reaches the app. */
-function interceptResponses(handleResponse) {
-  const sendRequest = axios.getAdapter('http');
-  jest.replaceProperty(axios.defaults, 'adapter', async config => {
-    const response = await sendRequest(config);
-    await handleResponse(config);
-    return response;
-  });
-}
 
 afterEach(() => jest.restoreAllMocks());
 

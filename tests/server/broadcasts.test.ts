@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { getBody, listIds } from '../support/actors';
 import { insertPhoto } from '../support/factories/media';
@@ -12,6 +12,7 @@ import {
 import { deliverPushes, registerDevice } from '../support/factories/notifications';
 import { createFixture } from '../support/server/fixture';
 import { server } from '../support/server/testServer';
+import { countQueries } from '../support/server/countQueries';
 
 const SIBLINGS = { guardian: { guardianOf: ['child', 'otherChild'] } };
 
@@ -20,11 +21,8 @@ async function listPendingThreads(actor) {
 }
 
 async function measureBroadcast(fixture) {
-  const handleQuery = vi.fn();
-  server.db.on('query', handleQuery);
-  const { recipientCount } = await insertBroadcast(fixture);
-  server.db.off('query', handleQuery);
-  return { recipientCount, queryCount: handleQuery.mock.calls.length };
+  const { result, queryCount } = await countQueries(() => insertBroadcast(fixture));
+  return { recipientCount: result.recipientCount, queryCount };
 }
 
 test('opens one thread for a guardian of siblings and lists it under both', async () => {

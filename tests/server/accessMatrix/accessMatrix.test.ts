@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { createFixture } from '../../support/server/fixture';
 import { FIXTURE_PEOPLE } from '../../support/server/fixtureRoster';
 import { server } from '../../support/server/testServer';
+import { countQueries } from '../../support/server/countQueries';
 
 /*
  * Each *.cases.ts file exports CASES, and can export SELF_SERVICE_ROUTES: routes that are public or
@@ -57,4 +58,14 @@ describe.each(CASES)('$route', ({ allowed, prepare }) => {
       Object.fromEntries(ACTOR_KEYS.map(key => [key, allowed.includes(key) ? 'allowed' : 'denied']))
     );
   });
+});
+
+test.each(CASES.filter(({ route }) => route.startsWith('GET')))('$route stays within its query budget', async ({ route, allowed, prepare }) => {
+  const fixture = await createFixture();
+  const { send } = await prepare(fixture);
+
+  const queryCounts = [];
+  for (const key of allowed) queryCounts.push((await countQueries(() => send(fixture[key]))).queryCount);
+
+  expect(Math.max(...queryCounts)).toBeLessThanOrEqual(route === 'GET /feed' ? 10 : 6);
 });
