@@ -23,6 +23,8 @@ const UNLINK_STATEMENTS = [
   // A tag without a child hides the photo from every family.
   `with reviews as (delete from photo_reviews where child_id = :personId returning media_id)
    insert into photo_tags (media_id) select distinct media_id from reviews`,
+  // Two cascades on one row would pass it twice to the search trigger, whose upsert then fails.
+  'update plans set editor_id = null where editor_id = :personId',
   'delete from development_talk_answers where author_id = :personId',
 ];
 
