@@ -40,7 +40,9 @@ module.exports = {
   ].map(rule => ({ severity: 'error', ...rule })),
   options: {
     doNotFollow: { path: 'node_modules' },
-    exclude: { path: ['node_modules', '\\.output/', '\\.expo/', '^(dist|android|ios)/'] },
+    exclude: {
+      path: ['node_modules', '\\.output/', '\\.expo/', '^(dist|server/dist|android|ios)/'],
+    },
     enhancedResolveOptions: {
       exportsFields: ['exports'],
       conditionNames: ['import', 'require', 'default'],

@@ -4,11 +4,17 @@ import { Image } from 'expo-image';
 import { createFixture } from '../support/app/appServer';
 import { addGalleryPhotos, startPost } from '../support/app/blogActions';
 import { interceptResponses } from '../support/app/interceptResponses';
-import { fillField, openTab, renderSignedInApp, restartApp, signIn } from '../support/app/renderApp';
+import {
+  fillField,
+  openTab,
+  renderSignedInApp,
+  restartApp,
+  signIn,
+} from '../support/app/renderApp';
 import { insertBlogPost, insertPhotoPost } from '../support/factories/blog';
 
 // Home preloads goals and plans after a few seconds, so that editors have them offline.
-const HOME_PATHS = ['/me', '/children', '/groups', '/feed', '/goals', '/plans'];
+const HOME_PATHS = ['/config', '/me', '/children', '/groups', '/feed', '/goals', '/plans'];
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -17,7 +23,7 @@ test('shows the cached Home before any read has been answered', async () => {
   await insertBlogPost(fixture, { title: 'Utflykt' });
   const device = await renderSignedInApp(fixture.guardian, { rememberMe: true });
   await screen.findByText('Utflykt');
-  await waitFor(async () => expect((await device.storage.getAllKeys()).join()).toContain('/feed'));
+  await waitFor(async () => expect((await device.storage.listKeys('')).join()).toContain('/feed'));
   interceptResponses(({ method }) => method === 'get' && new Promise(() => {}));
 
   restartApp(device);

@@ -48,7 +48,7 @@ test("appends this week's posts to what is already written", async () => {
   const { photo } = await insertPhotoPost(fixture, [], { title: 'Skogsdag' });
   await startLetter('Hej alla!');
 
-  await pressControl("This week's posts");
+  await pressControl('The week in brief');
   await pressControl('Publish');
 
   const letter = await waitForLetter(fixture.guardian);

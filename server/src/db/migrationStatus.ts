@@ -1,9 +1,13 @@
-import { fileURLToPath } from 'node:url';
+import { createRequire } from 'node:module';
+import path from 'node:path';
 
 import type { Knex } from 'knex';
 
+// Resolved by package name, because the server's bundle runs from another directory.
+const sourcePath = createRequire(import.meta.url).resolve('@kvist/server/db/migrationStatus');
+
 export const MIGRATION_CONFIG: Knex.MigratorConfig = {
-  directory: fileURLToPath(new URL('migrations', import.meta.url)),
+  directory: path.join(path.dirname(sourcePath), 'migrations'),
   loadExtensions: ['.ts'],
 };
 

@@ -32,7 +32,7 @@ export const weeklyLetters = defineTranslations({
       startFrom: 'Utgå från',
       templates: {
         previousLetter: 'Förra brevet',
-        weekSummary: 'Veckans inlägg',
+        weekSummary: 'Veckan i korthet',
       },
       reminders: 'Kom ihåg',
       reminder: 'Påminnelse',
@@ -92,7 +92,7 @@ export const weeklyLetters = defineTranslations({
       startFrom: 'Start from',
       templates: {
         previousLetter: 'Last letter',
-        weekSummary: "This week's posts",
+        weekSummary: 'The week in brief',
       },
       reminders: 'Remember',
       reminder: 'Reminder',

@@ -33,6 +33,7 @@ const STYLES = `
   th, td { padding: 4pt 6pt; border-bottom: 0.5pt solid ${border}; text-align: left; }
   figure { display: inline-block; width: 48%; margin: 4pt 2% 4pt 0; vertical-align: top;
     break-inside: avoid; }
+  .photos { orphans: 1; widows: 1; }
   figure img { max-width: 100%; max-height: 70mm; border-radius: 6pt; }
   figcaption, .muted { color: ${muted}; font-size: 9.5pt; }
   .tag { display: inline-block; margin: 0 4pt 4pt 0; padding: 2pt 7pt; border-radius: 6pt;
@@ -55,7 +56,7 @@ export function renderPrintDocument(
             <figcaption>${caption}</figcaption>
           </figure>`
       );
-    return html`<div>${figures}</div>`;
+    return html`<div class="photos">${figures}</div>`;
   };
   return html`<!doctype html>
     <html>

@@ -60,12 +60,16 @@ describe.each(CASES)('$route', ({ allowed, prepare }) => {
   });
 });
 
-test.each(CASES.filter(({ route }) => route.startsWith('GET')))('$route stays within its query budget', async ({ route, allowed, prepare }) => {
-  const fixture = await createFixture();
-  const { send } = await prepare(fixture);
+test.each(CASES.filter(({ route }) => route.startsWith('GET')))(
+  '$route stays within its query budget',
+  async ({ route, allowed, prepare }) => {
+    const fixture = await createFixture();
+    const { send } = await prepare(fixture);
 
-  const queryCounts = [];
-  for (const key of allowed) queryCounts.push((await countQueries(() => send(fixture[key]))).queryCount);
+    const queryCounts = [];
+    for (const key of allowed)
+      queryCounts.push((await countQueries(() => send(fixture[key]))).queryCount);
 
-  expect(Math.max(...queryCounts)).toBeLessThanOrEqual(route === 'GET /feed' ? 10 : 6);
-});
+    expect(Math.max(...queryCounts)).toBeLessThanOrEqual(route === 'GET /feed' ? 10 : 6);
+  }
+);

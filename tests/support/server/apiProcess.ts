@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 
 /** Starts the production entry point, job runner included, as a process of its own. */
 export async function startApiProcess(environment) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
+  const child = spawn(process.execPath, ['server/dist/main.js'], {
     env: { ...process.env, ...environment, LOG_LEVEL: 'info' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
