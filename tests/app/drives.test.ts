@@ -28,7 +28,7 @@ test('connects a drive in Settings', async () => {
   await pressControl(/OneDrive/);
 
   await screen.findByText('OneDrive is connected');
-  expect(screen.getAllByText('Connected')).toHaveLength(2);
+  await waitFor(() => expect(screen.getAllByText('Connected')).toHaveLength(2));
 });
 
 test('disconnects a drive in Settings', async () => {

@@ -66,7 +66,7 @@ test('never shows a delayed response for one sibling under the other', async () 
   expect(await screen.findByText('Elsas vante')).toBeVisible();
 });
 
-test('reads three resources between an app start and Home', async () => {
+test('reads the config for sign-in and three resources for Home', async () => {
   const fixture = await createFixture();
   await insertThread(fixture, { body: 'Hej' }, fixture.teacher);
   const device = await renderSignedInApp(fixture.guardian);
@@ -80,6 +80,7 @@ test('reads three resources between an app start and Home', async () => {
   await waitFor(() =>
     expect(requests.sort()).toEqual([
       'get /children',
+      'get /config',
       'get /feed',
       'get /me',
       'post /auth/password',
