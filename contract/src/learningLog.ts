@@ -135,7 +135,6 @@ export const portfolioQuerySchema = pageQuerySchema.extend({
 const logSummarySchema = z.object({
   childId: idSchema,
   childName: z.string(),
-  entryCount: z.number(),
   awaitingApprovalCount: z.number(),
   /** Entries from home do not count: the date shows whom the staff have missed. */
   lastEntryOn: dateSchema.nullable(),
@@ -150,7 +149,7 @@ export const logOverviewQuerySchema = z.object({
 });
 
 export const logOverviewSchema = z.object({
-  children: z.array(logSummarySchema),
+  children: z.array(logSummarySchema.extend({ entryCount: z.number() })),
   months: z.array(monthSchema),
   /** `counts` has one number for each of `months`. */
   areas: z.array(goalAreaSchema.extend({ counts: z.array(z.number()) })),

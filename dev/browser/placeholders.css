@@ -1,4 +1,5 @@
-/* Tailwind's browser reset overrides placeholderTextColor. */
-:is(input, textarea)::placeholder {
+/* Tailwind's browser reset overrides placeholderTextColor, also on the empty field itself. */
+:is(input, textarea)::placeholder,
+:is(input, textarea):placeholder-shown {
   color: var(--color-muted) !important;
 }

@@ -102,7 +102,7 @@ export const admin = defineTranslations({
         matrix: 'Matris',
         media: 'Bild eller fil',
         message: 'Meddelande',
-        notificationSettings: 'Aviseringar',
+        notificationSettings: 'Notiser',
         password: 'Lösenord',
         person: 'Personuppgifter',
         photoPermission: 'Fototillstånd',

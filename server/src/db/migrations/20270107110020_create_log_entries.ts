@@ -32,7 +32,10 @@ export async function up(db: Knex): Promise<void> {
       check ((status = 'published') = (published_at is not null)),
       check (author_kind = 'owner' or not is_awaiting_approval)
     );
-    create index on log_entries (owner_user_id, sort_at, id);
+    -- The included columns let the overview count a group's entries from the index alone.
+    create index on log_entries (owner_user_id, sort_at, id) include (school_id, status, author_id,
+      author_kind, is_awaiting_approval, deleted_at, published_at, batch_id, occurred_on);
+    create index on log_entries (owner_user_id) where is_awaiting_approval;
     create index on log_entries (batch_id);
     create index on log_entries (author_id);
     create index on log_entries (deleted_at) where deleted_at is not null;

@@ -35,7 +35,7 @@ function buildRoleColumns(context: RequestContext): Knex.Raw {
      (select count(distinct child_id) from read_receipts
       where record_id = blog_posts.id and child_id = any(:childIds)) as read_child_count,
      (select count(distinct user_id) from active_child_memberships(blog_posts.published_at)
-      where group_id = any(blog_posts.audience_group_ids) and user_id = any(:childIds)
+      where group_id = any(blog_posts.audience_group_ids) and (user_id = any(:childIds)) is true
      ) as audience_child_count`,
     { childIds: principal.childIds }
   );

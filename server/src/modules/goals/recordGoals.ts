@@ -28,8 +28,8 @@ export function addGoalIds<Row extends { goals: LinkedGoal[] }>(
 export function buildAreaFilter(db: Knex, recordIdColumn: string, area: string): Knex.Raw {
   return buildSql(
     db,
-    `exists (select from record_goals join goals on goals.id = record_goals.goal_id
-       where record_goals.record_id = ${recordIdColumn} and goals.area = :area)`,
+    `array(select goal_id from record_goals where record_goals.record_id = ${recordIdColumn})
+       && array(select id from goals where area = :area)`,
     { area }
   );
 }

@@ -30,8 +30,11 @@ function getMonthStart(month: string, monthOffset: number): Date {
 /** Summarizes the log of each child in the principal's groups, in name order. */
 export function listLogSummaries(context: RequestContext): Promise<LogSummary[]> {
   const now = context.clock.getCurrentTime();
+  const entriesSql =
+    "from log_entries where owner_user_id = child.id and status = 'published' and :readFilter";
   return queryRows<LogSummary>(
     context.db,
+    // "offset 0" keeps the planner from evaluating last_entry_on twice.
     `select child.id as child_id, child.display_name as child_name, log.*,
        greatest(0, :today::date - coalesce(log.last_entry_on, member.joined_on)) as days_without_entry
      from (
@@ -40,10 +43,11 @@ export function listLogSummaries(context: RequestContext): Promise<LogSummary[]>
      ) member
      join users child on child.id = member.user_id,
      lateral (
-       select count(*) as entry_count,
-         count(*) filter (where is_awaiting_approval) as awaiting_approval_count,
-         max(occurred_on) filter (where author_kind <> 'guardian') as last_entry_on
-       from log_entries where owner_user_id = child.id and status = 'published' and :readFilter
+       select
+         (select count(*) ${entriesSql} and is_awaiting_approval) as awaiting_approval_count,
+         (select occurred_on ${entriesSql} and author_kind <> 'guardian'
+          order by sort_at desc limit 1) as last_entry_on
+       offset 0
      ) log
      order by child.display_name, child.id`,
     {
@@ -53,6 +57,19 @@ export function listLogSummaries(context: RequestContext): Promise<LogSummary[]>
       readFilter: logEntryAccess.buildReadFilter(context),
     }
   );
+}
+
+async function countEntriesByChildId(context: RequestContext): Promise<Map<string, number>> {
+  const rows = await queryRows<{ childId: string; entryCount: number }>(
+    context.db,
+    `select child_id, (
+       select count(*) from log_entries
+       where owner_user_id = child_id and status = 'published' and :readFilter
+     ) as entry_count
+     from unnest(:childIds::uuid[]) child_id`,
+    { childIds: context.principal.childIds, readFilter: logEntryAccess.buildReadFilter(context) }
+  );
+  return new Map(rows.map(({ childId, entryCount }) => [childId, entryCount]));
 }
 
 /**
@@ -99,13 +116,16 @@ function countAreaCoverage(
   return queryRows(
     context.db,
     `with cells as materialized (
-       select area, first_day, count(*) as record_count from (
-         select distinct goals.area, batch_id,
-           date_trunc('month', occurred_on::timestamp)::date as first_day
+       select area, first_day, count(distinct batch_id) as record_count
+       from (
+         select goal_id, date_trunc('month', occurred_on::timestamp)::date as first_day,
+           array_agg(batch_id) as batch_ids
          from (:documentationQuery) documentation
          join record_goals on record_goals.record_id = documentation.id
-         join goals on goals.id = record_goals.goal_id
-       ) batches group by area, first_day
+         group by goal_id, first_day
+       ) goal_months
+       join goals on goals.id = goal_id, unnest(batch_ids) batch_id
+       group by area, first_day
      )
      select area, max(area_en) as area_en,
        (select json_agg(coalesce(cells.record_count, 0) order by months.first_day)
@@ -131,10 +151,15 @@ export async function getLogOverview(
 ): Promise<LogOverview> {
   const scope = narrowContext(context, { groupId });
   const months = range(1 - CHART_MONTH_COUNT, 1).map(offset => addMonthsToMonth(month, offset));
-  const [children, areas] = await Promise.all([
+  const [summaries, entryCounts, areas] = await Promise.all([
     listLogSummaries(scope),
+    countEntriesByChildId(scope),
     countAreaCoverage(scope, months),
   ]);
+  const children = summaries.map(summary => ({
+    ...summary,
+    entryCount: entryCounts.get(summary.childId) ?? 0,
+  }));
   return { children, months, areas };
 }
 

@@ -14,10 +14,11 @@ import { NotFoundError } from '../../http/errors';
 
 const PREVIEW_LENGTH = 120;
 
+const OWN_STATES_SQL = 'select thread_id from thread_states where user_id = :userId';
 const STATUS_FILTERS = {
   current: 'state.is_archived is not true',
-  unread: 'state.unread_count > 0',
-  archived: 'state.is_archived',
+  unread: `threads.id in (${OWN_STATES_SQL} and unread_count > 0)`,
+  archived: `threads.id in (${OWN_STATES_SQL} and is_archived)`,
 };
 
 async function selectThreads(
@@ -28,6 +29,7 @@ async function selectThreads(
   const { db, principal } = context;
   const rows = await queryRows<Omit<Thread, 'participantIds'>>(
     db,
+    // "limit 1" makes the state a lookup per thread, not a scan of the user's whole history.
     `select threads.id, subject, child_id, group_id, broadcast_id, last_message_at, version,
        unread_count, is_archived, needs_confirmation, :openFilter as can_reply,
        (select display_name from users where id = threads.child_id) as child_name,
@@ -50,7 +52,9 @@ async function selectThreads(
          state.is_archived is true as is_archived,
          state.needs_confirmation is true as needs_confirmation
        from threads
-       left join thread_states state on state.thread_id = threads.id and state.user_id = :userId
+       left join lateral (
+         select * from thread_states where thread_id = threads.id and user_id = :userId limit 1
+       ) state on true
        where :readFilter and :filter order by last_message_at desc, id desc limit :rowLimit
      ) threads
      order by last_message_at desc, id desc`,
@@ -96,7 +100,7 @@ export async function listThreads(
   const { status, cursor, limit } = query;
   const filter = joinFilters(db, [
     buildThreadScopeFilter(context, query),
-    buildSql(db, STATUS_FILTERS[status ?? 'current']),
+    buildSql(db, STATUS_FILTERS[status ?? 'current'], { userId: context.principal.userId }),
     buildKeysetFilter(db, { columns: 'last_message_at, threads.id', order: 'desc', cursor }),
   ]);
   const threads = await selectThreads(context, filter, limit + 1);

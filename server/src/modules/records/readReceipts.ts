@@ -25,11 +25,12 @@ export function buildAudienceQuery(
 ): Knex.Raw {
   return buildSql(
     db,
+    // "is true" leads the planner to one index lookup per group, instead of one per child.
     `select user_id from active_child_memberships(:publishedAt)
-     where group_id = any(:groupIds) and user_id = any(:childIds)
+     where group_id = any(:groupIds) and (user_id = any(:childIds)) is true
      union
      select user_id from active_child_memberships(:now)
-     where :isCurrent and group_id = any(:groupIds) and user_id = any(:childIds)`,
+     where :isCurrent and group_id = any(:groupIds) and (user_id = any(:childIds)) is true`,
     { groupIds, publishedAt, isCurrent, childIds: principal.childIds, now: clock.getCurrentTime() }
   );
 }

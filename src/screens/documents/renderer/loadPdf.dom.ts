@@ -3,7 +3,11 @@
 // A file:// page cannot start a worker. With this import, pdf.js runs it on the page's own thread.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 
-import { getDocument, type PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {
+  getDocument,
+  VerbosityLevel,
+  type PDFDocumentProxy,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
 import dingbatsFontUrl from 'pdfjs-dist/standard_fonts/FoxitDingbats.pfb';
 import symbolFontUrl from 'pdfjs-dist/standard_fonts/FoxitSymbol.pfb';
 import jbig2DecoderUrl from 'pdfjs-dist/wasm/jbig2.wasm';
@@ -35,6 +39,10 @@ class BundledDataFactory {
 }
 
 export function loadPdf(data: ArrayBuffer): Promise<PDFDocumentProxy> {
-  return getDocument({ data, isEvalSupported: false, BinaryDataFactory: BundledDataFactory })
-    .promise;
+  return getDocument({
+    data,
+    isEvalSupported: false,
+    verbosity: VerbosityLevel.ERRORS,
+    BinaryDataFactory: BundledDataFactory,
+  }).promise;
 }
