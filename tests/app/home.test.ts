@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFixture } from '../support/app/appServer';
+import { interceptResponses } from '../support/app/interceptResponses';
 import {
   pressControl,
   renderApp,
@@ -11,7 +12,6 @@ import {
   waitUntilTextIsGone,
 } from '../support/app/renderApp';
 import { insertBroadcast, insertThread, listThreads } from '../support/factories/messages';
-import { interceptResponses } from '../support/app/interceptResponses';
 
 const SIBLINGS = { guardian: { guardianOf: ['child', 'otherChild'] } };
 

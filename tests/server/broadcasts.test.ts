@@ -10,9 +10,9 @@ import {
   listThreads,
 } from '../support/factories/messages';
 import { deliverPushes, registerDevice } from '../support/factories/notifications';
+import { countQueries } from '../support/server/countQueries';
 import { createFixture } from '../support/server/fixture';
 import { server } from '../support/server/testServer';
-import { countQueries } from '../support/server/countQueries';
 
 const SIBLINGS = { guardian: { guardianOf: ['child', 'otherChild'] } };
 

@@ -1,10 +1,10 @@
 import supertest from 'supertest';
 import { describe, expect, test } from 'vitest';
 
+import { countQueries } from '../../support/server/countQueries';
 import { createFixture } from '../../support/server/fixture';
 import { FIXTURE_PEOPLE } from '../../support/server/fixtureRoster';
 import { server } from '../../support/server/testServer';
-import { countQueries } from '../../support/server/countQueries';
 
 /*
  * Each *.cases.ts file exports CASES, and can export SELF_SERVICE_ROUTES: routes that are public or

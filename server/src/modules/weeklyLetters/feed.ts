@@ -1,6 +1,5 @@
 import type { ScopeQuery } from '@kvist/contract/common';
 import type { Feed } from '@kvist/contract/feed';
-import { isStaffRole } from '@kvist/contract/roles';
 import { addDaysToDate, toSchoolDate } from '@kvist/contract/time';
 
 import { selectWeeklyLetters } from './queries';
@@ -24,7 +23,5 @@ export async function getWeeklyLetterFeed(
     since: addDaysToDate(toSchoolDate(now), -FEED_PERIOD_DAYS),
     readFilter: weeklyLetterAccess.buildReadFilter(narrowContext(context, query)),
   });
-  // Home shows the latest letter and the unread ones, and staff have no unread marks.
-  const rowLimit = isStaffRole(context.principal.role) ? 1 : FEED_LETTER_COUNT;
-  return { weeklyLetters: await selectWeeklyLetters(context, filter, rowLimit) };
+  return { weeklyLetters: await selectWeeklyLetters(context, filter, FEED_LETTER_COUNT) };
 }
