@@ -19,8 +19,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'phone', use: { viewport: VIEWPORTS.phone } },
-    // The document viewer has one layout.
-    { name: 'tablet', use: { viewport: VIEWPORTS.tablet }, testIgnore: 'documents.test.ts' },
+    { name: 'tablet', use: { viewport: VIEWPORTS.tablet } },
   ],
   webServer: {
     command: 'tsx dev/servePreview.ts',

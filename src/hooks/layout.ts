@@ -3,6 +3,12 @@ import { useColorScheme, useWindowDimensions } from 'react-native';
 import { useSettings } from './runtime';
 import { COLORS, TABLET_MIN_WIDTH, type ThemeColors } from '../theme/tokens';
 
+const SMALL_PHONE_MAX_WIDTH = 359;
+
+export function useIsSmallPhone(): boolean {
+  return useWindowDimensions().width <= SMALL_PHONE_MAX_WIDTH;
+}
+
 export function useIsTablet(): boolean {
   return useWindowDimensions().width >= TABLET_MIN_WIDTH;
 }

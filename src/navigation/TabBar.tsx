@@ -11,7 +11,7 @@ import { AppText } from '../components/ui/AppText';
 import { CountBadge } from '../components/ui/CountBadge';
 import { Icon } from '../components/ui/Icon';
 import { useFeedQuery } from '../hooks/feed';
-import { useIsTablet } from '../hooks/layout';
+import { useIsSmallPhone, useIsTablet } from '../hooks/layout';
 import type { ScreenName } from '../types/navigation';
 
 interface TabButtonProps {
@@ -23,6 +23,7 @@ interface TabButtonProps {
 function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement {
   const { t } = useTranslation();
   const { data: feed } = useFeedQuery();
+  const isSmallPhone = useIsSmallPhone();
   const { tab } = SCREENS[name];
   if (!tab) throw new Error(`Screen (${name}) is listed in TAB_NAMES but has no tab definition`);
   const label = t(tab.labelKey);
@@ -41,12 +42,13 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
     >
       <View
         className={clsx(
-          'h-8 w-14 items-center justify-center rounded-full',
+          'h-8 items-center justify-center rounded-full',
+          isSmallPhone ? 'w-10' : 'w-14',
           isSelected ? 'bg-primary-tint' : 'bg-surface'
         )}
       >
         <Icon icon={tab.icon} color={color} size={23} />
-        <View className="absolute -top-0.5 left-8">
+        <View className="absolute -top-0.5 left-1/2 ml-1">
           <CountBadge count={badgeCount} />
         </View>
       </View>

@@ -34,7 +34,7 @@ test('decodes a scanned page in JPEG 2000', async ({ page }) => {
 
 test('zooms a PDF by pinch', async ({ page, context }) => {
   await openDocument(page, 'dev/documents/welcome.pdf');
-  const canvas = page.locator('.document-page canvas').first();
+  const canvas = page.locator('.document-page:first-child canvas');
   const { x, y, width } = await canvas.boundingBox();
   const devTools = await context.newCDPSession(page);
   const placeFingers = (type, distance) =>

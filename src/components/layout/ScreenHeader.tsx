@@ -2,20 +2,17 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { HeaderBar, type HeaderBarProps } from './HeaderBar';
 import { SettingsButton } from './SettingsButton';
 import { getTabNames } from '../../config/tabs';
-import { useIsTablet } from '../../hooks/layout';
+import { useIsSmallPhone, useIsTablet } from '../../hooks/layout';
 import { useOpenScreen } from '../../hooks/navigation';
 import { useScope } from '../../hooks/scope';
 import { ScopeSwitcher } from '../scope/ScopeSwitcher';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
-
-// In a narrower window, "Meddelanden" does not fit beside two buttons.
-const MIN_LARGE_TITLE_WIDTH = 360;
 
 /** A tab gets the large title with the scope switcher; any other screen gets a back button. */
 export function ScreenHeader({
@@ -28,7 +25,7 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const { school, role, isStaff } = useScope();
   const isTablet = useIsTablet();
-  const isNarrow = useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH;
+  const isSmallPhone = useIsSmallPhone();
   const openScreen = useOpenScreen();
   // Staff have search among Home's shortcuts, which leaves room for the greeting.
   const hasSearchButton = role !== 'admin' && !(isStaff && route.name === 'Home');
@@ -46,7 +43,7 @@ export function ScreenHeader({
         <ScopeSwitcher />
         <AppText
           role="heading"
-          variant={isNarrow ? 'title' : 'display'}
+          variant={isSmallPhone ? 'title' : 'display'}
           maxFontSizeMultiplier={1.5}
         >
           {title}

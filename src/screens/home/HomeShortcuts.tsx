@@ -5,11 +5,12 @@ import { HOME_SOURCES, useHomeContext } from './homeSources';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
-import { useIsTablet } from '../../hooks/layout';
+import { useIsSmallPhone, useIsTablet } from '../../hooks/layout';
 
 export function HomeShortcuts(): ReactElement | null {
   const context = useHomeContext();
-  const maxColumnCount = useIsTablet() ? 8 : 4;
+  const phoneColumnCount = useIsSmallPhone() ? 3 : 4;
+  const maxColumnCount = useIsTablet() ? 8 : phoneColumnCount;
   const shortcuts = HOME_SOURCES.flatMap(source => source.listShortcuts?.(context) ?? []);
   if (shortcuts.length === 0) return null;
   const rowCount = Math.ceil(shortcuts.length / maxColumnCount);
