@@ -6,6 +6,8 @@ export default defineConfig({
     globalSetup: 'tests/support/server/globalSetup.ts',
     // One server and database per worker, shared by that worker's test files.
     isolate: false,
+    // A worker can hold 25 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

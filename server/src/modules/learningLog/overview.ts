@@ -9,7 +9,7 @@ import {
 } from '@kvist/contract/learningLog';
 import { addMonthsToMonth, toSchoolMonth } from '@kvist/contract/months';
 import { getStartOfSchoolDate, toSchoolDate } from '@kvist/contract/time';
-import { range } from 'es-toolkit';
+import { chunk, range, uniqBy } from 'es-toolkit';
 import type { Knex } from 'knex';
 
 import { blogPostAccess } from '../../access/blog';
@@ -22,6 +22,8 @@ import { buildSql, queryRows } from '../../db/query';
 import { buildAreaFilter } from '../goals/recordGoals';
 import { buildAttachmentsColumn } from '../media/queries';
 import { signRecordMedia, type WithUnsignedMedia } from '../media/signedUrls';
+
+const MONTHS_PER_QUERY = 2;
 
 function getMonthStart(month: string, monthOffset: number): Date {
   return getStartOfSchoolDate(`${addMonthsToMonth(month, monthOffset)}-01`);
@@ -108,7 +110,7 @@ export function buildDocumentationQuery(
   );
 }
 
-function countAreaCoverage(
+function selectAreaCounts(
   context: RequestContext,
   months: string[]
 ): Promise<LogOverview['areas']> {
@@ -143,6 +145,23 @@ function countAreaCoverage(
       ),
     }
   );
+}
+
+/** Every record costs a lookup of its goals, so the months are counted in parallel queries. */
+async function countAreaCoverage(
+  context: RequestContext,
+  months: string[]
+): Promise<LogOverview['areas']> {
+  const periods = chunk(months, MONTHS_PER_QUERY);
+  const results = await Promise.all(periods.map(period => selectAreaCounts(context, period)));
+  return uniqBy(results.flat(), row => row.area).map(row => ({
+    ...row,
+    // An archived area is missing from a period in which it has no records.
+    counts: periods.flatMap(
+      (period, index) =>
+        results[index].find(({ area }) => area === row.area)?.counts ?? period.map(() => 0)
+    ),
+  }));
 }
 
 export async function getLogOverview(
