@@ -1,8 +1,19 @@
+import { EventEmitter } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 
-import { Logger, parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
+import { noop } from 'es-toolkit';
+import {
+  Logger,
+  parseCronItems,
+  run,
+  type Runner,
+  type RunnerOptions,
+  type WorkerEvents,
+} from 'graphile-worker';
+import type { Knex } from 'knex';
 
 import type { Dependencies } from '../context';
+import { queryRows } from '../db/query';
 import { SERVER_MODULES } from '../modules/registry';
 
 const JOBS = SERVER_MODULES.flatMap(serverModule => serverModule.jobs ?? []);
@@ -30,7 +41,7 @@ export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
   };
 }
 
-function startWorkers(dependencies: Dependencies): Promise<Runner> {
+function startWorkers(dependencies: Dependencies, events: WorkerEvents): Promise<Runner> {
   const cronItems = JOBS.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule }] : []
   );
@@ -39,33 +50,53 @@ function startWorkers(dependencies: Dependencies): Promise<Runner> {
     concurrency: 4,
     maxPoolSize: 5,
     parsedCronItems: parseCronItems(cronItems),
+    events,
   });
 }
 
-/** graphile-worker stops itself when a lost connection interrupts it, so it is started again. */
+/** Without this, a job whose result a stopped pool could not store stays locked for four hours. */
+async function unlockJobs(db: Knex, poolId: string): Promise<void> {
+  await queryRows(db, 'select from graphile_worker.force_unlock_workers(:poolIds)', {
+    poolIds: [poolId],
+  });
+}
+
+/**
+ * Replaces the workers after a lost connection. graphile-worker either stops itself then or, if its
+ * first query failed, caches that failure and never fetches a job again.
+ */
 export async function startJobRunner(dependencies: Dependencies): Promise<JobRunner> {
-  let runner = await startWorkers(dependencies);
+  const events: WorkerEvents = new EventEmitter();
+  let poolId = '';
+  events.on('pool:create', ({ workerPool }) => (poolId = workerPool.id));
+  let runner = await startWorkers(dependencies, events);
   let isStopping = false;
+
+  async function stopWorkers(): Promise<void> {
+    // runner.stop() rejects if the runner has already stopped.
+    await runner.stop().catch(noop);
+  }
 
   async function restartUntilStopped(): Promise<void> {
     await runner.promise;
     while (!isStopping) {
       await setTimeout(RESTART_DELAY_MS);
       try {
-        runner = await startWorkers(dependencies);
-        await (isStopping ? runner.stop() : runner.promise);
+        await unlockJobs(dependencies.db, poolId);
+        runner = await startWorkers(dependencies, events);
+        await (isStopping ? stopWorkers() : runner.promise);
       } catch (error) {
         dependencies.logger.error({ error }, 'Job runner could not restart');
       }
     }
   }
 
+  events.on('worker:getJob:error', stopWorkers);
   const restartLoop = restartUntilStopped();
   return {
     async stop() {
       isStopping = true;
-      // runner.stop() rejects if the runner has already stopped itself.
-      await Promise.allSettled([runner.stop(), restartLoop]);
+      await Promise.all([stopWorkers(), restartLoop]);
     },
   };
 }
