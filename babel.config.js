@@ -1,6 +1,10 @@
 module.exports = api => {
-  api.cache(true);
+  // Jest loads the app again for every test file, so it skips the modules that a file never uses.
+  const lazyImports = api.env('test') ? () => true : undefined;
   return {
-    presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+    presets: [
+      ['babel-preset-expo', { jsxImportSource: 'nativewind', lazyImports }],
+      'nativewind/babel',
+    ],
   };
 };

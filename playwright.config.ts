@@ -14,12 +14,18 @@ export default defineConfig({
   use: {
     baseURL: PREVIEW_URL,
     locale: 'sv-SE',
+    contextOptions: { reducedMotion: 'reduce' },
     launchOptions: getLaunchOptions(),
     screenshot: 'only-on-failure',
   },
   projects: [
     { name: 'phone', use: { viewport: VIEWPORTS.phone } },
-    { name: 'tablet', use: { viewport: VIEWPORTS.tablet } },
+    {
+      name: 'tablet',
+      use: { viewport: VIEWPORTS.tablet },
+      // These test the WebViews' content, which has one layout.
+      testIgnore: ['documents.test.ts', 'richText.test.ts'],
+    },
   ],
   webServer: {
     command: 'tsx dev/servePreview.ts',

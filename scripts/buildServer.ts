@@ -2,7 +2,7 @@ import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 
 import { build } from 'esbuild';
 
-// A production server runs plain JavaScript, because the TypeScript loader stays in memory.
+// The server and the CLI run plain JavaScript: the TypeScript loader is slow and stays in memory.
 
 const OUTPUT_DIRECTORY = 'server/dist';
 // The contract is TypeScript, and the server uses a small part of the other two.
@@ -10,7 +10,11 @@ const BUNDLED_PACKAGES = ['@kvist/contract', 'date-fns', 'es-toolkit'];
 
 const { dependencies } = JSON.parse(await readFile('server/package.json', 'utf8'));
 const { outputFiles } = await build({
-  entryPoints: { main: 'server/src/main.ts', heicWorker: 'server/src/modules/media/heicWorker.js' },
+  entryPoints: {
+    main: 'server/src/main.ts',
+    cli: 'server/src/cli/main.ts',
+    heicWorker: 'server/src/modules/media/heicWorker.js',
+  },
   external: Object.keys(dependencies).filter(name => !BUNDLED_PACKAGES.includes(name)),
   outdir: OUTPUT_DIRECTORY,
   bundle: true,

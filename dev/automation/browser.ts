@@ -22,5 +22,12 @@ function findChromiumPath(): string {
 }
 
 export function getLaunchOptions(): LaunchOptions {
-  return { executablePath: findChromiumPath(), args: ['--disable-gpu', '--disable-quic'] };
+  return {
+    executablePath: findChromiumPath(),
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost',
+    ],
+  };
 }

@@ -19,7 +19,7 @@ async function getUnusedFilePath() {
 function answerErasurePrompt(person, input) {
   const result = promisify(execFile)(
     process.execPath,
-    ['--import', 'tsx', 'server/src/cli/main.ts', 'erase-person', person.rosterId],
+    ['server/dist/cli.js', 'erase-person', person.rosterId],
     { env: { ...process.env, ...server.environment } }
   );
   result.child.stdin.end(input);

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useThemeColors } from '../../hooks/layout';
@@ -11,11 +11,16 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ icon: Glyph, color = 'muted', size = 20 }: IconProps): ReactElement {
+// Memoized, because each icon is a tree of about ten SVG components.
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'muted',
+  size = 20,
+}: IconProps): ReactElement {
   const colors = useThemeColors();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});

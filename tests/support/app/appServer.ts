@@ -1,25 +1,16 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
+import supertest from 'supertest';
 
-import { toFixture } from '../actors';
+import { getBody, toFixture } from '../actors';
 
-let serverProcess;
-export let serverUrl;
+const workerServer = JSON.parse(process.env.TEST_SERVERS)[process.env.JEST_WORKER_ID - 1];
 
-beforeAll(async () => {
-  serverProcess = fork('tests/support/app/serverProcess.ts', {
-    execArgv: ['--import', 'tsx'],
-    env: process.env,
-  });
-  [{ url: serverUrl }] = await once(serverProcess, 'message');
-});
-
-afterAll(() => serverProcess.disconnect());
+export const serverUrl = workerServer.url;
 
 /** Runs one of the COMMANDS of serverProcess.ts. */
 export async function runServerCommand(command, ...args) {
-  serverProcess.send({ command, args });
-  const [{ result }] = await once(serverProcess, 'message');
+  const { result } = await getBody(
+    supertest(workerServer.commandUrl).post(`/${command}`).send(args)
+  );
   return result;
 }
 

@@ -9,11 +9,8 @@ import { server } from './testServer';
 export function runCli(...args) {
   const options = { env: { ...process.env, ...server.environment }, maxBuffer: Infinity };
   return new Promise(resolve => {
-    execFile(
-      process.execPath,
-      ['--import', 'tsx', 'server/src/cli/main.ts', ...args],
-      options,
-      (error, stdout, stderr) => resolve({ exitCode: error?.code ?? 0, stdout, stderr })
+    execFile(process.execPath, ['server/dist/cli.js', ...args], options, (error, stdout, stderr) =>
+      resolve({ exitCode: error?.code ?? 0, stdout, stderr })
     );
   });
 }

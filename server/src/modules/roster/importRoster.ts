@@ -11,6 +11,8 @@ import { recordAuditEvent } from '../audit/events';
 import { refreshPhotoPermissions } from '../photoPermission/levels';
 import { throwIfIssues } from '../spreadsheets/importErrors';
 
+const MIN_ANALYZED_USER_COUNT = 100;
+
 export interface ImportOptions {
   dryRun?: boolean;
   allowRemovals?: boolean;
@@ -61,7 +63,9 @@ export function importRoster(
         await writeChanges(db, table, changes);
       }
       // Without current statistics, a first import gets quadratic plans for the next two queries.
-      await db.raw('analyze users, memberships, guardian_links');
+      if (plan.people.users.added.length >= MIN_ANALYZED_USER_COUNT) {
+        await db.raw('analyze users, memberships, guardian_links');
+      }
       await refreshProtectedFamilies(db);
       await refreshPhotoPermissions(transaction, null);
       for (const { id: schoolId } of plan.units.namedSchools) {
