@@ -140,3 +140,17 @@ test('uses as many queries for 500 guardians as for 3', async () => {
   expect(queryCount).toBeGreaterThan(5);
   expect(result).toEqual({ recipientCount: 500, queryCount });
 });
+
+test.each([
+  ['guardian', 1],
+  ['teacher', 0],
+])("after the %s opens a guardian's thread, the list counts %i readers", async (key, readCount) => {
+  const fixture = await createFixture();
+  await insertBroadcast(fixture);
+  const [thread] = await listThreads(fixture.guardian);
+
+  await getBody(fixture[key].post(`/threads/${thread.id}/read`));
+
+  const { items } = await getBody(fixture.teacher.get('/broadcasts'));
+  expect(items).toMatchObject([{ recipientCount: 3, readCount }]);
+});

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { toSchoolMonth } from '@kvist/contract/months';
 import { addDaysToDate, toSchoolDate } from '@kvist/contract/time';
 import { expect, test } from 'vitest';
@@ -88,4 +90,17 @@ test("does not count a moved child's earlier entries as the new group's work", a
   expect(await getAreaCounts(departmentTeacher, { groupId: groupIds.departmentGroup })).toEqual([
     0, 0, 0, 0, 0,
   ]);
+});
+
+test('keeps the area of an archived goal in the chart, with a count for every month', async () => {
+  const { teacher, child, groupIds } = await createFixture();
+  const goal = await getBody(
+    teacher.post('/goals', { id: randomUUID(), label: 'Odla', area: 'Odling' })
+  );
+  await insertLogEntry(teacher, child, { goalIds: [goal.id] });
+
+  await getBody(teacher.delete(`/goals/${goal.id}`));
+
+  const { areas } = await getBody(teacher.get('/log-overview', { groupId: groupIds.group }));
+  expect(areas.find(({ area }) => area === 'Odling').counts).toEqual([0, 0, 0, 0, 1]);
 });

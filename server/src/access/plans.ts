@@ -35,7 +35,7 @@ function createPlanItemAccess(type: string, table: string): EditableRecordAccess
   function buildFilter(context: RequestContext): Knex.Raw {
     return buildSql(
       context.db,
-      `${table}.plan_id in (select id from plans where deleted_at is null and :editFilter)`,
+      `(select deleted_at is null and :editFilter from plans where id = ${table}.plan_id)`,
       { editFilter: planAccess.buildEditFilter(context) }
     );
   }

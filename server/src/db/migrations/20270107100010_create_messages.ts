@@ -28,6 +28,8 @@ export async function up(db: Knex): Promise<void> {
       broadcast_id uuid references broadcasts,
       -- False for a broadcast's thread until someone writes in it.
       is_listed_for_staff boolean not null default true,
+      -- Derived from thread_states, so that counting a broadcast's readers needs no join.
+      is_read_by_family boolean not null default false,
       subject text not null check (char_length(subject) between 1 and 120),
       version integer not null default 1,
       last_message_at timestamptz(3) not null,

@@ -20,6 +20,7 @@ export async function up(db: Knex): Promise<void> {
       published_at timestamptz(3),
       edited_at timestamptz(3),
       deleted_at timestamptz(3),
+      unique (id, group_id),
       foreign key (school_id, group_id) references groups (school_id, id),
       foreign key (school_id, matrix_id) references matrices (school_id, id),
       check ((status = 'published') = (published_at is not null))
@@ -33,13 +34,17 @@ export async function up(db: Knex): Promise<void> {
 
     create table plan_activities (
       id uuid primary key references records on delete cascade,
-      plan_id uuid not null references plans on delete cascade,
+      plan_id uuid not null,
+      group_id uuid not null,
       responsible_user_id uuid references users on delete set null,
       title text not null check (char_length(title) between 1 and 120),
       date date not null,
       is_done boolean not null,
-      version integer not null default 1
+      version integer not null default 1,
+      foreign key (plan_id, group_id) references plans (id, group_id)
+        on update cascade on delete cascade
     );
+    create index on plan_activities (group_id, date, id);
     create index on plan_activities (plan_id, date, id);
     create index on plan_activities (responsible_user_id);
 

@@ -39,11 +39,8 @@ export function buildBroadcastSummariesQuery(
        order by created_at desc, id desc limit :rowLimit
      ) broadcasts,
      lateral (
-       select count(*) as recipient_count, count(state.read_through) as read_count
-       from threads
-       join thread_participants participant on participant.thread_id = threads.id
-       join thread_states state using (thread_id, user_id)
-       where threads.broadcast_id = broadcasts.id and :threadFilter
+       select count(*) as recipient_count, count(*) filter (where is_read_by_family) as read_count
+       from threads where threads.broadcast_id = broadcasts.id and :threadFilter
      ) counts`,
     {
       filter,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Thread, ThreadCreate } from '@kvist/contract/messages';
+import { isStaffRole } from '@kvist/contract/roles';
 
 import { getMessage } from './messageQueries';
 import { insertMessage } from './messageService';
@@ -16,6 +17,11 @@ import type { CreateResult } from '../../http/router';
 import { recordAuditEvent } from '../audit/events';
 import { emitChange } from '../notifications/changeEvents';
 import { claimRecordId } from '../records/idempotency';
+
+interface ThreadRow {
+  lastMessageAt: string;
+  isReadByFamily: boolean;
+}
 
 export interface ThreadStateUpdate {
   unreadCount?: number;
@@ -89,11 +95,7 @@ export async function markThreadRead(
   if (message && message.threadId !== id) throw new NotFoundError('messageId', message.id);
 
   await runInTransaction(context, async transaction => {
-    const thread = await lockEditableRecord<Pick<Thread, 'lastMessageAt'>>(
-      transaction,
-      threadAccess,
-      id
-    );
+    const thread = await lockEditableRecord<ThreadRow>(transaction, threadAccess, id);
     await queryRows(
       transaction.db,
       `insert into thread_states (thread_id, user_id, read_through)
@@ -105,6 +107,9 @@ export async function markThreadRead(
            where thread_id = :id and sent_at > :readThrough and sender_id <> :userId))`,
       { id, userId: context.principal.userId, readThrough: message?.sentAt ?? thread.lastMessageAt }
     );
+    if (!thread.isReadByFamily && !isStaffRole(context.principal.role)) {
+      await transaction.db('threads').where({ id }).update({ isReadByFamily: true });
+    }
   });
   await emitReceiptChange(context, id);
 }

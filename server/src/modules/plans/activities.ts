@@ -34,7 +34,7 @@ async function requireGroupStaff(
 
 async function insertActivity(
   transaction: RequestContext,
-  activity: PlanActivityCreate
+  activity: PlanActivityCreate & Pick<PlanActivity, 'groupId'>
 ): Promise<void> {
   await transaction.db('planActivities').insert(activity);
   await recordAuditEvent(transaction, 'planActivity.create', activity.id);
@@ -50,7 +50,7 @@ export function createPlanActivity(
     if (isNew) {
       const { groupId } = await getEditablePlan(transaction, planId);
       if (responsibleUserId) await requireGroupStaff(transaction, groupId, responsibleUserId);
-      await insertActivity(transaction, input);
+      await insertActivity(transaction, { ...input, groupId });
     }
     return { record: await getPlanActivity(transaction, id), isNew };
   });
@@ -78,7 +78,7 @@ export function updatePlanActivity(
 export async function copyPlanActivities(
   transaction: RequestContext,
   sourcePlanId: string,
-  { id: planId, startDate, endDate }: PlanCreate
+  { id: planId, groupId, startDate, endDate }: PlanCreate
 ): Promise<void> {
   const filter = planAccess.buildEditFilter(transaction);
   const source = await getPlan(transaction, sourcePlanId, { filter });
@@ -91,7 +91,14 @@ export async function copyPlanActivities(
     { sourcePlanId, startDate, endDate, sourceStartDate: source.startDate }
   );
   for (const row of rows) {
-    const activity = { ...row, id: randomUUID(), planId, responsibleUserId: null, isDone: false };
+    const activity = {
+      ...row,
+      id: randomUUID(),
+      planId,
+      groupId,
+      responsibleUserId: null,
+      isDone: false,
+    };
     await claimRecordId(transaction, planActivityAccess.type, activity.id);
     await insertActivity(transaction, activity);
   }

@@ -20,8 +20,13 @@ export function buildActivityQuery(context: RequestContext, filter: Knex.Raw): K
        (select display_name from users where id = responsible_user_id) as "responsibleName",
        to_json(array(select goal_id from record_goals where record_id = plans.id)) as "planGoalIds"
      from plan_activities join plans on plans.id = plan_activities.plan_id
-     where :readFilter and :filter order by date, plan_activities.id`,
-    { filter, readFilter: planActivityAccess.buildReadFilter(context) }
+     where plan_activities.group_id = any(:groupIds) and :readFilter and :filter
+     order by date, plan_activities.id`,
+    {
+      filter,
+      groupIds: context.principal.groupIds,
+      readFilter: planActivityAccess.buildReadFilter(context),
+    }
   );
 }
 
