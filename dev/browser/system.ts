@@ -7,7 +7,7 @@ const darkModeQuery = window.matchMedia('(prefers-color-scheme: dark)');
 
 export const browserSystem: SystemService = {
   // The demo content is Swedish. Settings switches the app to English.
-  listLanguageCodes: () => ['sv'],
+  listLanguageCodes: () => [sessionStorage.getItem('systemLanguage') ?? 'sv'],
   async openSettings() {
     await browserDialogs.confirm({
       title: 'På en telefon öppnas enhetens inställningar.',

@@ -9,16 +9,17 @@ import { getLaunchOptions, VIEWPORTS } from '../automation/browser';
 import { startPreview } from '../preview';
 import { PREVIEW_URL } from '../previewAddresses';
 import type { Tour } from './tour';
+import { applyVariant, VARIANTS } from './variants';
 
 const OUTPUT_DIRECTORY = '.output/screenshots';
-const LAYOUT_DELAY_MS = 350;
+const DEFAULT_VARIANTS = 'phone-light,phone-dark,tablet-dark,tablet-light';
 
-// Usage: npm run screenshots -- [tour file name...] [--sizes phone,tablet] [--url <running app>]
+// Usage: npm run screenshots -- [tour file name...] [--variants name,...] [--url <running app>]
 const { values: options, positionals: tourFileNames } = parseArgs({
   allowPositionals: true,
-  options: { sizes: { type: 'string', default: 'phone,tablet' }, url: { type: 'string' } },
+  options: { variants: { type: 'string', default: DEFAULT_VARIANTS }, url: { type: 'string' } },
 });
-const sizeNames = options.sizes.split(',') as (keyof typeof VIEWPORTS)[];
+const variantNames = options.variants.split(',');
 
 function reportProblem(source: string, message: string): void {
   console.error(`${source}: ${message}`);
@@ -35,18 +36,11 @@ async function runTour(browser: Browser, tourName: string, tour: Tour): Promise<
   await page.goto(options.url ?? PREVIEW_URL, { timeout: 300_000 });
 
   async function capture(name: string): Promise<void> {
-    for (const sizeName of sizeNames) {
-      await page.setViewportSize(VIEWPORTS[sizeName]);
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
-      for (const colorScheme of ['dark', 'light'] as const) {
-        await page.emulateMedia({ colorScheme });
-        await page.waitForTimeout(LAYOUT_DELAY_MS);
-        await page.screenshot({
-          path: `${OUTPUT_DIRECTORY}/${name}-${sizeName}-${colorScheme}.png`,
-        });
-      }
+    for (const variantName of variantNames) {
+      await applyVariant(page, VARIANTS[variantName]);
+      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${variantName}.png` });
     }
-    await page.setViewportSize(VIEWPORTS.phone);
+    await applyVariant(page, VARIANTS['phone-light']);
     for (const violation of await listAccessibilityViolations(page)) reportProblem(name, violation);
   }
 
@@ -58,6 +52,9 @@ async function runTour(browser: Browser, tourName: string, tour: Tour): Promise<
 }
 
 await runProgram(async () => {
+  if (!variantNames.every(name => name in VARIANTS)) {
+    throw new Error(`--variants (${variantNames}) must be among ${Object.keys(VARIANTS)}`);
+  }
   const stopPreview = options.url ? undefined : await startPreview();
   const browser = await chromium.launch(getLaunchOptions());
   const allFileNames = await readdir(new URL('tours', import.meta.url));

@@ -3,12 +3,13 @@ import { useEffect } from 'react';
 
 import { useAppRuntime } from './runtime';
 import { useShareReceiver } from './shares';
+import { getLanguage } from '../services/appRuntime';
 import { lockSharedTablet } from '../services/auth/signOut';
 import { revokeEndedTokens } from '../services/auth/tokenRevocation';
 
 const SHARED_TABLET_LOCK_DELAY_MS = 5 * 60_000;
 
-/** Connects the device's events to queries, the sync queue, the lock and the share inbox. */
+/** Connects the device's events to queries, the sync queue, the lock, the language and shares. */
 export function useDeviceLifecycle(): void {
   const runtime = useAppRuntime();
 
@@ -30,6 +31,9 @@ export function useDeviceLifecycle(): void {
       if (isSharedTablet && backgroundMs >= SHARED_TABLET_LOCK_DELAY_MS)
         void lockSharedTablet(runtime);
       focusManager.setFocused(isForeground);
+      // Android changes the system language without restarting the app.
+      const language = getLanguage(runtime);
+      if (language !== runtime.i18n.language) void runtime.i18n.changeLanguage(language);
     });
   }, [runtime]);
 

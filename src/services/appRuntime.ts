@@ -1,3 +1,4 @@
+import type { Locale } from '@kvist/contract/auth';
 import type { i18n as I18n } from 'i18next';
 import type { StoreApi } from 'zustand';
 
@@ -32,6 +33,14 @@ async function loadAuthStore(services: DeviceServices): Promise<StoreApi<AuthSta
   return authStore;
 }
 
+/** The language chosen in Settings, or else the device's. */
+export function getLanguage({
+  services,
+  settingsStore,
+}: Pick<AppRuntime, 'services' | 'settingsStore'>): Locale {
+  return settingsStore.getState().language ?? selectLanguage(services.system.listLanguageCodes());
+}
+
 export async function createAppRuntime(
   apiUrl: string,
   deviceServices: DeviceServices
@@ -44,12 +53,10 @@ export async function createAppRuntime(
     loadAuthStore(services),
     createShareInbox(services),
   ]);
-  const language =
-    settingsStore.getState().language ?? selectLanguage(services.system.listLanguageCodes());
   return {
     apiUrl,
     services,
-    i18n: await createI18n(language),
+    i18n: await createI18n(getLanguage({ services, settingsStore })),
     settingsStore,
     authStore,
     toastStore: createToastStore(),

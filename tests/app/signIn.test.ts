@@ -153,6 +153,17 @@ test('switches the language in Settings', async () => {
   expect(await screen.findByText('Inställningar')).toBeOnTheScreen();
 });
 
+test('follows a system language that changed while the app was in the background', async () => {
+  const device = renderApp();
+  await screen.findByLabelText('Username');
+  device.setForeground(false);
+
+  device.system.listLanguageCodes = () => ['sv'];
+  device.setForeground(true);
+
+  expect(await screen.findByLabelText('Användarnamn')).toBeOnTheScreen();
+});
+
 describe('shared tablet', () => {
   let fixture, device;
 
