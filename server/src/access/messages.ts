@@ -18,9 +18,9 @@ function buildThreadFilter({ db, principal }: RequestContext): Knex.Raw {
   const sideFilter = isStaffRole(role)
     ? `threads.group_id = any(:groupIds)
        or (threads.staff_user_id = :userId and threads.child_id = any(:childIds))`
-    : `threads.child_id = any(:childIds) and exists (
-         select from thread_participants own
-         where own.thread_id = threads.id and own.user_id = :userId and own.role = :role)`;
+    : `threads.child_id = any(:childIds) and (
+         select own.role = :role from thread_participants own
+         where own.thread_id = threads.id and own.user_id = :userId) is true`;
   return buildSql(db, `(threads.school_id = :schoolId and (${sideFilter}))`, {
     schoolId,
     userId,

@@ -99,7 +99,9 @@ export async function resolveThreadSides(
 ): Promise<ThreadSides> {
   const { userId, role } = context.principal;
   const { childId, groupId, participantIds } = input;
-  const contacts = await listContacts(context, childId);
+  requireChildAccess(context.principal, childId);
+  const needsContacts = isStaffRole(role) || (participantIds ?? []).length > 0;
+  const contacts = needsContacts ? await listContacts(context, childId) : [];
   if (groupId) await requireChildInGroup(context, childId, groupId);
 
   const namedContacts = participantIds
@@ -118,7 +120,8 @@ export async function resolveThreadSides(
     side.length > 1 ? side.map(({ id }) => id) : []
   );
   if (
-    await context.db('users').whereIn('id', sharingIds).where({ isProtected: true }).first('id')
+    sharingIds.length > 0 &&
+    (await context.db('users').whereIn('id', sharingIds).where({ isProtected: true }).first('id'))
   ) {
     throw new ConflictError(
       'separate_threads_required',

@@ -25,6 +25,7 @@ export async function up(db: Knex): Promise<void> {
       check (group_id = any(audience_group_ids))
     );
     create index on blog_posts (school_id, sort_at, id);
+    create index on blog_posts (group_id, sort_at);
     create index on blog_posts (author_id);
     create index on blog_posts (deleted_at) where deleted_at is not null;
 

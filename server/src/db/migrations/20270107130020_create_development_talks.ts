@@ -25,7 +25,7 @@ export async function up(db: Knex): Promise<void> {
     );
     create index on development_talks (student_id, created_at);
     create index on development_talks (school_id, created_at, id);
-    create index on development_talks (teacher_id, scheduled_at);
+    create index on development_talks (teacher_id, held_at, scheduled_at);
     create index on development_talks (student_id) where held_at is null;
     create index on development_talks (batch_id);
 

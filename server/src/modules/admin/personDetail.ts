@@ -2,7 +2,7 @@ import type { LinkedPerson, RosterPersonDetail } from '@kvist/contract/admin';
 import { SCHOOL_TIME_ZONE } from '@kvist/contract/time';
 import { partition } from 'es-toolkit';
 
-import { CATEGORY_CONDITIONS } from './peopleQueries';
+import { buildPersonStatusQuery } from './peopleQueries';
 import { buildSchoolLinkFilter, buildSchoolPersonFilter } from '../../access/admin';
 import type { RequestContext } from '../../context';
 import { queryRows } from '../../db/query';
@@ -62,19 +62,14 @@ export async function getRosterPerson(
   context: RequestContext,
   id: string
 ): Promise<RosterPersonDetail> {
-  const { db, clock, principal } = context;
   const [person] = await queryRows<PersonRow>(
-    db,
-    `select id, display_name, username, is_protected, last_signed_in_at, roles,
-       ${CATEGORY_CONDITIONS.neverSignedIn} as has_never_signed_in
-     from users, (
-       select coalesce(array_agg(distinct role), '{}') as roles from school_people(:now)
-       where user_id = :id and school_id = :schoolId and not has_left) school_roles
+    context.db,
+    `select id, display_name, username, is_protected, last_signed_in_at, status.*
+     from users, lateral (:statusQuery) status
      where id = :id and :personFilter`,
     {
       id,
-      schoolId: principal.schoolId,
-      now: clock.getCurrentTime(),
+      statusQuery: buildPersonStatusQuery(context),
       personFilter: buildSchoolPersonFilter(context, 'users.id'),
     }
   );

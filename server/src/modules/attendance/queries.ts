@@ -77,8 +77,8 @@ export function listAttendanceChildren(context: RequestContext): Promise<Attenda
     `select users.id, users.display_name, min(groups.name) as group_name
      from (:children) membership
      join users on users.id = membership.user_id
-     join groups on groups.id = membership.group_id
+     join groups on groups.id = membership.group_id and groups.school_id = :schoolId
      group by users.id order by users.display_name`,
-    { children: buildReportableChildrenQuery(context) }
+    { children: buildReportableChildrenQuery(context), schoolId: context.principal.schoolId }
   );
 }

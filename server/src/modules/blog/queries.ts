@@ -1,5 +1,7 @@
 import type { BlogPost, BlogPostQuery } from '@kvist/contract/blog';
 import type { Page, ScopeQuery } from '@kvist/contract/common';
+import { addMonthsToMonth } from '@kvist/contract/months';
+import { addDaysToDate, getStartOfSchoolDate } from '@kvist/contract/time';
 import { subDays } from 'date-fns/subDays';
 import type { Knex } from 'knex';
 
@@ -77,21 +79,20 @@ async function selectBlogPosts(
   return rows.map(row => addGoalIds(signRecordMedia(context, row)));
 }
 
-function buildMonthFilter(db: Knex, month: string): Knex.Raw {
-  return buildSql(
-    db,
-    `sort_at >= :firstDay::timestamp at time zone 'Europe/Stockholm'
-     and sort_at < (:firstDay::timestamp + interval '1 month') at time zone 'Europe/Stockholm'`,
-    { firstDay: `${month}-01` }
-  );
+/** `endDate` is exclusive. */
+function buildPeriodFilter(db: Knex, startDate: string, endDate: string): Knex.Raw {
+  return buildSql(db, 'sort_at >= :startsAt and sort_at < :endsAt', {
+    startsAt: getStartOfSchoolDate(startDate),
+    endsAt: getStartOfSchoolDate(endDate),
+  });
 }
 
 export async function listBlogPosts(
   context: RequestContext,
-  query: BlogPostQuery
+  query: BlogPostQuery & { weekStartDate?: string }
 ): Promise<Page<BlogPost>> {
   const { db } = context;
-  const { groupId, status, month, cursor, limit } = query;
+  const { groupId, status, month, weekStartDate, cursor, limit } = query;
   const scope = narrowContext(context, query);
   const filter = joinFilters(db, [
     status === 'deleted'
@@ -99,7 +100,8 @@ export async function listBlogPosts(
       : blogPostAccess.buildReadFilter(scope),
     status && status !== 'deleted' && buildSql(db, 'status = :status', { status }),
     groupId && buildSql(db, ':groupId = any(audience_group_ids)', { groupId }),
-    month && buildMonthFilter(db, month),
+    month && buildPeriodFilter(db, `${month}-01`, `${addMonthsToMonth(month, 1)}-01`),
+    weekStartDate && buildPeriodFilter(db, weekStartDate, addDaysToDate(weekStartDate, 7)),
     buildKeysetFilter(db, { columns: 'sort_at, id', order: 'desc', cursor }),
   ]);
   const posts = await selectBlogPosts(context, filter, limit + 1);

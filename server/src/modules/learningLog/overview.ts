@@ -8,7 +8,7 @@ import {
   type LogSummary,
 } from '@kvist/contract/learningLog';
 import { addMonthsToMonth, toSchoolMonth } from '@kvist/contract/months';
-import { getStartOfSchoolDate, toSchoolDate } from '@kvist/contract/time';
+import { SCHOOL_TIME_ZONE, getStartOfSchoolDate, toSchoolDate } from '@kvist/contract/time';
 import { chunk, range, uniqBy } from 'es-toolkit';
 import type { Knex } from 'knex';
 
@@ -40,7 +40,7 @@ export function listLogSummaries(context: RequestContext): Promise<LogSummary[]>
     `select child.id as child_id, child.display_name as child_name, log.*,
        greatest(0, :today::date - coalesce(log.last_entry_on, member.joined_on)) as days_without_entry
      from (
-       select user_id, (min(starts_at) at time zone 'Europe/Stockholm')::date as joined_on
+       select user_id, (min(starts_at) at time zone :timeZone)::date as joined_on
        from active_child_memberships(:now) where group_id = any(:groupIds) group by user_id
      ) member
      join users child on child.id = member.user_id,
@@ -55,6 +55,7 @@ export function listLogSummaries(context: RequestContext): Promise<LogSummary[]>
     {
       now,
       today: toSchoolDate(now),
+      timeZone: SCHOOL_TIME_ZONE,
       groupIds: context.principal.groupIds,
       readFilter: logEntryAccess.buildReadFilter(context),
     }
@@ -86,7 +87,7 @@ export function buildDocumentationQuery(
   return buildSql(
     context.db,
     `select id, id as batch_id, 'blog' as type, null::uuid as owner_user_id, title, body, sort_at,
-       (sort_at at time zone 'Europe/Stockholm')::date as occurred_on
+       (sort_at at time zone :timeZone)::date as occurred_on
      from blog_posts
      where group_id = any(:groupIds) and status = 'published' and :blogReadFilter
        and sort_at >= :startsAt and sort_at < :endsAt
@@ -103,6 +104,7 @@ export function buildDocumentationQuery(
     {
       startsAt,
       endsAt,
+      timeZone: SCHOOL_TIME_ZONE,
       groupIds: context.principal.groupIds,
       blogReadFilter: blogPostAccess.buildReadFilter(context),
       logReadFilter: logEntryAccess.buildReadFilter(context),

@@ -1,7 +1,8 @@
-import { rm } from 'node:fs/promises';
+import { unlink } from 'node:fs/promises';
 import { promisify } from 'node:util';
 
 import { MAX_ATTACHMENT_BYTES } from '@kvist/contract/limits';
+import { noop } from 'es-toolkit';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 
@@ -44,6 +45,7 @@ export async function receiveUpload<Result>(
   try {
     return await processFile(request.file.path);
   } finally {
-    await rm(request.file.path, { force: true });
+    // Not awaited: the file is stored by now, so neither a delay nor a failure concerns the client.
+    unlink(request.file.path).catch(noop);
   }
 }

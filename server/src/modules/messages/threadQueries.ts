@@ -21,6 +21,35 @@ const STATUS_FILTERS = {
   archived: `threads.id in (${OWN_STATES_SQL} and is_archived)`,
 };
 
+/** A family's threads are merged from one index scan per child, which needs no sort of their history. */
+function buildNewestThreadsQuery(
+  context: RequestContext,
+  filter: Knex.Raw,
+  rowLimit: number
+): Knex.Raw {
+  const { role, userId, childIds } = context.principal;
+  const orderSql = 'order by last_message_at desc, id desc limit :rowLimit';
+  // "limit 1" makes the state a lookup per thread, not a scan of the user's whole history.
+  const threadsSql = `
+    select threads.*, coalesce(state.unread_count, 0) as unread_count,
+      state.is_archived is true as is_archived,
+      state.needs_confirmation is true as needs_confirmation
+    from threads
+    left join lateral (
+      select * from thread_states where thread_id = threads.id and user_id = :userId limit 1
+    ) state on true
+    where :readFilter and :filter`;
+  return buildSql(
+    context.db,
+    isStaffRole(role)
+      ? `${threadsSql} ${orderSql}`
+      : `select threads.* from unnest(:childIds::uuid[]) own_child_id,
+           lateral (${threadsSql} and threads.child_id = own_child_id ${orderSql}) threads
+         ${orderSql}`,
+    { filter, rowLimit, userId, childIds, readFilter: threadAccess.buildReadFilter(context) }
+  );
+}
+
 async function selectThreads(
   context: RequestContext,
   filter: Knex.Raw,
@@ -29,7 +58,6 @@ async function selectThreads(
   const { db, principal } = context;
   const rows = await queryRows<Omit<Thread, 'participantIds'>>(
     db,
-    // "limit 1" makes the state a lookup per thread, not a scan of the user's whole history.
     `select threads.id, subject, child_id, group_id, broadcast_id, last_message_at, version,
        unread_count, is_archived, needs_confirmation, :openFilter as can_reply,
        (select display_name from users where id = threads.child_id) as child_name,
@@ -47,23 +75,10 @@ async function selectThreads(
           order by sent_at desc, id desc limit 1
         ) newest
         left join users person on person.id = newest.sender_id and :identityFilter) as last_message
-     from (
-       select threads.*, coalesce(state.unread_count, 0) as unread_count,
-         state.is_archived is true as is_archived,
-         state.needs_confirmation is true as needs_confirmation
-       from threads
-       left join lateral (
-         select * from thread_states where thread_id = threads.id and user_id = :userId limit 1
-       ) state on true
-       where :readFilter and :filter order by last_message_at desc, id desc limit :rowLimit
-     ) threads
-     order by last_message_at desc, id desc`,
+     from (:newestThreads) threads order by last_message_at desc, id desc`,
     {
-      filter,
-      rowLimit,
-      userId: principal.userId,
+      newestThreads: buildNewestThreadsQuery(context, filter, rowLimit),
       staffRole: principal.schoolKind === 'preschool' ? 'preschoolTeacher' : 'teacher',
-      readFilter: threadAccess.buildReadFilter(context),
       openFilter: buildOpenThreadFilter(context),
       familyReaders: buildFamilyReadersQuery(context),
       senderFilter: buildSenderFilter(context),

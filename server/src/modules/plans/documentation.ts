@@ -1,6 +1,7 @@
 import type { Page, PageQuery } from '@kvist/contract/common';
 import type { PlanDocumentation, PlanOverview } from '@kvist/contract/planReports';
 import { isStaffRole } from '@kvist/contract/roles';
+import { SCHOOL_TIME_ZONE } from '@kvist/contract/time';
 import type { Knex } from 'knex';
 
 import { assignmentAccess } from '../../access/assignments';
@@ -70,10 +71,10 @@ function buildChildrenColumn({ db, clock, principal }: RequestContext): Knex.Raw
         from users
         where users.id = any(:childIds) and users.id in (
           select user_id from active_child_memberships(least(:now, greatest(plans.created_at,
-            (plans.end_date + time '12:00') at time zone 'Europe/Stockholm')))
+            (plans.end_date + time '12:00') at time zone :timeZone)))
           where group_id = plans.group_id)
         order by display_name, users.id) child)`,
-    { childIds: principal.childIds, now: clock.getCurrentTime() }
+    { childIds: principal.childIds, timeZone: SCHOOL_TIME_ZONE, now: clock.getCurrentTime() }
   );
 }
 

@@ -33,7 +33,8 @@ export function deletePlanItem(
 ): Promise<void> {
   return runInTransaction(context, async transaction => {
     await lockEditableRecord(transaction, access, id);
-    await transaction.db('records').where({ id }).delete();
+    // The row in records stays, so that a repeated POST cannot bring the item back.
+    await transaction.db(access.table).where({ id }).delete();
     await recordAuditEvent(transaction, `${access.type}.delete`, id);
   });
 }

@@ -34,7 +34,7 @@ interface DocumentQuery extends PageQuery {
   sources: SearchSource[];
 }
 
-const RECENT_DOCUMENT_COUNT = 150;
+const RECENT_DOCUMENT_COUNT = 80;
 
 // "is true" rules out the GIN index on scope_ids, which would read the caller's whole history.
 const RECENT_MATCHES_SQL = `

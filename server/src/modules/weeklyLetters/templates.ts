@@ -53,11 +53,13 @@ async function listPostSections(
   { groupId, weekStartDate }: GroupWeek
 ): Promise<SummarySection[]> {
   if (context.principal.schoolKind !== 'preschool') return [];
-  const page = await listBlogPosts(context, { groupId, status: 'published', limit: MAX_PAGE_SIZE });
-  return page.items
-    .filter(post => getMondayOfDate(toSchoolDate(post.publishedAt!)) === weekStartDate)
-    .reverse()
-    .map(summarizePost);
+  const page = await listBlogPosts(context, {
+    groupId,
+    weekStartDate,
+    status: 'published',
+    limit: MAX_PAGE_SIZE,
+  });
+  return page.items.reverse().map(summarizePost);
 }
 
 /** The following week's activities. Those of a draft plan are left out: families read the letter. */
