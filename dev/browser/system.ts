@@ -1,9 +1,16 @@
+import { Dimensions } from 'react-native';
+
 import './placeholders.css';
 
 import { browserDialogs } from './dialogs';
 import type { SystemService } from '../../src/services/device/system';
 
 const darkModeQuery = window.matchMedia('(prefers-color-scheme: dark)');
+
+// A browser has no system text size. Screenshots set one; see screenshots/variants.ts.
+Dimensions.addEventListener('change', sizes => {
+  sizes.window.fontScale = Number(sessionStorage.getItem('fontScale') ?? 1);
+});
 
 export const browserSystem: SystemService = {
   // The demo content is Swedish. Settings switches the app to English.

@@ -27,7 +27,11 @@ function reportProblem(source: string, message: string): void {
 }
 
 async function runTour(browser: Browser, tourName: string, tour: Tour): Promise<void> {
-  const context = await browser.newContext({ viewport: VIEWPORTS.phone, locale: 'sv-SE' });
+  const context = await browser.newContext({
+    viewport: VIEWPORTS.phone,
+    locale: 'sv-SE',
+    reducedMotion: 'reduce',
+  });
   const page = await context.newPage();
   page.on('pageerror', error => reportProblem(tourName, String(error.stack)));
   page.on('console', message => {

@@ -2,6 +2,8 @@ import type { Page, ViewportSize } from '@playwright/test';
 
 import { VIEWPORTS } from '../automation/browser';
 
+const LAYOUT_DELAY_MS = 250;
+
 interface Variant {
   viewport: ViewportSize;
   colorScheme?: 'dark';
@@ -51,11 +53,16 @@ function setSystemLanguage(language: string): void {
   document.dispatchEvent(new Event('visibilitychange'));
 }
 
-const LAYOUT_DELAY_MS = 200;
+/** Runs in the page. Layouts read the font scale whenever the window's size changes. */
+function setFontScale(fontScale: number): void {
+  sessionStorage.setItem('fontScale', String(fontScale));
+  visualViewport?.dispatchEvent(new Event('resize'));
+}
 
 export async function applyVariant(page: Page, variant: Variant): Promise<void> {
   await page.setViewportSize(variant.viewport);
   await page.emulateMedia({ colorScheme: variant.colorScheme ?? 'light' });
+  await page.evaluate(setFontScale, variant.fontScale ?? 1);
   await page.evaluate(setSystemLanguage, variant.language ?? 'sv');
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.evaluate(scaleTexts, variant.fontScale ?? 1);

@@ -1,12 +1,11 @@
-import { fillField, openTab, signIn, tapControl } from '../../automation/actions';
+import { fillField, openTab, signIn, switchUser, tapControl } from '../../automation/actions';
 import type { Tour } from '../tour';
 
 export const TOURS: Record<string, Tour> = {
   async browseAsAdministrator(page, capture) {
     await signIn(page, 'lena.astrom', 'Förskolan');
     // The first sign-in remains as another device, for the last screenshot.
-    await page.reload();
-    await signIn(page, 'lena.astrom');
+    await switchUser(page, 'lena.astrom');
     await capture('admin-groups');
     await tapControl(page, /Ekorren/);
     await capture('admin-group');

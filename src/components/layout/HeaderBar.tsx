@@ -27,7 +27,7 @@ export function HeaderBar({ title, subtitle, children, onBack }: HeaderBarProps)
         />
       )}
       <View className="flex-1">
-        <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+        <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.35}>
           {title}
         </AppText>
         {subtitle ? (

@@ -44,7 +44,7 @@ export function ScreenHeader({
         <AppText
           role="heading"
           variant={isSmallPhone ? 'title' : 'display'}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={1.25}
         >
           {title}
         </AppText>

@@ -50,7 +50,7 @@ export function Button({
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       className={clsx(
-        'min-w-11 flex-row items-center justify-center gap-2 overflow-hidden rounded-control py-2 active:opacity-70',
+        'min-w-11 max-w-full flex-row items-center justify-center gap-2 overflow-hidden rounded-control py-2 active:opacity-70',
         size === 'small' ? 'min-h-11' : 'min-h-[52px]',
         isDisabled && 'opacity-50',
         variantClassName,

@@ -13,7 +13,7 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps): ReactElement {
   return (
     <View className="gap-2.5 pt-2">
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-3">
         <AppText role="heading" variant="heading" className="shrink">
           {title}
         </AppText>

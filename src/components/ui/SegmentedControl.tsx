@@ -28,7 +28,7 @@ export function SegmentedControl<Value extends string>({
             option.value === value ? 'bg-surface' : 'bg-border'
           )}
         >
-          <AppText variant="label" className="text-center">
+          <AppText variant="label" maxFontSizeMultiplier={1.4} className="text-center">
             {option.label}
           </AppText>
         </Pressable>

@@ -1,16 +1,21 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, useWindowDimensions } from 'react-native';
 
 import { HOME_SOURCES, useHomeContext } from './homeSources';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
-import { useIsSmallPhone, useIsTablet } from '../../hooks/layout';
+
+const MIN_COLUMN_WIDTH = 93;
+const MAX_CONTENT_WIDTH = 820;
 
 export function HomeShortcuts(): ReactElement | null {
   const context = useHomeContext();
-  const phoneColumnCount = useIsSmallPhone() ? 3 : 4;
-  const maxColumnCount = useIsTablet() ? 8 : phoneColumnCount;
+  const { width, fontScale } = useWindowDimensions();
+  const maxColumnCount = Math.max(
+    1,
+    Math.floor(Math.min(width, MAX_CONTENT_WIDTH) / (MIN_COLUMN_WIDTH * fontScale))
+  );
   const shortcuts = HOME_SOURCES.flatMap(source => source.listShortcuts?.(context) ?? []);
   if (shortcuts.length === 0) return null;
   const rowCount = Math.ceil(shortcuts.length / maxColumnCount);
@@ -24,7 +29,7 @@ export function HomeShortcuts(): ReactElement | null {
           role="button"
           onPress={() => context.openScreen(route.name, route.params)}
           className="items-center gap-2 py-2 active:opacity-60"
-          style={{ minWidth: `${Math.floor(100 / columnCount)}%` }}
+          style={{ width: `${Math.floor(100 / columnCount)}%` }}
         >
           <IconTile icon={icon} tone={tone} />
           <AppText variant="caption" className="text-center">
