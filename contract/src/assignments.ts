@@ -12,7 +12,7 @@ const assignmentStatusSchema = z.enum(['draft', 'published', 'closed']);
 const submissionCountsSchema = z.object({
   assessed: z.number(),
   submitted: z.number(),
-  /** Present members who have nothing handed in and are not excused. */
+  /** Present members who have nothing submitted and are not excused. */
   missing: z.number(),
 });
 

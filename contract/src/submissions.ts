@@ -10,9 +10,9 @@ const submissionStateSchema = z.enum(['notStarted', 'draft', 'submitted', 'asses
 const stateFieldsSchema = z.object({
   studentId: idSchema,
   state: submissionStateSchema,
-  /** True from Return until the next hand-in. `state` is `draft` meanwhile. */
+  /** True from Return until the next submission. `state` is `draft` meanwhile. */
   isReturned: z.boolean(),
-  /** The time of the latest hand-in. */
+  /** The time of the latest submitted version. */
   submittedAt: instantSchema.nullable(),
   late: z.boolean(),
 });
@@ -40,7 +40,7 @@ export const submissionSchema = stateFieldsSchema
   .extend({
     id: idSchema,
     assignmentId: idSchema,
-    /** The student reads their working copy here. Everyone else reads the latest hand-in. */
+    /** The student reads their working copy here. Everyone else reads the latest submitted version. */
     text: z.string(),
     attachmentIds: z.array(idSchema),
     media: z.array(mediaSchema),
@@ -65,7 +65,7 @@ const submissionEventSchema = z.object({
 });
 
 export const submissionDetailSchema = submissionSchema.extend({
-  /** The hand-ins, newest first. */
+  /** The submitted versions, newest first. */
   versions: z.array(submissionVersionSchema),
   /** Newest first. */
   events: z.array(submissionEventSchema),
@@ -88,7 +88,7 @@ export const submissionUpdateSchema = workingCopySchema.extend({
 });
 
 export const submitInputSchema = z.object({
-  /** Lets a retry succeed even when the teacher has reviewed the hand-in meanwhile. */
+  /** Lets a retry succeed even when the teacher has reviewed the submission meanwhile. */
   requestId: idSchema.optional(),
 });
 
@@ -152,7 +152,7 @@ export function getDeadlineBlockReason({
   return isPastDue && !allowLate ? 'past_due' : undefined;
 }
 
-/** The server refuses a hand-in, and the app disables it, for the same reason. */
+/** The server refuses a submission, and the app disables it, for the same reason. */
 export function getSubmitBlockReason(
   conditions: SubmitConditions
 ): DeadlineBlockReason | 'empty_submission' | undefined {

@@ -37,3 +37,8 @@ export async function signIn(page: Page, username: string, schoolName?: string):
 export async function takePhotos(page: Page, count: number): Promise<void> {
   for (let index = 0; index < count; index += 1) await tapControl(page, 'Fotografera');
 }
+
+export async function switchUser(page: Page, username: string, schoolName?: string): Promise<void> {
+  await page.reload();
+  await signIn(page, username, schoolName);
+}

@@ -51,7 +51,7 @@ export function useAttachmentPicker(editor: DraftEditorBase): AttachmentPicker {
     source: 'gallery' | 'file'
   ): Promise<void> {
     // Android can kill the app while a picker is open. A stored draft reopens afterwards.
-    await editor.persist();
+    await editor.persistDraft();
     await pickFiles().then(files => attachmentImport.importFiles(files, source), showError);
   }
 

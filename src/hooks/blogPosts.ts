@@ -7,9 +7,7 @@ import {
 
 import {
   useApiListQuery,
-  useApiMutation,
   useListedRecordQuery,
-  type ApiMutation,
   type ListQueryResult,
   type RecordQueryResult,
 } from './api';
@@ -17,7 +15,6 @@ import { useFeedQuery } from './feed';
 import { useScope } from './scope';
 
 export const BLOG_POSTS_PATH = '/blog-posts';
-const INVALIDATED_PATHS = [BLOG_POSTS_PATH, '/feed'];
 
 export type BlogPostFilter = Pick<BlogPostQuery, 'month' | 'status'>;
 
@@ -38,13 +35,5 @@ export function useBlogPostQuery(id: string, enabled: boolean = true): RecordQue
     schema: blogPostSchema,
     enabled,
     otherItems,
-  });
-}
-
-export function useMarkBlogPostReadMutation(): ApiMutation<string> {
-  return useApiMutation({
-    buildRequest: id => ({ method: 'post', path: `${BLOG_POSTS_PATH}/${id}/read` }),
-    invalidatedPaths: INVALIDATED_PATHS,
-    showsErrorToast: false,
   });
 }

@@ -23,6 +23,7 @@ import {
 import { useFeedback } from './feedback';
 import { useServices, useUserRuntime } from './runtime';
 import { useScope } from './scope';
+import { saveDraft } from '../services/sync/drafts';
 
 export const TALKS_PATH = '/development-talks';
 const INVALIDATED_PATHS = [TALKS_PATH, '/time-slots', '/feed'];
@@ -59,7 +60,7 @@ export function useUpdateTalkMutation(
   onSaved?: () => void
 ): ApiMutation<Omit<DevelopmentTalkUpdate, 'version'>> {
   const { t } = useTranslation();
-  const { cache } = useUserRuntime();
+  const { cache, sync } = useUserRuntime();
   const { showSuccess } = useFeedback();
   const sendRequest = useSendRequest();
   return useMutation({
@@ -67,6 +68,10 @@ export function useUpdateTalkMutation(
       sendRequest({ method: 'patch', path: `${TALKS_PATH}/${id}`, body: { ...update, version } }),
     // The refetch is awaited, so that the next update sends the current version.
     async onSuccess() {
+      // This update leaves the summary alone, so it must not conflict with a draft of it.
+      const draft = sync.drafts.findItem(id);
+      if (draft?.baseVersion === version)
+        await saveDraft(sync, { ...draft, baseVersion: version + 1 });
       await cache.invalidatePaths(INVALIDATED_PATHS);
       showSuccess(t('talks.saved'));
       onSaved?.();

@@ -51,7 +51,7 @@ export interface DraftEditorBase {
   flushFields(): Promise<void>;
   updateAttachments(update: (attachments: Attachment[]) => Attachment[]): void;
   /** Stores the draft even if it is unchanged. */
-  persist(): Promise<void>;
+  persistDraft(): Promise<void>;
   discard(): Promise<void>;
 }
 
@@ -126,7 +126,7 @@ export function useDraftEditor<Values extends FieldValues>({
     );
   }
 
-  async function persist(): Promise<void> {
+  async function persistDraft(): Promise<void> {
     if (!store.getState().isOpen) return;
     try {
       await saveDraft(sync, createDraft(form.getValues()));
@@ -136,7 +136,7 @@ export function useDraftEditor<Values extends FieldValues>({
     }
   }
 
-  const handleChange = useEffectEvent(persist);
+  const handleChange = useEffectEvent(persistDraft);
   const handleUnmount = useEffectEvent(() => {
     if (isUnchanged()) void deleteDraft(sync, recordId);
   });
@@ -163,7 +163,7 @@ export function useDraftEditor<Values extends FieldValues>({
     },
     saveAttachments(attachments) {
       store.setState({ attachments });
-      return persist();
+      return persistDraft();
     },
   });
 
@@ -200,7 +200,7 @@ export function useDraftEditor<Values extends FieldValues>({
       showError(error);
       return false;
     }
-    void queueRunner.flush();
+    void queueRunner.flushSyncQueue();
     return true;
   }
 
@@ -210,11 +210,11 @@ export function useDraftEditor<Values extends FieldValues>({
     store,
     fieldFlushers,
     flushFields,
-    persist,
+    persistDraft,
     submit,
     updateAttachments(update) {
       store.setState(({ attachments }) => ({ attachments: update(attachments) }));
-      void persist();
+      void persistDraft();
     },
     async discard() {
       store.setState({ isOpen: false });

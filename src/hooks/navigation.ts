@@ -38,16 +38,20 @@ export function useSelectId(): (selectedId: string | undefined) => void {
 export function useClearSelectionOnScopeChange(): void {
   const { groupId, childId } = useScope().listParams;
   const { params } = useRoute();
-  const selectId = useSelectId();
+  const navigation = useNavigation();
   const previous = useRef({ groupId, childId, params });
 
   useEffect(() => {
     const hasScopeChanged =
       previous.current.groupId !== groupId || previous.current.childId !== childId;
     // A link sets the scope and the selection together, and keeps its selection.
-    if (hasScopeChanged && previous.current.params === params) selectId(undefined);
+    if (hasScopeChanged && previous.current.params === params) {
+      navigation.dispatch(
+        CommonActions.setParams({ selectedId: undefined, assignmentId: undefined })
+      );
+    }
     previous.current = { groupId, childId, params };
-  }, [groupId, childId, params, selectId]);
+  }, [groupId, childId, params, navigation]);
 }
 
 /** While `onBack` is set and the screen is focused, Android's back button calls it. */

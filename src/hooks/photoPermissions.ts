@@ -6,6 +6,7 @@ import {
   type PhotoPermissionUpdate,
   type PhotoReviewResult,
 } from '@kvist/contract/photoPermission';
+import { uniqBy } from 'es-toolkit/array';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -76,18 +77,18 @@ export interface PhotoAudienceGroups {
   includesDepartment?: boolean;
 }
 
-function listRestrictedChildren({ groups }: PhotoAudienceGroups): GroupChild[] {
-  return groups
-    .flatMap(group => group.children ?? [])
-    .filter(child => child.photoPermission !== 'group');
-}
-
 export function usePhotoPermissionCheck(): PhotoPermissionCheck {
   const { t } = useTranslation();
-  const { school } = useScope();
+  const { school, group: activeGroup } = useScope();
   const { confirm } = useFeedback();
   const { formatList } = useFormatters();
   const askedPhotoIds = useRef<string[]>([]);
+
+  /** Includes the active group, where the photos come from even when another group gets them. */
+  function listRestrictedChildren({ groups }: PhotoAudienceGroups): GroupChild[] {
+    const children = [...groups, activeGroup].flatMap(group => group?.children ?? []);
+    return uniqBy(children, child => child.id).filter(child => child.photoPermission !== 'group');
+  }
 
   async function confirmUntaggedPhotos(
     attachments: Attachment[],
@@ -123,8 +124,6 @@ export function usePhotoPermissionCheck(): PhotoPermissionCheck {
 
   return {
     confirmUntaggedPhotos,
-    getKnownRestrictedChildIds: audience => [
-      ...new Set(listRestrictedChildren(audience).map(child => child.id)),
-    ],
+    getKnownRestrictedChildIds: audience => listRestrictedChildren(audience).map(child => child.id),
   };
 }

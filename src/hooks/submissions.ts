@@ -29,7 +29,7 @@ import { useUserRuntime } from './runtime';
 import { listRecordItems } from '../services/sync/syncContext';
 import { AppError } from '../utils/errors';
 
-const SUBMISSIONS_PATH = '/submissions';
+export const SUBMISSIONS_PATH = '/submissions';
 
 export function getWorkingCopyPath(assignmentId: string): string {
   return `${ASSIGNMENTS_PATH}/${assignmentId}/working-copy`;
@@ -94,14 +94,6 @@ export function useReturnMutation(id: string, onSuccess: () => void): ApiMutatio
   return useApiMutation({
     buildRequest: body => ({ method: 'post', path: `${SUBMISSIONS_PATH}/${id}/return`, body }),
     onSuccess,
-  });
-}
-
-export function useMarkFeedbackReadMutation(): ApiMutation<string> {
-  return useApiMutation({
-    buildRequest: id => ({ method: 'post', path: `${SUBMISSIONS_PATH}/${id}/read` }),
-    invalidatedPaths: [ASSIGNMENTS_PATH],
-    showsErrorToast: false,
   });
 }
 

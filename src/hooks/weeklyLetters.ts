@@ -10,9 +10,7 @@ import {
 
 import {
   useApiListQuery,
-  useApiMutation,
   useListedRecordQuery,
-  type ApiMutation,
   type ListQueryResult,
   type RecordQueryResult,
 } from './api';
@@ -52,12 +50,5 @@ export function useWeeklyLetterTemplatesQuery(
     path: '/weekly-letter-templates',
     params,
     schema: weeklyLetterTemplatePageSchema,
-  });
-}
-
-export function useMarkWeeklyLetterReadMutation(): ApiMutation<string> {
-  return useApiMutation({
-    buildRequest: id => ({ method: 'post', path: `${WEEKLY_LETTERS_PATH}/${id}/read` }),
-    showsErrorToast: false,
   });
 }

@@ -53,9 +53,9 @@ export async function createUserRuntime(app: AppRuntime, session: Session): Prom
     onRejected: () =>
       toastStore.setState({ toast: { kind: 'error', message: i18n.t('drafts.rejectedToast') } }),
   });
-  const unsubscribeFromNetwork = onlineManager.subscribe(queueRunner.flush);
-  const unsubscribeFromFocus = focusManager.subscribe(queueRunner.flush);
-  void queueRunner.flush();
+  const unsubscribeFromNetwork = onlineManager.subscribe(queueRunner.flushSyncQueue);
+  const unsubscribeFromFocus = focusManager.subscribe(queueRunner.flushSyncQueue);
+  void queueRunner.flushSyncQueue();
 
   function dispose(): void {
     unsubscribeFromNetwork();

@@ -1,4 +1,5 @@
 import { richTextSchema, type RichText, type RichTextBlock } from '@kvist/contract/richText';
+import { compact, uniq } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
 export type TextFields = Record<string, string | RichText>;
@@ -53,7 +54,7 @@ function mergeRichText(remote: RichText, local: RichText): RichText {
 }
 
 export function mergePlainText(remote: string, local: string): string {
-  return [...new Set([remote, local])].filter(Boolean).join(' / ');
+  return uniq(compact([remote, local])).join(' / ');
 }
 
 function mergeText(remote: TextFields[string], local: TextFields[string]): TextFields[string] {

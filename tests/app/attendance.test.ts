@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { getBody, listIds } from '../support/actors';
 import { createFixture } from '../support/app/appServer';
 import { fillField, pressControl, renderSignedInApp } from '../support/app/renderApp';
-import { buildPeriod, insertNotice, PICKUP } from '../support/factories/attendance';
+import { buildPeriod } from '../support/dates';
+import { insertNotice, PICKUP } from '../support/factories/attendance';
 
 test("reports today's absence in two taps from Home", async () => {
   const { guardian, teacher, child } = await createFixture();

@@ -56,6 +56,19 @@ test('offers photos saved for later as a source in the editor', async () => {
   expect((await waitForPosts(teacher, 1))[0].media).toHaveLength(1);
 });
 
+test('does not offer to save only the photos of a post that has text', async () => {
+  await renderSignedInApp((await createFixture()).teacher);
+  await pressControl(/Document now/);
+  await pressControl('Done');
+  await fillField('Title', 'Is');
+
+  await pressControl('Take photo');
+  await capturePhotos(1);
+
+  await screen.findByText('1 photo');
+  expect(screen.queryByText('Save and write later')).not.toBeOnTheScreen();
+});
+
 describe('a new post', () => {
   let fixture, device;
 

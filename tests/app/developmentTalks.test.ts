@@ -7,6 +7,7 @@ import {
   pressControl,
   renderSignedInApp,
   restartApp,
+  setSwitch,
   signIn,
   waitUntilTextIsGone,
 } from '../support/app/renderApp';
@@ -18,6 +19,7 @@ import {
   insertTimeSlots,
   putAnswer,
   putBooking,
+  updateTalk,
 } from '../support/factories/developmentTalks';
 import { insertLogEntry } from '../support/factories/learningLog';
 
@@ -182,6 +184,44 @@ describe('a teacher', () => {
     await pressControl('Close the talk');
 
     await waitForTalk({ status: 'closed', summary: 'Elsa trivs.', goals: ['Mer bygglek'] });
+  });
+
+  test('saves a summary that was started before the talk was marked as held', async () => {
+    await openTalkAs(teacher);
+    await pressControl('Write the summary');
+    await fillField('Summary', 'Elsa trivs.');
+    await pressControl('Close');
+    await pressControl('Mark as held');
+    await screen.findByLabelText('Status: Held');
+
+    await pressControl('Write the summary');
+    await pressControl('Save');
+
+    await waitForTalk({ summary: 'Elsa trivs.' });
+  });
+
+  test("hides a guardian's answer while the screen is shown to the family", async () => {
+    await putAnswer(guardian, talk, 'Hon trivs.');
+    await openTalkAs(teacher);
+    await screen.findByText('Hon trivs.');
+
+    await setSwitch('Show the screen to the family', true);
+
+    await waitUntilTextIsGone('Hon trivs.');
+  });
+
+  test('opens a chosen log entry without its staff note', async () => {
+    const entry = await insertLogEntry(teacher, fixture.child, {
+      title: 'Tornet',
+      staffNote: 'Internt',
+    });
+    await updateTalk(teacher, talk, { logEntryIds: [entry.id] });
+    await openTalkAs(teacher);
+
+    await pressControl(/Tornet/);
+
+    await screen.findByRole('heading', { name: 'Tornet' });
+    expect(screen.queryByText(/Internt/)).not.toBeOnTheScreen();
   });
 
   test('shares the summary as a PDF', async () => {

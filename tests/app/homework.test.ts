@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getBody } from '../support/actors';
 import { createFixture } from '../support/app/appServer';
 import { fillField, pressControl, renderSignedInApp } from '../support/app/renderApp';
 import { insertHomework } from '../support/factories/homework';
+import { insertPhoto } from '../support/factories/media';
 
 let fixture;
 
@@ -46,4 +47,20 @@ test('undoes a deletion', async () => {
   await pressControl('Undo');
 
   expect(await screen.findByText('Glosor')).toBeOnTheScreen();
+});
+
+test('prints a photographed worksheet at full size', async () => {
+  await insertHomework(fixture, { mediaIds: [(await insertPhoto(fixture.schoolTeacher)).id] });
+  const device = await renderSignedInApp(fixture.student);
+  await pressControl(/Glosor/);
+  await pressControl('Photo 1');
+
+  await pressControl('Print or share');
+  await pressControl('Print');
+
+  await waitFor(() =>
+    expect(device.printer.printHtml).toHaveBeenCalledWith(
+      expect.stringMatching(/class="full-page".*<img/s)
+    )
+  );
 });

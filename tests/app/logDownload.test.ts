@@ -3,7 +3,7 @@ import supertest from 'supertest';
 
 import { createFixture, runServerCommand } from '../support/app/appServer';
 import { pressControl, renderSignedInApp } from '../support/app/renderApp';
-import { buildPeriod } from '../support/factories/attendance';
+import { buildPeriod } from '../support/dates';
 import { deliverAppServerPushes, registerDevice } from '../support/factories/notifications';
 
 async function startPendingDownload() {

@@ -5,15 +5,10 @@ import { getBody } from '../support/actors';
 import { createFixture } from '../support/app/appServer';
 import { capturePhotos, startPost, waitForPosts } from '../support/app/blogActions';
 import { fillField, openTab, pressControl, renderSignedInApp } from '../support/app/renderApp';
+import { buildPeriod, getDateInDays } from '../support/dates';
 import { listGoals } from '../support/factories/learningLog';
 import { insertPhoto } from '../support/factories/media';
-import {
-  buildPeriod,
-  getDateInDays,
-  insertActivity,
-  insertPlan,
-  insertReflection,
-} from '../support/factories/plans';
+import { insertActivity, insertPlan, insertReflection } from '../support/factories/plans';
 
 let fixture, teacher, goal, otherGoal;
 

@@ -28,7 +28,7 @@ test('disables Hand in while offline and says why', async () => {
   expect(screen.getByRole('button', { name: 'Hand in' })).toBeDisabled();
 });
 
-test('sends a draft saved offline on reconnect, without handing it in', async () => {
+test('sends a draft saved offline on reconnect, without submitting it', async () => {
   device.setOnline(false);
   await pressControl('Save draft');
   await screen.findByText('will be sent when you are online');
@@ -38,7 +38,15 @@ test('sends a draft saved offline on reconnect, without handing it in', async ()
   await waitForItems(student, '/submissions', [{ state: 'draft', text: 'Mitt svar' }]);
 });
 
-test('hands in an edit of a saved draft', async () => {
+test('makes the submission a draft when the editor is closed', async () => {
+  await screen.findByText('Saved on the device');
+
+  await pressControl('Close');
+
+  await waitForItems(student, '/submissions', [{ state: 'draft', text: 'Mitt svar' }]);
+});
+
+test('submits an edit of a saved draft', async () => {
   await pressControl('Save draft');
   await waitForItems(student, '/submissions', [{ state: 'draft' }]);
   await pressControl('Continue your answer');

@@ -61,6 +61,21 @@ test('keeps marks in progress with their own student', async () => {
   expect(await screen.findByRole('checkbox', { name: /^Samband, Level 2/ })).toBeChecked();
 });
 
+test('keeps the marks of returned work for its next review', async () => {
+  await openReview('Hugo Dahl');
+  await pressControl(/^Samband, Level 2/, 'checkbox');
+  await fillField('Feedback to the student', 'Utveckla.');
+  await pressControl('Return');
+  await screen.findByText('Sagas svar');
+  const [{ id }] = await waitForItems(fixture.student, '/submissions', [{ state: 'draft' }]);
+  await fixture.student.post(`/submissions/${id}/submit`);
+
+  await pressControl(/^Approve/);
+  await pressControl(/Hugo Dahl/);
+
+  expect(await screen.findByRole('checkbox', { name: /^Samband, Level 2/ })).toBeChecked();
+});
+
 test('asks for a new deadline when work is returned after dueAt', async () => {
   await runServerCommand('setTime', getInstantInDays(2));
   await openReview('Hugo Dahl');
@@ -84,7 +99,7 @@ test('filters the table to the missing students', async () => {
   expect(screen.getByText('Tim Öst')).toBeOnTheScreen();
 });
 
-test('approves a paper hand-in', async () => {
+test('approves a paper submission', async () => {
   await openReview('Tim Öst');
 
   await pressControl('Record a paper hand-in');

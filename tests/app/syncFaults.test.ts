@@ -96,7 +96,7 @@ test('sends an edit as a PATCH after a POST whose response was lost', async () =
     { device, account: fixture.teacher, requestFaults: ['responseLost'] },
     async (sync, runner) => {
       await submitPost(sync, draft);
-      await runner.flush();
+      await runner.flushSyncQueue();
       await submitPost(sync, { ...findEditableDraft(sync, draft.id), values: { title: 'Rättad' } });
     }
   );

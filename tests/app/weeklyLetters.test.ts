@@ -1,8 +1,9 @@
 import { extractPlainText } from '@kvist/contract/richText';
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getBody, listIds } from '../support/actors';
 import { createFixture } from '../support/app/appServer';
+import { waitForItems } from '../support/app/assignmentActions';
 import { fillField, pressControl, renderSignedInApp, setSwitch } from '../support/app/renderApp';
 import { insertPhotoPost } from '../support/factories/blog';
 import { getRelativeWeek, insertWeeklyLetter } from '../support/factories/weeklyLetters';
@@ -90,4 +91,18 @@ test('prints a letter with its reminders', async () => {
       expect.stringContaining('<li>Pulka &amp; hjälm</li>')
     )
   );
+});
+
+test('marks a letter that was opened and closed offline as read on reconnect', async () => {
+  await insertWeeklyLetter(fixture, { title: 'Skogsvecka' });
+  const device = await renderSignedInApp(fixture.guardian);
+  await pressControl('Letters');
+  await screen.findByText('Unread');
+  device.setOnline(false);
+  await pressControl(/Skogsvecka/);
+  await pressControl('Back');
+
+  device.setOnline(true);
+
+  await waitForItems(fixture.guardian, '/weekly-letters', [{ isUnread: false }]);
 });

@@ -1,11 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { fillField, openTab, signIn, tapControl } from '../../dev/automation/actions';
+import { fillField, openTab, switchUser, tapControl } from '../../dev/automation/actions';
 import { test } from '../support/e2e/test';
 
 async function openAssignmentsAs(page, username) {
-  await page.reload();
-  await signIn(page, username);
+  await switchUser(page, username);
   await openTab(page, 'Uppgifter');
 }
 

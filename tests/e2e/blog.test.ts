@@ -6,15 +6,11 @@ import {
   getControl,
   openTab,
   signIn,
+  switchUser,
   takePhotos,
   tapControl,
 } from '../../dev/automation/actions';
 import { test } from '../support/e2e/test';
-
-async function switchUser(page, username) {
-  await page.reload();
-  await signIn(page, username);
-}
 
 test("publishes a photo post to the group's families only", async ({ page }, { project }) => {
   const title = `Isexperiment ${project.name}`;

@@ -37,14 +37,14 @@ test('zooms a PDF by pinch', async ({ page, context }) => {
   const canvas = page.locator('.document-page:first-child canvas');
   const { x, y, width } = await canvas.boundingBox();
   const devTools = await context.newCDPSession(page);
-  const placeFingers = (type, distance) =>
+  const dispatchTouchEvent = (type, distance) =>
     devTools.send('Input.dispatchTouchEvent', {
       type,
       touchPoints: [0, distance].map(offset => ({ x: x + 50 + offset, y: y + 100 })),
     });
 
-  await placeFingers('touchStart', 100);
-  await placeFingers('touchMove', 200);
+  await dispatchTouchEvent('touchStart', 100);
+  await dispatchTouchEvent('touchMove', 200);
 
   await expect.poll(async () => (await canvas.boundingBox())?.width / width).toBeCloseTo(2, 1);
 });

@@ -1,6 +1,13 @@
 import { expect } from '@playwright/test';
 
-import { fillField, getControl, openTab, signIn, tapControl } from '../../dev/automation/actions';
+import {
+  fillField,
+  getControl,
+  openTab,
+  signIn,
+  switchUser,
+  tapControl,
+} from '../../dev/automation/actions';
 import { test } from '../support/e2e/test';
 
 test('shows a guardian a new entry with its goal and without the staff note', async ({ page }, {
@@ -20,8 +27,7 @@ test('shows a guardian a new entry with its goal and without the staff note', as
   await tapControl(page, 'Publicera');
   await expect(getControl(page, new RegExp(title))).toContainText('smalare bom');
 
-  await page.reload();
-  await signIn(page, 'henrik.sjogren');
+  await switchUser(page, 'henrik.sjogren');
 
   await expect(getControl(page, new RegExp(title))).toContainText('Rörelse och hälsa');
   await expect(page.getByText('smalare bom')).toHaveCount(0);

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { fillField, signIn, tapControl } from '../../dev/automation/actions';
+import { fillField, signIn, switchUser, tapControl } from '../../dev/automation/actions';
 import { test } from '../support/e2e/test';
 
 test('publishes a letter that starts from the previous one', async ({ page }, { project }) => {
@@ -18,8 +18,7 @@ test('publishes a letter that starts from the previous one', async ({ page }, { 
   await tapControl(page, 'Publicera');
   await letterCreated;
 
-  await page.reload();
-  await signIn(page, 'jonas.oberg');
+  await switchUser(page, 'jonas.oberg');
   await tapControl(page, new RegExp(title));
 
   await expect(page.getByText('Ta med pulka.')).toBeVisible();
@@ -34,8 +33,7 @@ test('shows the teacher an answer that was typed key by key', async ({ page }, {
   await field.pressSequentially(answer);
   await expect(page.getByText('Sparat', { exact: true })).toBeVisible();
 
-  await page.reload();
-  await signIn(page, 'sara.lind');
+  await switchUser(page, 'sara.lind');
   await tapControl(page, 'Samtal');
   await tapControl(page, /Aisha Warsame/);
 

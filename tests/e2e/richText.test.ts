@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { fillField, tapControl } from '../../dev/automation/actions';
 import { openEmptyPostEditor } from '../../dev/automation/attachments';
+import { DEMO_PASSWORD } from '../../dev/demo/logins';
 import { test } from '../support/e2e/test';
 
 async function openEditor(page) {
@@ -18,7 +19,7 @@ test('keeps formatted text through a restart', async ({ page }) => {
 
   await page.reload();
   await fillField(page, 'Användarnamn', 'sara.lind');
-  await fillField(page, 'Lösenord', 'kvist-demo');
+  await fillField(page, 'Lösenord', DEMO_PASSWORD);
   await tapControl(page, 'Logga in');
 
   await expect(editor.locator('strong')).toHaveText('Viktigt');

@@ -118,7 +118,7 @@ describe('a move to another class', () => {
     expect(await listIds(fixture.newcomer.get('/assignments'))).toEqual([current.id]);
   });
 
-  test('lets the former teacher approve what was handed in', async () => {
+  test('lets the former teacher approve what was submitted', async () => {
     const { id } = await insertSubmittedSubmission(student, await insertAssignment(fixture));
 
     await fixture.changeRoster({ student: { group: 'otherClass' } });
@@ -128,7 +128,7 @@ describe('a move to another class', () => {
 });
 
 describe('Home', () => {
-  test('shows a student what is due within 7 days and not handed in', async () => {
+  test('shows a student what is due within 7 days and not submitted', async () => {
     const dueSoon = await insertAssignment(fixture, { dueAt: getInstantInDays(7) });
     await insertAssignment(fixture, { dueAt: getInstantInDays(8) });
     await insertSubmittedSubmission(student, await insertAssignment(fixture));

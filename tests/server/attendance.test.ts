@@ -1,7 +1,8 @@
 import { beforeEach, expect, test } from 'vitest';
 
 import { getBody } from '../support/actors';
-import { buildNotice, buildPeriod, insertNotice, PICKUP } from '../support/factories/attendance';
+import { buildPeriod } from '../support/dates';
+import { buildNotice, insertNotice, PICKUP } from '../support/factories/attendance';
 import { deliverPushes, registerDevice } from '../support/factories/notifications';
 import { createFixture } from '../support/server/fixture';
 import { server } from '../support/server/testServer';

@@ -4,7 +4,7 @@ import { afterEach, beforeEach, describe, expect, onTestFinished, test } from 'v
 import { FAKE_PERSONAL_NUMBER } from '../../dev/fakes/eidProvider';
 import { createActor } from '../support/actors';
 import {
-  authorize,
+  runAuthorization,
   createPkcePair,
   followRedirectsToApp,
   signInWithEid,
@@ -48,7 +48,7 @@ test('refuses a person who is not on the roster', async () => {
 });
 
 test('accepts a code only once, also in parallel', async () => {
-  const completion = await authorize(client, '/auth/eid');
+  const completion = await runAuthorization(client, '/auth/eid');
 
   const responses = await Promise.all([postCompletion(completion), postCompletion(completion)]);
 
@@ -56,20 +56,20 @@ test('accepts a code only once, also in parallel', async () => {
 });
 
 test("refuses a code with another sign-in's verifier", async () => {
-  const { code } = await authorize(client, '/auth/eid');
-  const { codeVerifier } = await authorize(client, '/auth/eid');
+  const { code } = await runAuthorization(client, '/auth/eid');
+  const { codeVerifier } = await runAuthorization(client, '/auth/eid');
 
   expect((await postCompletion({ code, codeVerifier })).status).toBe(401);
 });
 
 test("refuses a cloud drive's code", async () => {
-  const completion = await authorize(teacher, '/drives/google');
+  const completion = await runAuthorization(teacher, '/drives/google');
 
   expect((await postCompletion(completion)).status).toBe(401);
 });
 
 test('refuses a code after two minutes', async () => {
-  const completion = await authorize(client, '/auth/eid');
+  const completion = await runAuthorization(client, '/auth/eid');
   server.clock.advanceMinutes(2.1);
 
   expect((await postCompletion(completion)).body.code).toBe('authorization_expired');

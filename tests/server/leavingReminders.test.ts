@@ -3,7 +3,7 @@ import { importRoster } from '@kvist/server/modules/roster/importRoster';
 import { expect, test } from 'vitest';
 
 import { getBody } from '../support/actors';
-import { buildPeriod } from '../support/factories/attendance';
+import { buildPeriod } from '../support/dates';
 import { deliverPushes, registerDevice } from '../support/factories/notifications';
 import { createFixture } from '../support/server/fixture';
 import { FIXTURE_PEOPLE, toRosterEntries } from '../support/server/fixtureRoster';

@@ -1,19 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
 import { toSchoolMonth } from '@kvist/contract/months';
-import { addDaysToDate, toSchoolDate } from '@kvist/contract/time';
 import { expect, test } from 'vitest';
 
 import { getBody } from '../support/actors';
+import { getDateInDays } from '../support/dates';
 import { insertBlogPost } from '../support/factories/blog';
 import { findGoal, insertLogBatch, insertLogEntry } from '../support/factories/learningLog';
 import { createFixture } from '../support/server/fixture';
 
 const AREA = 'Matematik';
-
-function getPastDate(dayCount) {
-  return addDaysToDate(toSchoolDate(new Date()), -dayCount);
-}
 
 async function getAreaCounts(actor, query) {
   const { areas } = await getBody(actor.get('/log-overview', query));
@@ -29,7 +25,7 @@ async function insertCopiedDocumentation(fixture) {
 
 test('counts the days since the last entry that was not written at home', async () => {
   const { teacher, guardian, child, groupIds } = await createFixture();
-  await insertLogEntry(teacher, child, { occurredOn: getPastDate(9) });
+  await insertLogEntry(teacher, child, { occurredOn: getDateInDays(-9) });
   await insertLogEntry(teacher, child, { status: 'draft' });
   await insertLogEntry(guardian, child);
 
@@ -40,8 +36,8 @@ test('counts the days since the last entry that was not written at home', async 
 
 test('puts a child on Home after 14 days without an entry', async () => {
   const { teacher, child, otherChild } = await createFixture();
-  await insertLogEntry(teacher, child, { occurredOn: getPastDate(14) });
-  await insertLogEntry(teacher, otherChild, { occurredOn: getPastDate(13) });
+  await insertLogEntry(teacher, child, { occurredOn: getDateInDays(-14) });
+  await insertLogEntry(teacher, otherChild, { occurredOn: getDateInDays(-13) });
 
   expect((await getBody(teacher.get('/feed'))).logReminders).toMatchObject([{ childId: child.id }]);
 });

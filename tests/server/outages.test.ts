@@ -1,5 +1,4 @@
 import { rename, rm, writeFile } from 'node:fs/promises';
-import { setTimeout } from 'node:timers/promises';
 
 import { enqueueJob } from '@kvist/server/jobs/enqueueJob';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, inject, test } from 'vitest';
@@ -13,7 +12,6 @@ import { importFixture } from '../support/server/importFixture';
 import { startTcpProxy } from '../support/server/tcpProxy';
 
 const POLL_OPTIONS = { timeout: 40_000 };
-const OUTAGE_DURATION_MS = 2000;
 
 let server, proxy, api, fixture;
 
@@ -106,7 +104,7 @@ describe('when the database connections drop', () => {
       await transaction('activationCodes').forUpdate();
       await enqueueJob(server.db, 'purgeExpiredCredentials', {});
       await interruptBlockedQuery();
-      await setTimeout(OUTAGE_DURATION_MS);
+      await expect.poll(proxy.getRefusedCount, POLL_OPTIONS).toBeGreaterThan(5);
     });
 
     proxy.resume();

@@ -4,6 +4,7 @@ import { getIsoWeek, getMondayOfDate } from '@kvist/contract/weeks';
 import { beforeEach, expect, test } from 'vitest';
 
 import { getBody, listIds } from '../support/actors';
+import { buildPeriod, getDateInDays } from '../support/dates';
 import { insertMatrix } from '../support/factories/assessments';
 import { insertAssignment, insertSubmittedSubmission } from '../support/factories/assignments';
 import { insertBlogPost, insertPhotoPost } from '../support/factories/blog';
@@ -17,8 +18,6 @@ import {
 } from '../support/factories/learningLog';
 import { insertPhoto } from '../support/factories/media';
 import {
-  buildPeriod,
-  getDateInDays,
   insertActivity,
   insertPlan,
   insertReflection,

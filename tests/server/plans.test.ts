@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 
 import { getBody, listIds } from '../support/actors';
+import { buildPeriod, getDateInDays } from '../support/dates';
 import { insertMatrix } from '../support/factories/assessments';
 import { insertBlogPost } from '../support/factories/blog';
 import { listGoals } from '../support/factories/learningLog';
@@ -8,9 +9,7 @@ import { insertPhoto } from '../support/factories/media';
 import { deliverPushes, registerDevice } from '../support/factories/notifications';
 import {
   buildActivity,
-  buildPeriod,
   buildPlan,
-  getDateInDays,
   insertActivity,
   insertPlan,
   insertReflection,

@@ -1,8 +1,9 @@
-import { addDaysToDate, toSchoolDate, toSchoolInstant } from '@kvist/contract/time';
+import { toSchoolInstant } from '@kvist/contract/time';
 import { findQuietPeriodEnd } from '@kvist/server/modules/notifications/settings';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { getBody } from '../support/actors';
+import { getDateInDays } from '../support/dates';
 import { insertMessage, insertThread } from '../support/factories/messages';
 import { deliverPushes, getPushToken, registerDevice } from '../support/factories/notifications';
 import { createFixture } from '../support/server/fixture';
@@ -144,7 +145,7 @@ test('sends no push in a disabled category', async () => {
 });
 
 test('delays a push until quiet hours end', async () => {
-  const tomorrow = addDaysToDate(toSchoolDate(new Date()), 1);
+  const tomorrow = getDateInDays(1);
   await saveSettings({ quietHours: NIGHT });
   server.clock.setTime(toSchoolInstant(tomorrow, '06:30'));
   await insertMessage(fixture.teacher, thread);

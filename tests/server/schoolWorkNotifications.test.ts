@@ -43,7 +43,7 @@ test('notifies the class once, when a draft is published', async () => {
   expect(await listNotifiedKeys('Ny uppgift')).toEqual([...FAMILY, ...OTHER_FAMILY]);
 });
 
-test('notifies the teacher once of a retried hand-in', async () => {
+test('notifies the teacher once of a retried submission', async () => {
   const { id } = await insertSubmission();
   await getBody(fixture.student.post(`/submissions/${id}/submit`));
 

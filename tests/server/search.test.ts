@@ -214,3 +214,19 @@ describe('results', () => {
     expect([...firstPage.items.map(({ id }) => id), ...laterIds]).toEqual(entryIds);
   });
 });
+
+test('names the sibling who was in the group when the post was published', async () => {
+  const siblings = { guardian: { guardianOf: ['child', 'departmentChild'] } };
+  const olderPost = await insertPostWithText('Skogen');
+  await fixture.changeRoster({
+    ...siblings,
+    child: { group: 'departmentGroup' },
+    departmentChild: { group: 'group' },
+  });
+  const newerPost = await insertPostWithText('Skogen');
+
+  expect(await listSearchResults(fixture.guardian, 'skogen')).toMatchObject([
+    { id: newerPost.id, childId: fixture.departmentChild.id },
+    { id: olderPost.id, childId: fixture.child.id },
+  ]);
+});

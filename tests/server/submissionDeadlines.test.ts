@@ -69,7 +69,7 @@ describe('after dueAt', () => {
   });
 });
 
-describe('a hand-in retried after a lost response', () => {
+describe('a submission retried after a lost response', () => {
   const listVersions = async ({ id }) =>
     (await getBody(student.get(`/submissions/${id}`))).versions;
 
@@ -90,7 +90,7 @@ describe('a hand-in retried after a lost response', () => {
     expect(await listVersions(draft)).toHaveLength(1);
   });
 
-  test('does not hand in again what the teacher has returned in between', async () => {
+  test('does not submit again what the teacher has returned in between', async () => {
     const draft = await insertDraft({});
     const body = { requestId: randomUUID() };
     await getBody(postSubmit(draft, body));
@@ -106,7 +106,7 @@ describe('a deadline at 16:00 in Stockholm on the day of a daylight saving chang
     ['2038-03-28', '2038-03-28T14:01:00Z', true],
     ['2038-10-31', '2038-10-31T14:59:00Z', false],
     ['2038-10-31', '2038-10-31T15:01:00Z', true],
-  ])('on %s gives a hand-in at %s late %s', async (date, instant, expectedLate) => {
+  ])('on %s gives a submission at %s late %s', async (date, instant, expectedLate) => {
     const draft = await insertDraft({ dueAt: toSchoolInstant(date, '16:00'), allowLate: true });
     server.clock.setTime(instant);
     await server.db('sessions').where({ userId: student.id }).update({ lastUsedAt: instant });

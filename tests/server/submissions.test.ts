@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { getBody, listIds } from '../support/actors';
 import { buildMarks, insertMatrix } from '../support/factories/assessments';
 import {
+  getInstantInDays,
   buildSubmission,
   insertAssignment,
   insertDraftSubmission,
@@ -99,7 +100,7 @@ describe('saving', () => {
   });
 });
 
-test('refuses an empty hand-in and keeps the draft', async () => {
+test('refuses an empty submission and keeps the draft', async () => {
   const submission = await insertDraftSubmission(student, assignment, { text: ' ' });
 
   const response = await student.post(`/submissions/${submission.id}/submit`);
@@ -131,7 +132,7 @@ describe('Return', () => {
     });
   });
 
-  test('keeps the earlier version after the next hand-in', async () => {
+  test('keeps the earlier version after the next submission', async () => {
     await getBody(patchSubmission(returned, { text: 'Två', attachmentIds: [] }));
     await getBody(student.post(`/submissions/${returned.id}/submit`));
 
@@ -182,4 +183,18 @@ describe('Approve', () => {
 
     expect((await approveLevels([2])).status).toBe(409);
   });
+});
+
+test("lists an older returned assignment on the student's first page only", async () => {
+  const pagedFixture = await createFixture();
+  const older = await insertAssignment(pagedFixture);
+  const newer = await insertAssignment(pagedFixture, { dueAt: getInstantInDays(2) });
+  const { id } = await insertSubmittedSubmission(pagedFixture.student, older);
+  await getBody(pagedFixture.schoolTeacher.post(`/submissions/${id}/return`, { comment: 'Mer.' }));
+
+  const getPage = cursor => getBody(pagedFixture.student.get('/assignments', { limit: 1, cursor }));
+  const firstPage = await getPage();
+
+  expect(firstPage.items).toMatchObject([{ id: newer.id }, { id: older.id }]);
+  expect((await getPage(firstPage.nextCursor)).items).toEqual([]);
 });

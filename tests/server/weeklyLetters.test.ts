@@ -3,6 +3,7 @@ import { addHours } from 'date-fns/addHours';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { getBody, listIds } from '../support/actors';
+import { getInstantInDays } from '../support/factories/assignments';
 import { insertBlogPost, insertPhotoPost } from '../support/factories/blog';
 import { insertPhoto } from '../support/factories/media';
 import { deliverPushes, registerDevice } from '../support/factories/notifications';
@@ -209,7 +210,7 @@ describe('templates', () => {
 
   test("summarizes only this week's posts", async () => {
     await insertBlogPost(fixture, { title: 'Förra veckan' });
-    server.clock.advanceDays(7);
+    server.clock.setTime(getInstantInDays(7));
     await insertBlogPost(fixture, { title: 'Is', body: createRichText('Vi frös vatten.\nMer.') });
 
     const [{ body }] = await listTemplates();

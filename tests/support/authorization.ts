@@ -34,18 +34,18 @@ export async function startAuthorization(client, routePrefix) {
 }
 
 /** Runs the browser part of an authorization, and returns the body that completes it. */
-export async function authorize(client, routePrefix) {
+export async function runAuthorization(client, routePrefix) {
   const { authorizationUrl, codeVerifier } = await startAuthorization(client, routePrefix);
   const { code } = await followRedirectsToApp(authorizationUrl);
   return { code, codeVerifier };
 }
 
 export async function signInWithEid(client) {
-  const completion = await authorize(client, '/auth/eid');
+  const completion = await runAuthorization(client, '/auth/eid');
   return client.post('/auth/eid/complete').send(completion);
 }
 
 export async function connectDrive(actor, provider) {
-  const completion = await authorize(actor, `/drives/${provider}`);
+  const completion = await runAuthorization(actor, `/drives/${provider}`);
   await getBody(actor.post(`/drives/${provider}/complete`, completion));
 }

@@ -39,9 +39,9 @@ export function AttachmentField({ picker, cameraAction }: AttachmentSheetProps):
           </View>
         </PhotoStrip>
       ) : (
-        <View className="flex-row gap-3">
-          <Button variant="outline" className="flex-1" {...cameraButton} />
-          <Button variant="outline" className="flex-1" {...sourcesButton} />
+        <View className="flex-row flex-wrap gap-3">
+          <Button variant="outline" className="grow" {...cameraButton} />
+          <Button variant="outline" className="grow" {...sourcesButton} />
         </View>
       )}
       <DraftDocumentList editor={editor} />

@@ -27,7 +27,7 @@ export interface AttachmentSheetProps {
 export function AttachmentSheet({ picker, cameraAction }: AttachmentSheetProps): ReactElement {
   const { t } = useTranslation();
   const { system } = useServices();
-  const { group } = useScope();
+  const { group, role } = useScope();
   const { overlay, setOverlay, deniedPermission } = picker;
   const drives = useDrives(overlay !== null && overlay !== 'camera');
 
@@ -45,12 +45,13 @@ export function AttachmentSheet({ picker, cameraAction }: AttachmentSheetProps):
             tone: 'accent',
             onPress: picker.pickPhotos,
           },
-          group !== undefined && {
-            label: t('unassignedMedia.title'),
-            icon: Images,
-            tone: 'warning',
-            onPress: () => setOverlay('unassignedMedia'),
-          },
+          role === 'preschoolTeacher' &&
+            group !== undefined && {
+              label: t('unassignedMedia.title'),
+              icon: Images,
+              tone: 'warning',
+              onPress: () => setOverlay('unassignedMedia'),
+            },
           {
             label: t('attachments.files'),
             icon: Paperclip,

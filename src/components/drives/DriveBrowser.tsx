@@ -4,7 +4,6 @@ import {
   type DriveProviderName,
 } from '@kvist/contract/drives';
 import { uniqBy, xorBy } from 'es-toolkit/array';
-import { debounce } from 'es-toolkit/function';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Search from 'lucide-react-native/icons/search';
@@ -15,6 +14,7 @@ import { View } from 'react-native';
 
 import { DriveConnectPrompt } from './DriveConnectPrompt';
 import { DriveItemRow } from './DriveItemRow';
+import { useDebouncedSearch } from '../../hooks/debouncedSearch';
 import { useDriveItemsQuery } from '../../hooks/drives';
 import { getErrorCode } from '../../utils/errors';
 import { AppText } from '../ui/AppText';
@@ -23,8 +23,6 @@ import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { QueryList } from '../ui/QueryList';
 import { TextField } from '../ui/TextField';
-
-const SEARCH_DELAY_MS = 400;
 
 interface DriveBrowserProps {
   provider: DriveProviderName;
@@ -36,7 +34,7 @@ export function DriveBrowser({ provider, onSubmit }: DriveBrowserProps): ReactEl
   const [directoryPath, setDirectoryPath] = useState<DriveItem[]>([]);
   const [selectedFiles, setSelectedFiles] = useState<DriveItem[]>([]);
   const [searchText, setSearchText] = useState('');
-  const [setSearchTextDebounced] = useState(() => debounce(setSearchText, SEARCH_DELAY_MS));
+  const scheduleSearch = useDebouncedSearch(setSearchText);
   const directory = directoryPath.at(-1);
   const query = useDriveItemsQuery(
     provider,
@@ -44,7 +42,7 @@ export function DriveBrowser({ provider, onSubmit }: DriveBrowserProps): ReactEl
   );
 
   function changeDirectory(path: DriveItem[]): void {
-    setSearchTextDebounced.cancel();
+    scheduleSearch.cancel();
     setSearchText('');
     setDirectoryPath(path);
   }
@@ -64,7 +62,7 @@ export function DriveBrowser({ provider, onSubmit }: DriveBrowserProps): ReactEl
           returnKeyType="search"
           autoCorrect={false}
           maxLength={MAX_DRIVE_QUERY_LENGTH}
-          onChangeText={text => setSearchTextDebounced(text.trim())}
+          onChangeText={text => scheduleSearch(text.trim())}
         />
         {directory && !searchText && (
           <View className="flex-row items-center gap-3">

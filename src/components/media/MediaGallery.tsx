@@ -7,12 +7,19 @@ import { View } from 'react-native';
 import { DocumentRow } from './DocumentRow';
 import { PhotoTile } from './PhotoTile';
 import { PhotoViewer } from './PhotoViewer';
+import { PrintPhotoButton } from './PrintPhotoButton';
 import { isImage } from '../../utils/attachments';
 import { AppText } from '../ui/AppText';
 import { RowGroup } from '../ui/RowGroup';
 
+interface MediaGalleryProps {
+  media: Media[];
+  /** For school work. Photos of children are printed only through exports that filter them. */
+  canPrintPhotos?: boolean;
+}
+
 /** All attachments of a record: photos that open in the viewer, then documents. */
-export function MediaGallery({ media }: { media: Media[] }): ReactElement | null {
+export function MediaGallery({ media, canPrintPhotos }: MediaGalleryProps): ReactElement | null {
   const [viewerIndex, setViewerIndex] = useState<number>();
   const [photos, documents] = partition(media, isImage);
   if (media.length === 0) return null;
@@ -53,6 +60,7 @@ export function MediaGallery({ media }: { media: Media[] }): ReactElement | null
         <PhotoViewer
           photos={photos}
           initialIndex={viewerIndex}
+          renderAction={photo => canPrintPhotos && <PrintPhotoButton photo={photo} />}
           onClose={() => setViewerIndex(undefined)}
         />
       )}

@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useOpenScreen } from '../../hooks/navigation';
+import { useDocumentPlan } from '../../hooks/planDocumentation';
 import { useToggleActivityMutation } from '../../hooks/planItems';
-import { useScope } from '../../hooks/scope';
 import { usePendingRecords } from '../../hooks/syncQueue';
 import { getFirstName } from '../../utils/names';
 import { Icon } from '../ui/Icon';
@@ -24,7 +24,7 @@ interface ActivityRowProps {
 
 export function ActivityRow({ activity, detail }: ActivityRowProps): ReactElement {
   const { t } = useTranslation();
-  const { school } = useScope();
+  const documentPlan = useDocumentPlan();
   const openScreen = useOpenScreen();
   const toggleMutation = useToggleActivityMutation();
   const { id, planId, groupId, responsibleName } = activity;
@@ -35,18 +35,6 @@ export function ActivityRow({ activity, detail }: ActivityRowProps): ReactElemen
   const status = queuedEdit
     ? t('plans.states.queued')
     : responsibleName && getFirstName(responsibleName);
-
-  function openCamera(): void {
-    const activityValues = { title, planId, goalIds: activity.planGoalIds };
-    if (school.kind === 'school') {
-      openScreen('LogEntryEditor', { startsWithCamera: true, activityValues });
-    } else {
-      openScreen('BlogPostEditor', {
-        startsWithCamera: true,
-        activityValues: { ...activityValues, groupId },
-      });
-    }
-  }
 
   return (
     <View className="flex-row items-center pl-1.5 pr-3">
@@ -71,7 +59,7 @@ export function ActivityRow({ activity, detail }: ActivityRowProps): ReactElemen
         icon={Camera}
         variant="tinted"
         label={t('planActivities.document', { title })}
-        onPress={openCamera}
+        onPress={() => documentPlan(groupId, { title, planId, goalIds: activity.planGoalIds })}
       />
     </View>
   );

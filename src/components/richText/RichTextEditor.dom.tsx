@@ -78,7 +78,7 @@ function LoadedEditor({
             .insertContent({ type: 'text', text: href, marks: [{ type: 'link', attrs: { href } }] })
             .run();
       },
-      flush: () => onFlush(),
+      flushChanges: () => onFlush(),
     }),
     [editor, onFlush]
   );

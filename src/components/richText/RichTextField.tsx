@@ -63,12 +63,12 @@ export function RichTextField<Values extends FieldValues>({
   useEffect(() => {
     function flushField(): Promise<void> {
       // The handle has no methods until the WebView has loaded.
-      const flush = handleRef.current?.flush;
-      if (!flush) return Promise.resolve();
+      const flushChanges = handleRef.current?.flushChanges;
+      if (!flushChanges) return Promise.resolve();
       return new Promise(resolve => {
         resolveFlush.current = resolve;
         setTimeout(resolve, FLUSH_TIMEOUT_MS);
-        flush();
+        flushChanges();
       });
     }
     fieldFlushers.add(flushField);

@@ -23,7 +23,7 @@ export interface RichTextEditorHandle extends DOMImperativeFactory {
   /** Takes an href. */
   setLink: DOMImperativeFactory[string];
   /** Calls `onFlush` after every earlier `onChange` has been delivered. */
-  flush: () => void;
+  flushChanges: () => void;
 }
 
 /** These cross the WebView bridge, so values are serializable and functions are async. */

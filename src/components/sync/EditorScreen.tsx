@@ -21,6 +21,8 @@ interface EditorScreenProps {
   /** The buttons that stay above the keyboard. */
   footer: ReactNode;
   children: ReactNode;
+  /** Replaces going back when the editor is closed with changes. */
+  onCloseWithChanges?: () => Promise<void>;
 }
 
 /** The frame of every full-screen editor. Closing it keeps the draft. */
@@ -30,6 +32,7 @@ export function EditorScreen({
   headerAction,
   footer,
   children,
+  onCloseWithChanges,
 }: EditorScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -49,6 +52,7 @@ export function EditorScreen({
 
   async function closeEditor(): Promise<void> {
     await editor.flushFields();
+    if (saveStatus === 'saved' && onCloseWithChanges) return onCloseWithChanges();
     if (saveStatus === 'saved') showSuccess(t('drafts.keptToast'));
     const canClose =
       saveStatus !== 'failed' ||
@@ -72,7 +76,7 @@ export function EditorScreen({
           <AppText
             role="heading"
             variant="strong"
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={1.3}
             className="text-center"
           >
             {title}

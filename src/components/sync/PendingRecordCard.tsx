@@ -37,7 +37,7 @@ export function PendingRecordCard({ record }: { record: PendingRecord<unknown> }
   const isSending = fraction !== undefined;
   const showsError = errorCode !== undefined && !isSending && (isOnline || state === 'rejected');
   const canEdit = isUnapplied(nextItem) || !draft.isDequeuedForEdit;
-  const retry = (): Promise<void> => queueRunner.retryRecord(id);
+  const retryRecord = (): Promise<void> => queueRunner.retryRecord(id);
 
   function getStatus(): string {
     if (state === 'acknowledged' || state === 'rejected') return t(`drafts.status.${state}`);
@@ -50,7 +50,7 @@ export function PendingRecordCard({ record }: { record: PendingRecord<unknown> }
       title={draft.summary || t(`draftKinds.${draft.kind}`)}
       actions={[
         canEdit && { label: t('common.edit'), icon: Pencil, onPress: openEditor },
-        { label: t('common.retry'), icon: RefreshCw, onPress: retry },
+        { label: t('common.retry'), icon: RefreshCw, onPress: retryRecord },
         state === 'queued' && {
           label: t('drafts.cancelSending'),
           description: t('drafts.cancelSendingHint'),
@@ -88,7 +88,12 @@ export function PendingRecordCard({ record }: { record: PendingRecord<unknown> }
               />
             ) : (
               <>
-                <Button variant="outline" size="small" label={t('common.retry')} onPress={retry} />
+                <Button
+                  variant="outline"
+                  size="small"
+                  label={t('common.retry')}
+                  onPress={retryRecord}
+                />
                 {canEdit && (
                   <Button
                     variant="outline"

@@ -25,13 +25,18 @@ export function PublishButtons({
   return (
     <>
       {!isPublished && (
-        <Button variant="outline" label={t('common.saveDraft')} onPress={() => onSubmit('draft')} />
+        <Button
+          variant="outline"
+          label={t('common.saveDraft')}
+          onPress={() => onSubmit('draft')}
+          className="grow"
+        />
       )}
       <Button
         icon={icon}
         label={label ?? t(isPublished ? 'common.saveChanges' : 'common.publish')}
         onPress={() => onSubmit('published')}
-        className="grow"
+        className="grow-[6]"
       />
     </>
   );

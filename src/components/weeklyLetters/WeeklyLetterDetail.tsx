@@ -4,20 +4,16 @@ import { compact } from 'es-toolkit/array';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import Pin from 'lucide-react-native/icons/pin';
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WeeklyLetterPrintButton } from './WeeklyLetterPrintButton';
 import { useFormatters } from '../../hooks/format';
 import { useOpenScreen } from '../../hooks/navigation';
-import { useIsOnline } from '../../hooks/network';
+import { useMarkRead } from '../../hooks/readReceipts';
 import { useUserRuntime } from '../../hooks/runtime';
 import { useWeekFormatters } from '../../hooks/weekFormat';
-import {
-  useMarkWeeklyLetterReadMutation,
-  useWeeklyLetterQuery,
-  WEEKLY_LETTERS_PATH,
-} from '../../hooks/weeklyLetters';
+import { useWeeklyLetterQuery, WEEKLY_LETTERS_PATH } from '../../hooks/weeklyLetters';
 import { GroupMaterialMenu } from '../groupMaterial/GroupMaterialMenu';
 import { DetailHeader } from '../layout/DetailHeader';
 import { ScrollContent } from '../layout/ScrollContent';
@@ -54,8 +50,6 @@ function UnpublishedNotice({ letter }: { letter: WeeklyLetter }): ReactElement {
 function WeeklyLetterContent({ letter }: { letter: WeeklyLetter }): ReactElement {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
-  const { mutate: markRead } = useMarkWeeklyLetterReadMutation();
-  const isOnline = useIsOnline();
   const { id, isUnread, title, body, authorName, groupName, editedAt } = letter;
   const visibleSince = letter.isScheduled ? null : letter.publishedAt;
   const byline = compact([
@@ -64,10 +58,7 @@ function WeeklyLetterContent({ letter }: { letter: WeeklyLetter }): ReactElement
     visibleSince && formatDayAndTime(visibleSince),
     editedAt && t('common.edited'),
   ]);
-
-  useEffect(() => {
-    if (isUnread && isOnline) markRead(id);
-  }, [id, isUnread, isOnline, markRead]);
+  useMarkRead(`${WEEKLY_LETTERS_PATH}/${id}`, isUnread);
 
   return (
     <>

@@ -90,7 +90,9 @@ export const developmentTalks = defineTranslations({
       studentProgress: 'Elev {{answerCount}}/{{questionCount}}',
       guardianProgress: 'Hem {{answerCount}}/{{questionCount}}',
       ownAnswer: 'Ditt svar',
-      noAnswer: 'Inget svar.',
+      present: 'Visa skärmen för familjen',
+      presentHint: 'Döljer vårdnadshavarnas svar och tider',
+      noAnswer: 'Inget svar att visa.',
       answerStatus: {
         saving: 'Sparar …',
         saved: 'Sparat',
@@ -265,7 +267,9 @@ export const developmentTalks = defineTranslations({
       studentProgress: 'Student {{answerCount}}/{{questionCount}}',
       guardianProgress: 'Home {{answerCount}}/{{questionCount}}',
       ownAnswer: 'Your answer',
-      noAnswer: 'No answer.',
+      present: 'Show the screen to the family',
+      presentHint: "Hides the guardians' answers and times",
+      noAnswer: 'No answer to show.',
       answerStatus: {
         saving: 'Saving …',
         saved: 'Saved',

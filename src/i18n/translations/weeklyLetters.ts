@@ -58,6 +58,8 @@ export const weeklyLetters = defineTranslations({
     },
     errors: {
       invalid_week: 'Det året har ingen vecka 53. Välj en annan vecka. Texten finns kvar.',
+      group_fixed: 'Det här är redan publicerat och kan inte flyttas till en annan grupp.',
+      audience_fixed: 'Vårdnadshavare har kommenterat, så inlägget kan inte visas för fler.',
       already_published: 'Det här är redan publicerat och kan inte bli ett utkast igen.',
     },
   },
@@ -118,6 +120,8 @@ export const weeklyLetters = defineTranslations({
     },
     errors: {
       invalid_week: 'That year has no week 53. Choose another week. Your text is kept.',
+      group_fixed: 'This is already published and cannot move to another group.',
+      audience_fixed: 'Guardians have commented, so the post cannot be shown to more families.',
       already_published: 'This is already published and cannot become a draft again.',
     },
   },

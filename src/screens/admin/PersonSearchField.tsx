@@ -1,12 +1,10 @@
 import { MAX_PERSON_QUERY_LENGTH } from '@kvist/contract/admin';
-import { debounce } from 'es-toolkit/function';
 import Search from 'lucide-react-native/icons/search';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '../../components/ui/TextField';
-
-const SEARCH_DELAY_MS = 250;
+import { useDebouncedSearch } from '../../hooks/debouncedSearch';
 
 export function PersonSearchField({
   onSearch,
@@ -14,8 +12,7 @@ export function PersonSearchField({
   onSearch: (text: string) => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const scheduleSearch = useMemo(() => debounce(onSearch, SEARCH_DELAY_MS), [onSearch]);
-  useEffect(() => scheduleSearch.cancel, [scheduleSearch]);
+  const scheduleSearch = useDebouncedSearch(onSearch);
   return (
     <TextField
       variant="compact"

@@ -57,7 +57,8 @@ export function AssignmentDetail({ assignmentId }: { assignmentId: string }): Re
   const query = useAssignmentQuery(assignmentId);
   const assignment = query.data;
   if (!assignment) return <DetailFallback title={t('draftKinds.assignment')} query={query} />;
-  const status = findStudentStatus(assignment, studentId);
+  // A guardian's draft of a comment can lead here while a sibling is the active child.
+  const status = findStudentStatus(assignment, studentId) ?? assignment.studentStatuses.at(0);
 
   return (
     <>

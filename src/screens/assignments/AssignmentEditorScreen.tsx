@@ -1,6 +1,6 @@
 import { assignmentFormSchema, type Assignment } from '@kvist/contract/assignments';
+import type { PublicationStatus } from '@kvist/contract/common';
 import { createRichText } from '@kvist/contract/richText';
-import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +10,7 @@ import { AttachmentField } from '../../components/attachments/AttachmentField';
 import { RichTextField } from '../../components/richText/RichTextField';
 import { EditorFallback } from '../../components/sync/EditorFallback';
 import { EditorScreen } from '../../components/sync/EditorScreen';
-import { Button } from '../../components/ui/Button';
+import { PublishButtons } from '../../components/sync/PublishButtons';
 import { Card } from '../../components/ui/Card';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { ASSIGNMENTS_PATH, useAssignmentQuery } from '../../hooks/assignments';
@@ -21,16 +21,16 @@ import { useEditorRecord } from '../../hooks/editorRecord';
 import { useOpenScreen } from '../../hooks/navigation';
 import { useScope } from '../../hooks/scope';
 import { buildRecordRequest } from '../../services/sync/drafts';
-import type { ScreenProps } from '../../types/navigation';
+import type { ScreenParams, ScreenProps } from '../../types/navigation';
 import { toAttachmentDetails } from '../../utils/attachments';
 
-interface AssignmentEditorProps {
+interface AssignmentEditorProps extends Pick<ScreenParams['AssignmentEditor'], 'planValues'> {
   recordId: string;
   /** The assignment that is edited or copied. */
   source: Assignment | undefined;
 }
 
-function AssignmentEditor({ recordId, source }: AssignmentEditorProps): ReactElement {
+function AssignmentEditor({ recordId, source, planValues }: AssignmentEditorProps): ReactElement {
   const { t } = useTranslation();
   const { group } = useScope();
   const exitEditor = useExitEditor();
@@ -55,6 +55,7 @@ function AssignmentEditor({ recordId, source }: AssignmentEditorProps): ReactEle
         title: source?.title ?? '',
         instructions: source?.instructions ?? createRichText(''),
         allowLate: source?.allowLate ?? false,
+        ...planValues,
       },
     },
   });
@@ -66,7 +67,8 @@ function AssignmentEditor({ recordId, source }: AssignmentEditorProps): ReactEle
     return isValid;
   }
 
-  async function submitAssignment(action: 'save' | 'publish'): Promise<void> {
+  async function submitAssignment(status: PublicationStatus): Promise<void> {
+    const action = status === 'published' && !isPublished ? 'publish' : 'save';
     const isQueued = await editor.submit({
       confirmSubmit: ({ values }) =>
         (action === 'save' && !isPublished) || validateDueAt(values.dueAt),
@@ -92,29 +94,7 @@ function AssignmentEditor({ recordId, source }: AssignmentEditorProps): ReactEle
     <EditorScreen
       editor={editor}
       title={t(saved ? 'assignments.edit' : 'assignments.new')}
-      footer={
-        isPublished ? (
-          <Button
-            label={t('common.saveChanges')}
-            onPress={() => submitAssignment('save')}
-            className="grow"
-          />
-        ) : (
-          <>
-            <Button
-              variant="outline"
-              label={t('common.saveDraft')}
-              onPress={() => submitAssignment('save')}
-            />
-            <Button
-              icon={Send}
-              label={t('common.publish')}
-              onPress={() => submitAssignment('publish')}
-              className="grow"
-            />
-          </>
-        )
-      }
+      footer={<PublishButtons isPublished={isPublished} onSubmit={submitAssignment} />}
     >
       <Card className="px-3.5 pt-1">
         <FormTextField
@@ -149,5 +129,7 @@ export function AssignmentEditorScreen({
   const query = useAssignmentQuery(params.copyFromId ?? recordId, needsSource);
   if (needsSource && !query.data)
     return <EditorFallback title={t('draftKinds.assignment')} query={query} />;
-  return <AssignmentEditor recordId={recordId} source={query.data} />;
+  return (
+    <AssignmentEditor recordId={recordId} source={query.data} planValues={params.planValues} />
+  );
 }

@@ -41,15 +41,20 @@ export function AssignmentInstructions({
             allowLate ? `${deadlineLabel} · ${t('assignments.lateAllowed')}` : deadlineLabel
           }
           leading={<IconTile icon={CalendarClock} tone="warning" />}
-          trailing={status && <SubmissionStatusTag status={status} />}
-        />
+        >
+          {status && (
+            <View className="flex-row pt-1.5">
+              <SubmissionStatusTag status={status} />
+            </View>
+          )}
+        </ListRow>
         {!isRichTextEmpty(instructions) && (
           <View className="p-4">
             <RichTextView document={instructions} />
           </View>
         )}
       </RowGroup>
-      <MediaGallery media={media} />
+      <MediaGallery media={media} canPrintPhotos />
       <PlanLinkCard link={assignment} />
     </>
   );

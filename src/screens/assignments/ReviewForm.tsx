@@ -27,7 +27,7 @@ interface ReviewFormProps {
   nextStudentId: string | undefined;
 }
 
-/** The marks and the comment are a draft on the device until the teacher approves or returns. */
+/** The review is a draft on the device. Return sends only its comment, so its marks stay there. */
 export function ReviewForm({
   assignment,
   student,
@@ -55,7 +55,9 @@ export function ReviewForm({
   });
 
   function finishReview(outcome: 'approved' | 'returned'): void {
-    void discard();
+    const keepsMarks = outcome === 'returned' && Object.keys(form.getValues('marks')).length > 0;
+    if (keepsMarks) form.setValue('comment', '');
+    else void discard();
     setIsDeadlineOpen(false);
     showSuccess(t(`review.${outcome}`, { name: getFirstName(student.studentName) }));
   }

@@ -6,7 +6,7 @@ import {
 } from '@kvist/contract/submissions';
 import Lock from 'lucide-react-native/icons/lock';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -20,10 +20,10 @@ import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { useOpenScreen } from '../../hooks/navigation';
-import { useIsOnline } from '../../hooks/network';
+import { useMarkRead } from '../../hooks/readReceipts';
 import { useUserRuntime } from '../../hooks/runtime';
 import { useScope } from '../../hooks/scope';
-import { useMarkFeedbackReadMutation, useSubmissionQuery } from '../../hooks/submissions';
+import { SUBMISSIONS_PATH, useSubmissionQuery } from '../../hooks/submissions';
 import { usePendingRecords } from '../../hooks/syncQueue';
 
 interface StudentAssignmentContentProps {
@@ -66,15 +66,10 @@ export function StudentAssignmentContent({
   status,
 }: StudentAssignmentContentProps): ReactElement {
   const { role } = useScope();
-  const isOnline = useIsOnline();
   const { submissionId, hasUnreadFeedback } = status;
-  const { mutate: markRead } = useMarkFeedbackReadMutation();
   const query = useSubmissionQuery(submissionId);
   const submission = query.data;
-
-  useEffect(() => {
-    if (submissionId && hasUnreadFeedback && isOnline) markRead(submissionId);
-  }, [submissionId, hasUnreadFeedback, isOnline, markRead]);
+  useMarkRead(`${SUBMISSIONS_PATH}/${submissionId}`, hasUnreadFeedback);
 
   return (
     <>

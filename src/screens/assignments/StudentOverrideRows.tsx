@@ -22,7 +22,7 @@ interface StudentOverrideRowsProps {
   student: SubmissionTableRow;
 }
 
-/** What a teacher can do for a student who has not handed in. */
+/** What a teacher can do for a student who has not submitted. */
 export function StudentOverrideRows({
   assignment,
   student,

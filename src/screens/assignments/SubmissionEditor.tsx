@@ -29,7 +29,7 @@ interface SubmissionEditorProps {
   assignment: Assignment;
   /** The server's working copy, when there is one. */
   submission: Submission | undefined;
-  /** Called when Hand in has queued the working copy. */
+  /** Called when submitting has queued the working copy. */
   onSubmit: () => void;
 }
 
@@ -83,13 +83,14 @@ function SubmissionFooter({
         label={t('common.saveDraft')}
         isDisabled={isPreparingFiles}
         onPress={onSave}
+        className="grow"
       />
       <Button
         icon={Send}
         label={t('submissions.submit')}
         isDisabled={blockMessage !== undefined}
         onPress={onSubmit}
-        className="grow"
+        className="grow-[6]"
       />
     </>
   );
@@ -116,6 +117,8 @@ export function SubmissionEditor({
     getSummary: () => title,
   });
   const picker = useAttachmentPicker(editor);
+  const areFilesReady = useStore(editor.store, state => state.preparingCount === 0);
+  const canSave = areFilesReady && assignment.status === 'published';
 
   async function enqueueWorkingCopy(onQueued: () => void): Promise<void> {
     const isQueued = await editor.submit({
@@ -133,15 +136,20 @@ export function SubmissionEditor({
     if (isQueued) onQueued();
   }
 
+  function saveWorkingCopy(): Promise<void> {
+    return enqueueWorkingCopy(() => exitEditor(t('submissions.draftSaved')));
+  }
+
   return (
     <EditorScreen
       editor={editor}
       title={title}
+      onCloseWithChanges={canSave ? saveWorkingCopy : undefined}
       footer={
         <SubmissionFooter
           assignment={assignment}
           editor={editor}
-          onSave={() => enqueueWorkingCopy(() => exitEditor(t('submissions.draftSaved')))}
+          onSave={saveWorkingCopy}
           onSubmit={() => enqueueWorkingCopy(onSubmit)}
         />
       }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AssessmentCard } from '../../components/assessments/AssessmentCard';
 import { Notice } from '../../components/ui/Notice';
 
-/** The teacher's answer to the latest hand-in: the assessment, or the reason for Return. */
+/** The teacher's answer to the latest submitted version: the assessment, or the reason for Return. */
 export function SubmissionFeedback({
   submission: { assessment, isReturned, events },
 }: {

@@ -23,7 +23,7 @@ interface SubmitResultProps {
   mutation: ApiMutation<void, Submission>;
 }
 
-/** Follows a hand-in from its uploads to the receipt. */
+/** Follows a submission from its uploads to the receipt. */
 export function SubmitResult({
   title,
   mutation: { data: submission, error, mutate },

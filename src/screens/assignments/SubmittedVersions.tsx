@@ -13,7 +13,7 @@ import { ChipRow } from '../../components/ui/ChipRow';
 import { Notice } from '../../components/ui/Notice';
 import { useFormatters } from '../../hooks/format';
 
-/** The latest hand-in, with a choice of the earlier ones. */
+/** The latest submitted version, with a choice of the earlier ones. */
 export function SubmittedVersions({
   submission: { versions, events },
 }: {
@@ -55,7 +55,7 @@ export function SubmittedVersions({
           <View className="flex-row flex-wrap gap-3.5">
             {media.length > 0 && (
               <View className="shrink grow basis-52">
-                <MediaGallery media={media} />
+                <MediaGallery media={media} canPrintPhotos />
               </View>
             )}
             {text !== '' && (

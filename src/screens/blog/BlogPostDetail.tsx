@@ -1,7 +1,7 @@
 import type { BlogPost } from '@kvist/contract/blog';
 import { isRichTextEmpty } from '@kvist/contract/richText';
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BlogPostMenu } from '../../components/blog/BlogPostMenu';
@@ -17,29 +17,20 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
 import { QueryFallback } from '../../components/ui/QueryFallback';
-import {
-  BLOG_POSTS_PATH,
-  useBlogPostQuery,
-  useMarkBlogPostReadMutation,
-} from '../../hooks/blogPosts';
+import { BLOG_POSTS_PATH, useBlogPostQuery } from '../../hooks/blogPosts';
 import { useBlogPostText } from '../../hooks/blogPostText';
 import { useOpenScreen, useSelectId } from '../../hooks/navigation';
-import { useIsOnline } from '../../hooks/network';
+import { useMarkRead } from '../../hooks/readReceipts';
 import { useUserRuntime } from '../../hooks/runtime';
 
 function LoadedBlogPost({ post }: { post: BlogPost }): ReactElement {
   const { t } = useTranslation();
   const { cache } = useUserRuntime();
   const { title, authorName, details } = useBlogPostText(post);
-  const { mutate: markRead } = useMarkBlogPostReadMutation();
-  const isOnline = useIsOnline();
   const selectId = useSelectId();
   const openScreen = useOpenScreen();
   const { id, isUnread } = post;
-
-  useEffect(() => {
-    if (isUnread && isOnline) markRead(id);
-  }, [id, isUnread, isOnline, markRead]);
+  useMarkRead(`${BLOG_POSTS_PATH}/${id}`, isUnread);
 
   return (
     <>

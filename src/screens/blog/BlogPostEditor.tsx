@@ -1,8 +1,9 @@
 import type { BlogPost } from '@kvist/contract/blog';
+import { hasContent } from '@kvist/contract/documentation';
 import Eye from 'lucide-react-native/icons/eye';
 import Images from 'lucide-react-native/icons/images';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { BlogPostOptions } from './BlogPostOptions';
@@ -20,14 +21,14 @@ import { Sheet } from '../../components/ui/Sheet';
 import { useAttachmentPicker } from '../../hooks/attachmentPicker';
 import type { ScreenParams } from '../../types/navigation';
 
-/** Hidden once anything has been typed, because only the photos would be kept. */
+/** Hidden once the post has text, because only the photos would be kept. */
 function SaveUnassignedButton({
   editor,
   submitAsUnassignedMedia,
 }: BlogPostEditorActions): ReactElement | null {
   const { t } = useTranslation();
-  const { isDirty } = useFormState({ control: editor.form.control });
-  if (isDirty) return null;
+  const [title, body] = useWatch({ control: editor.form.control, name: ['title', 'body'] });
+  if (hasContent({ title, body, attachmentCount: 0 })) return null;
   return (
     <Button
       variant="overlay"

@@ -28,6 +28,7 @@ export function BlogPostOptions({ control, post }: BlogPostOptionsProps): ReactE
   const { field: childIdsField } = useController({ control, name: 'childIds' });
   const { field: goalIdsField } = useController({ control, name: 'goalIds' });
   const group = groups.find(({ id }) => id === groupField.value);
+  const isGroupFixed = post?.status === 'published' && post.groupId === groupField.value;
 
   const audienceOptions: Option<BlogAudience>[] = [
     { value: 'group', label: t('blog.audiences.group', { name: group?.name }) },
@@ -64,7 +65,7 @@ export function BlogPostOptions({ control, post }: BlogPostOptionsProps): ReactE
         linkedGoals={post?.goals}
       />
       <RowGroup>
-        {(groups.length > 1 || !group) && (
+        {!isGroupFixed && (groups.length > 1 || !group) && (
           <SelectRow
             title={t('scope.group')}
             icon={House}

@@ -1,6 +1,7 @@
 import { hasBeenHeld, type DevelopmentTalk } from '@kvist/contract/developmentTalks';
+import Eye from 'lucide-react-native/icons/eye';
 import Flag from 'lucide-react-native/icons/flag';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TalkLogEntrySection } from './TalkLogEntrySection';
@@ -14,7 +15,9 @@ import { StudentProgress } from '../../components/assessments/StudentProgress';
 import { DetailHeader } from '../../components/layout/DetailHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { QueryFallback } from '../../components/ui/QueryFallback';
+import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
+import { SwitchRow } from '../../components/ui/SwitchRow';
 import { TextListCard } from '../../components/ui/TextListCard';
 import { useDevelopmentTalkQuery } from '../../hooks/developmentTalks';
 import { useUserRuntime } from '../../hooks/runtime';
@@ -23,11 +26,24 @@ import { useScope } from '../../hooks/scope';
 function TalkContent({ talk }: { talk: DevelopmentTalk }): ReactElement {
   const { t } = useTranslation();
   const { school, isStaff } = useScope();
+  const [isPresenting, setIsPresenting] = useState(false);
   const isHeld = hasBeenHeld(talk);
+  const answers = talk.answers.filter(answer => !isPresenting || answer.by === 'student');
   return (
     <>
       <TalkStatusCard talk={talk} />
-      <TalkTimeSection talk={talk} />
+      {isStaff && (
+        <RowGroup>
+          <SwitchRow
+            label={t('talks.present')}
+            description={t('talks.presentHint')}
+            icon={Eye}
+            value={isPresenting}
+            onChange={setIsPresenting}
+          />
+        </RowGroup>
+      )}
+      {!isPresenting && <TalkTimeSection talk={talk} />}
       {isHeld && <TalkSummarySection talk={talk} />}
       <TextListCard
         title={t('talks.previousGoals')}
@@ -35,7 +51,7 @@ function TalkContent({ talk }: { talk: DevelopmentTalk }): ReactElement {
         tone="secondary"
         texts={talk.previousGoals}
       />
-      <TalkQuestionSection talk={talk} />
+      <TalkQuestionSection talk={{ ...talk, answers }} />
       <TalkLogEntrySection talk={talk} />
       {isStaff && !isHeld && <TalkSummarySection talk={talk} />}
       {school.kind === 'school' && (

@@ -38,7 +38,7 @@ export function TalkLogEntrySection({ talk }: { talk: DevelopmentTalk }): ReactE
           key={entry.id}
           // Staff show this screen to the family during the talk.
           entry={{ ...entry, staffNote: undefined, latestComment: null }}
-          onPress={() => openScreen('LogEntry', { selectedId: entry.id })}
+          onPress={() => openScreen('LogEntry', { selectedId: entry.id, isPresented: isStaff })}
         />
       ))}
       {isPickerOpen && (

@@ -81,6 +81,7 @@ export function TalkStatusCard({ talk }: { talk: DevelopmentTalk }): ReactElemen
             <AppText
               variant={index === currentIndex ? 'captionStrong' : 'caption'}
               color={index === currentIndex ? 'primary' : 'muted'}
+              maxFontSizeMultiplier={1.4}
               className="text-center"
             >
               {t(`talks.statuses.${status}`)}

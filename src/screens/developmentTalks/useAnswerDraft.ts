@@ -37,7 +37,10 @@ export function useAnswerDraft(talkId: string, questionId: string): AnswerDraft 
   const storedDraft = useStore(sync.drafts.store, state =>
     state.items.find(draft => draft.id === id)
   ) as Draft<AnswerValues> | undefined;
-  const scheduleFlush = useMemo(() => debounce(queueRunner.flush, SEND_DELAY_MS), [queueRunner]);
+  const scheduleFlush = useMemo(
+    () => debounce(queueRunner.flushSyncQueue, SEND_DELAY_MS),
+    [queueRunner]
+  );
   const isRejected = pendingRecord?.nextItem.state === 'rejected';
 
   // A rejection means that the loaded talk is stale, usually because it has been held since.

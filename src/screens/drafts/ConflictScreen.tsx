@@ -44,7 +44,7 @@ function ConflictChoice({ item }: { item: QueueItem }): ReactElement {
 
   async function chooseVersion(keepVersion: typeof keepLocalVersion): Promise<void> {
     await keepVersion(sync, conflict);
-    void queueRunner.flush();
+    void queueRunner.flushSyncQueue();
     showSuccess(t('conflict.resolved'));
     navigation.goBack();
   }

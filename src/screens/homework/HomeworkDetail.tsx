@@ -38,7 +38,7 @@ function HomeworkContent({ homework }: { homework: Homework }): ReactElement {
           <RichTextView document={body} />
         </Card>
       )}
-      <MediaGallery media={media} />
+      <MediaGallery media={media} canPrintPhotos />
     </>
   );
 }

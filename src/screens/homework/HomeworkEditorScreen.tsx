@@ -85,7 +85,7 @@ function HomeworkEditor({ recordId, homework }: HomeworkEditorProps): ReactEleme
         />
       }
     >
-      <GroupField control={control} />
+      <GroupField control={control} fixedGroupId={homework?.groupId} />
       <Card className="px-3.5 pt-1">
         <FormTextField control={control} name="title" label={t('common.title')} variant="title" />
         <RichTextField

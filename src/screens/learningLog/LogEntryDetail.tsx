@@ -25,7 +25,13 @@ import { useLogEntryQuery } from '../../hooks/logEntries';
 import { useUserRuntime } from '../../hooks/runtime';
 import { usePendingRecords } from '../../hooks/syncQueue';
 
-function LogEntryContent({ entry }: { entry: LogEntry }): ReactElement {
+function LogEntryContent({
+  entry,
+  isPresented,
+}: {
+  entry: LogEntry;
+  isPresented: boolean;
+}): ReactElement {
   const { id, body, perChildNote } = entry;
   const pendingEdits = usePendingRecords('logEntry').filter(record => record.id === id);
   const hasBody = !isRichTextEmpty(body);
@@ -44,8 +50,8 @@ function LogEntryContent({ entry }: { entry: LogEntry }): ReactElement {
       <MediaGallery media={entry.media} />
       <PlanLinkCard link={entry} />
       <GoalList goals={entry.goals} />
-      <StaffNote text={entry.staffNote} />
-      {entry.status === 'published' && !entry.isAwaitingApproval && (
+      {!isPresented && <StaffNote text={entry.staffNote} />}
+      {!isPresented && entry.status === 'published' && !entry.isAwaitingApproval && (
         <>
           <LogReaders ownerName={entry.ownerName} />
           <CommentSection
@@ -62,10 +68,17 @@ interface LogEntryDetailProps {
   entryId: string;
   /** `DetailHeader` in a split view, `ScreenHeader` on a screen of its own. */
   Header: ComponentType<Omit<HeaderBarProps, 'onBack'>>;
+  /** Staff are showing the screen to a family, so the staff note and the comments are left out. */
+  isPresented?: boolean;
   onDeleted: () => void;
 }
 
-export function LogEntryDetail({ entryId, Header, onDeleted }: LogEntryDetailProps): ReactElement {
+export function LogEntryDetail({
+  entryId,
+  Header,
+  isPresented = false,
+  onDeleted,
+}: LogEntryDetailProps): ReactElement {
   const { t } = useTranslation();
   const { cache } = useUserRuntime();
   const { formatDay } = useFormatters();
@@ -85,11 +98,11 @@ export function LogEntryDetail({ entryId, Header, onDeleted }: LogEntryDetailPro
         title={entry?.title || t('learningLog.untitled')}
         subtitle={uniq(compact(details)).join(' · ')}
       >
-        {entry && <LogEntryMenu entry={entry} onDeleted={onDeleted} />}
+        {entry && !isPresented && <LogEntryMenu entry={entry} onDeleted={onDeleted} />}
       </Header>
       <ScrollContent onRefresh={cache.invalidatePaths}>
         {entry ? (
-          <LogEntryContent entry={entry} />
+          <LogEntryContent entry={entry} isPresented={isPresented} />
         ) : (
           <QueryFallback query={query} skeletonShape="photoCards" />
         )}

@@ -7,11 +7,12 @@ import type { ScreenProps } from '../../types/navigation';
 
 export function LogEntryScreen({ route }: ScreenProps<'LogEntry'>): ReactElement {
   const navigation = useNavigation();
-  const { selectedId } = route.params;
+  const { selectedId, isPresented } = route.params;
   return (
     <LogEntryDetail
       key={selectedId}
       entryId={selectedId}
+      isPresented={isPresented}
       Header={ScreenHeader}
       onDeleted={() => navigation.goBack()}
     />

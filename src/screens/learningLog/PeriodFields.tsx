@@ -9,7 +9,7 @@ import { Chip } from '../../components/ui/Chip';
 import { DateTimeRow } from '../../components/ui/DateTimeRow';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
-import { getSchoolYearStart, getTermStart } from '../../utils/logPeriods';
+import { getSchoolYearStart, getTermStart } from '../../utils/terms';
 
 interface PeriodFieldsProps {
   period: LogPeriod;

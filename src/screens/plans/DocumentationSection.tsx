@@ -1,13 +1,16 @@
 import type { Plan } from '@kvist/contract/plans';
+import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DocumentationTile } from './DocumentationTile';
 import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Section } from '../../components/ui/Section';
 import { useOpenScreen } from '../../hooks/navigation';
+import { useDocumentPlan } from '../../hooks/planDocumentation';
 import { usePlanDocumentationQuery } from '../../hooks/plans';
 
 const PREVIEW_COUNT = 4;
@@ -26,6 +29,7 @@ export function DocumentationSection({
 }: DocumentationSectionProps): ReactElement {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
+  const documentPlan = useDocumentPlan();
   const query = usePlanDocumentationQuery(plan.id);
   const records = query.data ?? [];
   const showAllAction = {
@@ -59,6 +63,18 @@ export function DocumentationSection({
       action={records.length > PREVIEW_COUNT ? showAllAction : undefined}
     >
       {renderContent()}
+      {plan.canEdit && query.data?.length === 0 && (
+        <Button
+          variant="outline"
+          size="small"
+          icon={Camera}
+          label={t('plans.document')}
+          onPress={() =>
+            documentPlan(plan.groupId, { title: '', planId: plan.id, goalIds: plan.goalIds })
+          }
+          className="self-start"
+        />
+      )}
     </Section>
   );
 }

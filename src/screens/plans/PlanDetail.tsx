@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { ActivitySection } from './ActivitySection';
+import { AssessedMatrixSection } from './AssessedMatrixSection';
 import { AssignmentSection } from './AssignmentSection';
 import { DocumentationSection } from './DocumentationSection';
 import { GoalCountsCard } from './GoalCountsCard';
@@ -56,6 +57,7 @@ function PlanContent({ plan }: { plan: Plan }): ReactElement {
   const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WINDOW_WIDTH;
   const body = omitUnansweredQuestions(plan.body, questions);
   const groupChildren = overview?.children ?? [];
+  const PlanMatrixSection = plan.canEdit ? MatrixSection : AssessedMatrixSection;
 
   return (
     <>
@@ -79,8 +81,8 @@ function PlanContent({ plan }: { plan: Plan }): ReactElement {
         isWide={hasTwoColumns}
       />
       {plan.canEdit && <ActivitySection plan={plan} />}
-      <AssignmentSection assignments={overview?.assignments ?? []} />
-      {plan.matrixId && <MatrixSection matrixId={plan.matrixId} />}
+      <AssignmentSection plan={plan} assignments={overview?.assignments ?? []} />
+      {plan.matrixId && <PlanMatrixSection matrixId={plan.matrixId} />}
       {plan.canEdit && <ReflectionSection plan={plan} />}
       <MediaGallery media={plan.media} />
     </>

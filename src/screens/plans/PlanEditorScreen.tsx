@@ -33,7 +33,10 @@ function PlanEditor(props: PlanEditorProps): ReactElement {
     >
       {copyFromId && <Notice tone="primary" icon={Copy} message={t('plans.copyNotice')} />}
       {previousPlan && <Notice tone="warning" icon={Eye} message={t('plans.evaluationNotice')} />}
-      {!isPublished && <GroupField control={editor.form.control} />}
+      <GroupField
+        control={editor.form.control}
+        fixedGroupId={isPublished ? savedPlan.groupId : undefined}
+      />
       <PlanBodyField editor={editor} />
       <PlanOptions form={editor.form} linkedGoals={source?.goals} />
       <AttachmentField picker={picker} />

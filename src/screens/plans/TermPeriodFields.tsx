@@ -1,5 +1,5 @@
 import type { Period } from '@kvist/contract/plans';
-import { addDaysToDate, toSchoolDate } from '@kvist/contract/time';
+import { addDaysToDate } from '@kvist/contract/time';
 import { isEqual } from 'es-toolkit/predicate';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,17 +8,7 @@ import { View } from 'react-native';
 import { Chip } from '../../components/ui/Chip';
 import { DateTimeRow } from '../../components/ui/DateTimeRow';
 import { RowGroup } from '../../components/ui/RowGroup';
-import { getTermStart } from '../../utils/logPeriods';
-
-function getTerm(date: string): Period {
-  const startDate = getTermStart(date);
-  const year = date.slice(0, 4);
-  return { startDate, endDate: startDate === `${year}-01-01` ? `${year}-07-31` : `${year}-12-31` };
-}
-
-export function getCurrentTerm(): Period {
-  return getTerm(toSchoolDate(new Date()));
-}
+import { getCurrentTerm, getTerm } from '../../utils/terms';
 
 interface TermPeriodFieldsProps {
   period: Period;

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getCurrentTerm, TermPeriodFields } from './TermPeriodFields';
+import { TermPeriodFields } from './TermPeriodFields';
 import { usePlanDocuments } from './usePlanDocuments';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -20,6 +20,7 @@ import { useIsTablet } from '../../hooks/layout';
 import type { ScreenProps } from '../../types/navigation';
 import { toggleItem } from '../../utils/arrays';
 import type { PrintDocument } from '../../utils/print/printDocument';
+import { getCurrentTerm } from '../../utils/terms';
 
 export function TermReportScreen({ route }: ScreenProps<'TermReport'>): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,10 @@
 import { MAX_SEARCH_QUERY_LENGTH } from '@kvist/contract/search';
 import { useNavigation } from '@react-navigation/native';
-import { debounce } from 'es-toolkit/function';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -20,13 +19,13 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { QueryList } from '../../components/ui/QueryList';
 import { TextField } from '../../components/ui/TextField';
+import { useDebouncedSearch } from '../../hooks/debouncedSearch';
 import { useIsOnline } from '../../hooks/network';
 import { useUserRuntime } from '../../hooks/runtime';
 import { useScope } from '../../hooks/scope';
 import { useSearchQuery } from '../../hooks/search';
 import type { SearchState } from '../../store/searchStore';
 
-const SEARCH_DELAY_MS = 250;
 const MIN_QUERY_LENGTH = 2;
 
 function SearchResults(search: SearchState): ReactElement {
@@ -72,11 +71,8 @@ export function SearchScreen(): ReactElement {
   const kinds = listSearchKinds(scope);
   // The stored kind can belong to another school or role.
   const activeKind = kinds.find(kind => kind === search.kind);
-  const scheduleSearch = useMemo(
-    () => debounce((query: string) => searchStore.setState({ query }), SEARCH_DELAY_MS),
-    [searchStore]
-  );
-  useEffect(() => scheduleSearch.cancel, [scheduleSearch]);
+  const setQuery = useCallback((query: string) => searchStore.setState({ query }), [searchStore]);
+  const scheduleSearch = useDebouncedSearch(setQuery);
 
   function changeText(newText: string): void {
     setText(newText);

@@ -67,7 +67,7 @@ function WeeklyLetterEditor({ recordId, letter }: WeeklyLetterEditorProps): Reac
       title={t(letter ? 'weeklyLetters.edit' : 'weeklyLetters.new')}
       footer={footer}
     >
-      <GroupField control={control} />
+      <GroupField control={control} fixedGroupId={isVisible ? letter?.groupId : undefined} />
       <WeekField form={editor.form} />
       {!isVisible && (
         <TemplateChips control={control} appliedSources={appliedSources} onApply={applyTemplate} />

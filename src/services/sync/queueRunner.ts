@@ -26,7 +26,7 @@ export interface SendProgress {
 export interface QueueRunner {
   progressStore: StoreApi<SendProgress>;
   /** Tries every sendable item once. Never rejects. */
-  flush(): Promise<void>;
+  flushSyncQueue(): Promise<void>;
   retryRecord(recordId: string): Promise<void>;
   stop(): void;
 }
@@ -121,11 +121,14 @@ export function createQueueRunner(
       retryCount = 0;
       return;
     }
-    retryTimeout = setTimeout(flush, retryDelaysMs[Math.min(retryCount, retryDelaysMs.length - 1)]);
+    retryTimeout = setTimeout(
+      flushSyncQueue,
+      retryDelaysMs[Math.min(retryCount, retryDelaysMs.length - 1)]
+    );
     retryCount += 1;
   }
 
-  function flush(): Promise<void> {
+  function flushSyncQueue(): Promise<void> {
     // A pass that fails on a storage error is retried like one that fails on the network.
     lastFlush = lastFlush.then(sendItems).then(scheduleRetry, scheduleRetry);
     return lastFlush;
@@ -136,8 +139,8 @@ export function createQueueRunner(
       if (item.state === 'rejected')
         await queue.saveItem({ ...item, state: 'queued', errorCode: undefined });
     }
-    await flush();
+    await flushSyncQueue();
   }
 
-  return { progressStore, flush, retryRecord, stop };
+  return { progressStore, flushSyncQueue, retryRecord, stop };
 }

@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit/array';
+
 import type { CollectionStore } from '../../store/collectionStore';
 import type { Draft, QueueItem } from '../../types/sync';
 import type { ApiClient } from '../api/client';
@@ -12,7 +14,7 @@ export interface SyncContext {
 }
 
 export function sortBySequence<Item extends { sequence: number }>(items: Item[]): Item[] {
-  return [...items].sort((left, right) => left.sequence - right.sequence);
+  return sortBy(items, ['sequence']);
 }
 
 export function listRecordItems({ queue }: SyncContext, recordId: string): QueueItem[] {

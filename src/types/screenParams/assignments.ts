@@ -1,3 +1,5 @@
+import type { Assignment } from '@kvist/contract/assignments';
+
 import type { EditorParams } from './common';
 
 export type AssignmentScreenParams = {
@@ -6,7 +8,10 @@ export type AssignmentScreenParams = {
    * student, or the assignment itself for its instructions.
    */
   Assignments: { selectedId?: string; assignmentId?: string } | undefined;
-  AssignmentEditor: EditorParams & { copyFromId?: string };
+  AssignmentEditor: EditorParams & {
+    copyFromId?: string;
+    planValues?: Pick<Assignment, 'planId' | 'groupId' | 'matrixId'>;
+  };
   /** `recordId` is the assignment's id: a student has one working copy per assignment. */
   SubmissionEditor: Required<EditorParams>;
   SubmissionRedirect: { selectedId: string };

@@ -7,7 +7,7 @@ import type { ActivityValues } from './plans';
 export type LearningLogScreenParams = {
   /** `selectedId` is a child or student. For a guardian or student it can also be an entry. */
   LearningLog: ListParams;
-  LogEntry: { selectedId: string };
+  LogEntry: { selectedId: string; isPresented?: boolean };
   LogEntryEditor: EditorParams & {
     ownerUserIds?: string[];
     initialMedia?: Media[];

@@ -9,7 +9,7 @@ export type RenderPhotos = (media: Media[]) => Html;
 export interface PrintDocument {
   /** The document's title and the PDF's file name. */
   title: string;
-  /** Every photo that the body shows. Only the thumbnails are downloaded. */
+  /** Every photo that the body shows. Its thumbnail is downloaded, if it has one. */
   media: Media[];
   renderBody: (renderPhotos: RenderPhotos) => Html;
 }
@@ -35,6 +35,8 @@ const STYLES = `
     break-inside: avoid; }
   .photos { orphans: 1; widows: 1; }
   figure img { max-width: 100%; max-height: 70mm; border-radius: 6pt; }
+  .full-page figure { width: 100%; margin: 0; }
+  .full-page img { width: 100%; max-height: 250mm; object-fit: contain; }
   figcaption, .muted { color: ${muted}; font-size: 9.5pt; }
   .tag { display: inline-block; margin: 0 4pt 4pt 0; padding: 2pt 7pt; border-radius: 6pt;
     font-size: 9pt; color: ${primary}; background: ${COLORS.light['primary-tint']}; }

@@ -8,7 +8,7 @@ import { pressControl, renderSignedInApp } from '../../support/app/renderApp';
 import { getInstantInDays, insertAssignment } from '../../support/factories/assignments';
 import { deliverAppServerPushes, registerDevice } from '../../support/factories/notifications';
 
-test('hands in a camera photo on time and notifies the teacher', async () => {
+test('submits a camera photo on time and notifies the teacher', async () => {
   const fixture = await createFixture();
   const { schoolTeacher, student } = fixture;
   await insertAssignment(fixture, { dueAt: getInstantInDays(1) });

@@ -1,5 +1,6 @@
 import { CHILD_GUARDIANS, GROUP_STAFF } from './actorGroups';
-import { buildNotice, buildPeriod, insertNotice, PICKUP } from '../../support/factories/attendance';
+import { buildPeriod } from '../../support/dates';
+import { buildNotice, insertNotice, PICKUP } from '../../support/factories/attendance';
 
 const PRESCHOOL_STAFF = [...GROUP_STAFF, 'departmentTeacher', 'otherDepartmentTeacher'];
 const ABSENCE_READERS = [...PRESCHOOL_STAFF, ...CHILD_GUARDIANS];

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { authorize, connectDrive, createPkcePair } from '../../support/authorization';
+import { runAuthorization, connectDrive, createPkcePair } from '../../support/authorization';
 import { FIXTURE_PEOPLE } from '../../support/server/fixtureRoster';
 
 const DRIVE_USERS = Object.keys(FIXTURE_PEOPLE).filter(
@@ -39,7 +39,7 @@ export const CASES = [
     route: 'POST /drives/{provider}/complete',
     allowed: ['teacher'],
     async prepare({ teacher }) {
-      const completion = await authorize(teacher, '/drives/google');
+      const completion = await runAuthorization(teacher, '/drives/google');
       return { send: actor => actor.post('/drives/google/complete', completion) };
     },
   },

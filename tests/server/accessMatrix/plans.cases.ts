@@ -1,8 +1,8 @@
 import { GROUP_ADULTS, GROUP_STAFF } from './actorGroups';
+import { buildPeriod } from '../../support/dates';
 import { insertPhoto } from '../../support/factories/media';
 import {
   buildActivity,
-  buildPeriod,
   buildPlan,
   buildReflection,
   insertActivity,

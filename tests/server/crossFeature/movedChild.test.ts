@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
 
 import { insertChildRecords, insertStudentRecords, listReadableCollections } from './familyRecords';
+import { buildPeriod } from '../../support/dates';
 import { insertPhotoPost } from '../../support/factories/blog';
-import { buildPeriod, insertPlan } from '../../support/factories/plans';
+import { insertPlan } from '../../support/factories/plans';
 import { getRelativeWeek, insertWeeklyLetter } from '../../support/factories/weeklyLetters';
 import { createFixture } from '../../support/server/fixture';
 

@@ -78,7 +78,7 @@ export async function runSyncProcess(
     const endIfEmpty = () => sync.queue.listItems().length === 0 && setImmediate(endProcess);
     sync.queue.store.subscribe(endIfEmpty);
     endIfEmpty();
-    await runner.flush();
+    await runner.flushSyncQueue();
     await processEnd;
   }
 

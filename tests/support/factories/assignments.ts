@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { createRichText } from '@kvist/contract/richText';
-import { addDaysToDate, toSchoolDate, toSchoolInstant } from '@kvist/contract/time';
+import { toSchoolInstant } from '@kvist/contract/time';
 
 import { getBody } from '../actors';
+import { getDateInDays } from '../dates';
 
 /** Returns 16:00 in Stockholm, `dayCount` days from today. */
 export function getInstantInDays(dayCount) {
-  return toSchoolInstant(addDaysToDate(toSchoolDate(new Date()), dayCount), '16:00').toISOString();
+  return toSchoolInstant(getDateInDays(dayCount), '16:00').toISOString();
 }
 
 /** By default the assignment is published and due tomorrow. */

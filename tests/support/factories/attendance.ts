@@ -1,16 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDaysToDate, toSchoolDate } from '@kvist/contract/time';
-
 import { getBody } from '../actors';
+import { buildPeriod } from '../dates';
 
 export const PICKUP = { kind: 'pickup', pickupName: 'Mormor Inga', pickupTime: '15:00' };
-
-/** The offsets are days from today. */
-export function buildPeriod(startOffset, endOffset = startOffset) {
-  const today = toSchoolDate(new Date());
-  return { startDate: addDaysToDate(today, startOffset), endDate: addDaysToDate(today, endOffset) };
-}
 
 /** Today's absence of the fixture's child. */
 export function buildNotice(fixture, fields = {}) {

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDaysToDate, toSchoolDate, toSchoolInstant } from '@kvist/contract/time';
+import { toSchoolInstant } from '@kvist/contract/time';
 
 import { getBody } from '../actors';
+import { getDateInDays } from '../dates';
 
 /** Returns the instant of `time` (HH:mm in Stockholm) three days from now. */
 export function getFutureTime(time = '15:00') {
-  return toSchoolInstant(addDaysToDate(toSchoolDate(new Date()), 3), time).toISOString();
+  return toSchoolInstant(getDateInDays(3), time).toISOString();
 }
 
 export function buildTalk(student, fields = {}) {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { createRichText } from '@kvist/contract/richText';
-import { addDaysToDate, toSchoolDate } from '@kvist/contract/time';
 
 import { getBody } from '../actors';
+import { getDateInDays } from '../dates';
 
 export function buildHomework(fixture, { daysUntilDue = 2, ...fields } = {}) {
   return {
@@ -11,7 +11,7 @@ export function buildHomework(fixture, { daysUntilDue = 2, ...fields } = {}) {
     groupId: fixture.groupIds.class,
     title: 'Glosor',
     body: createRichText('Öva på veckans ord.'),
-    dueDate: addDaysToDate(toSchoolDate(new Date()), daysUntilDue),
+    dueDate: getDateInDays(daysUntilDue),
     ...fields,
   };
 }

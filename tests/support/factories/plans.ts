@@ -1,18 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { createRichText } from '@kvist/contract/richText';
-import { addDaysToDate, toSchoolDate } from '@kvist/contract/time';
 
 import { getBody } from '../actors';
-
-export function getDateInDays(dayCount) {
-  return addDaysToDate(toSchoolDate(new Date()), dayCount);
-}
-
-/** Both offsets are days from today. */
-export function buildPeriod(startOffset, endOffset) {
-  return { startDate: getDateInDays(startOffset), endDate: getDateInDays(endOffset) };
-}
+import { buildPeriod, getDateInDays } from '../dates';
 
 /** By default the plan is published, current and belongs to the preschool group. */
 export function buildPlan(fixture, fields = {}) {

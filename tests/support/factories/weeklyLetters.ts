@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { createRichText } from '@kvist/contract/richText';
-import { addDaysToDate, toSchoolDate } from '@kvist/contract/time';
 import { getIsoWeek } from '@kvist/contract/weeks';
 
 import { getBody } from '../actors';
+import { getDateInDays } from '../dates';
 
 /** Returns the `year` and `week` that are `weekOffset` weeks from the current ones. */
 export function getRelativeWeek(weekOffset) {
-  return getIsoWeek(addDaysToDate(toSchoolDate(new Date()), weekOffset * 7));
+  return getIsoWeek(getDateInDays(weekOffset * 7));
 }
 
 export function buildWeeklyLetter(fixture, fields = {}) {

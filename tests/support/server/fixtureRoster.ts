@@ -48,12 +48,12 @@ export const FIXTURE_PEOPLE = {
   otherClassTeacher: { name: 'Eva Nyström', role: 'teacher', group: 'otherClass' },
 };
 
-/** Every roster id and username is `prefix` followed by the key. */
+/** Every roster id and username is `prefix` followed by the key. `group` can be a list. */
 export function toRosterEntries(prefix, people) {
   return Object.entries(people).flatMap(([key, definition]) => {
     const {
       role,
-      group: groupKey,
+      group: groupKeys,
       school,
       guardianOf = [],
       startDate,
@@ -73,11 +73,16 @@ export function toRosterEntries(prefix, people) {
       childId: prefix + childKey,
     }));
     if (!role) return links;
-    const schoolKey = school ?? GROUPS[groupKey].school;
-    const group = groupKey && { ...GROUPS[groupKey], rosterId: prefix + groupKey };
-    return [
-      ...links,
-      { ...entry, role, group, school: { ...SCHOOLS[schoolKey], rosterId: prefix + schoolKey } },
-    ];
+    const memberships = [groupKeys].flat().map(groupKey => {
+      const schoolKey = school ?? GROUPS[groupKey].school;
+      const group = groupKey && { ...GROUPS[groupKey], rosterId: prefix + groupKey };
+      return {
+        ...entry,
+        role,
+        group,
+        school: { ...SCHOOLS[schoolKey], rosterId: prefix + schoolKey },
+      };
+    });
+    return [...links, ...memberships];
   });
 }

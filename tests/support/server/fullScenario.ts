@@ -4,11 +4,12 @@ import { createRichText } from '@kvist/contract/richText';
 
 import { getBody } from '../actors';
 import { connectDrive } from '../authorization';
+import { buildPeriod } from '../dates';
 import { createFixture } from './fixture';
 import { server } from './testServer';
 import { insertAssessment, insertMatrix } from '../factories/assessments';
 import { insertAssignment, insertSubmittedSubmission } from '../factories/assignments';
-import { buildPeriod, insertNotice, PICKUP } from '../factories/attendance';
+import { insertNotice, PICKUP } from '../factories/attendance';
 import { insertComment, insertPhotoPost } from '../factories/blog';
 import {
   insertTalk,

@@ -38,7 +38,8 @@ export async function importFixture(
   await selectRows('users').update({ passwordHash: await getPasswordHash() });
 
   function getSchoolId({ school, group, guardianOf }) {
-    return schools[school]?.id ?? groups[group]?.schoolId ?? getSchoolId(people[guardianOf[0]]);
+    const [groupKey] = [group].flat();
+    return schools[school]?.id ?? groups[groupKey]?.schoolId ?? getSchoolId(people[guardianOf[0]]);
   }
   const accounts = mapValues(people, (person, key) => ({
     id: users[key].id,

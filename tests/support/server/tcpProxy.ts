@@ -9,9 +9,13 @@ export async function startTcpProxy(targetUrl, defaultPort) {
   const { hostname, port } = new URL(targetUrl);
   const sockets = new Set();
   let isInterrupted = false;
+  let refusedCount = 0;
 
   const server = createServer(socket => {
-    if (isInterrupted) return socket.destroy();
+    if (isInterrupted) {
+      refusedCount += 1;
+      return socket.destroy();
+    }
     sockets.add(socket);
     socket.on('close', () => sockets.delete(socket));
     pipeline(socket, connect(port || defaultPort, hostname), socket, noop);
@@ -22,12 +26,14 @@ export async function startTcpProxy(targetUrl, defaultPort) {
 
   function interrupt() {
     isInterrupted = true;
+    refusedCount = 0;
     for (const socket of sockets) socket.destroy();
   }
 
   return {
     url: url.href,
     interrupt,
+    getRefusedCount: () => refusedCount,
     resume() {
       isInterrupted = false;
     },

@@ -24,6 +24,8 @@ export async function up(db: Knex): Promise<void> {
       school_id uuid not null references schools,
       owner_id uuid references users on delete set null,
       owner_role text not null,
+      -- The group among whose unassigned media the photo was saved.
+      origin_group_id uuid references groups,
       kind text not null check (kind in ('image', 'document')),
       source text not null check (source in ('camera', 'gallery', 'share', 'drive', 'file')),
       mime text not null,

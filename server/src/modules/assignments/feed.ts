@@ -3,6 +3,7 @@ import type { ScopeQuery } from '@kvist/contract/common';
 import type { Feed } from '@kvist/contract/feed';
 import { addDaysToDate, getStartOfSchoolDate, toSchoolDate } from '@kvist/contract/time';
 
+import { REOPENED_IDS_QUERY } from './queries';
 import { assignmentAccess } from '../../access/assignments';
 import { narrowContext } from '../../access/scope';
 import type { RequestContext } from '../../context';
@@ -32,12 +33,7 @@ const FAMILY_QUERY = `
   join active_child_memberships(:now) member
     on member.group_id = assignments.group_id and member.user_id = any(:childIds),
     submission_status(assignments.id, assignments.due_at, member.user_id) own
-  where assignments.id = any(array(${DUE_SOON_IDS_QUERY}
-      union all
-      select assignment_id from assignment_overrides
-      where student_id = any(:childIds) and due_at >= :now
-      union all
-      select assignment_id from submissions where student_id = any(:childIds) and is_returned))
+  where assignments.id = any(array(${DUE_SOON_IDS_QUERY} union all ${REOPENED_IDS_QUERY}))
     and :readFilter and status = 'published' and own.is_missing
     and case when own.is_returned then allow_late or own.due_at >= :now
       else own.due_at >= :now and own.due_at < :endsAt end

@@ -10,7 +10,7 @@ import {
   submissionReturned,
 } from '../submissions/notifications';
 
-/** The students who have not handed in, and their guardians. `dueDate` narrows it to one deadline. */
+/** The students who have not submitted, and their guardians. `dueDate` narrows it to one deadline. */
 async function findMissingAudience(
   dependencies: Dependencies,
   id: string,

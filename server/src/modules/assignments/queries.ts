@@ -1,5 +1,6 @@
 import type { Assignment } from '@kvist/contract/assignments';
 import type { Page, PageQuery, ScopeQuery } from '@kvist/contract/common';
+import { difference } from 'es-toolkit';
 import type { Knex } from 'knex';
 
 import { buildStudentIdsQuery } from './students';
@@ -98,7 +99,7 @@ function buildStudentFilter(context: RequestContext, studentId: string): Knex.Ra
   });
 }
 
-export async function listAssignments(
+async function selectAssignmentPage(
   context: RequestContext,
   { cursor, limit, ...scopeQuery }: PageQuery & ScopeQuery
 ): Promise<Page<Assignment>> {
@@ -110,6 +111,47 @@ export async function listAssignments(
   ]);
   const assignments = await selectAssignments(context, { filter, scopeQuery, rowLimit: limit + 1 });
   return toPage(assignments, limit, assignment => assignment.dueAt);
+}
+
+/** Selects the assignments that a return or an extension has made due again. */
+export const REOPENED_IDS_QUERY = `
+  select assignment_id from assignment_overrides where student_id = any(:childIds) and due_at >= :now
+  union all
+  select assignment_id from submissions where student_id = any(:childIds) and is_returned`;
+
+/** A family's first page also holds every reopened assignment, however old it is. */
+async function listFamilyAssignments(
+  context: RequestContext,
+  { cursor, limit, ...scopeQuery }: PageQuery & ScopeQuery
+): Promise<Page<Assignment>> {
+  const { db, clock } = context;
+  const { childIds } = narrowContext(context, scopeQuery).principal;
+  const [page, reopenedRows] = await Promise.all([
+    selectAssignmentPage(context, { cursor, limit, ...scopeQuery }),
+    queryRows<{ assignmentId: string }>(db, REOPENED_IDS_QUERY, {
+      childIds,
+      now: clock.getCurrentTime(),
+    }),
+  ]);
+  const reopenedIds = reopenedRows.map(row => row.assignmentId);
+  if (cursor) return { ...page, items: page.items.filter(({ id }) => !reopenedIds.includes(id)) };
+
+  const ids = difference(
+    reopenedIds,
+    page.items.map(({ id }) => id)
+  );
+  if (ids.length === 0) return page;
+  const filter = buildSql(db, 'id = any(:ids)', { ids });
+  const olderItems = await selectAssignments(context, { filter, scopeQuery, rowLimit: ids.length });
+  return { ...page, items: [...page.items, ...olderItems] };
+}
+
+export function listAssignments(
+  context: RequestContext,
+  query: PageQuery & ScopeQuery
+): Promise<Page<Assignment>> {
+  const isTeacher = context.principal.role === 'teacher';
+  return isTeacher ? selectAssignmentPage(context, query) : listFamilyAssignments(context, query);
 }
 
 export async function getAssignment(context: RequestContext, id: string): Promise<Assignment> {

@@ -24,6 +24,7 @@ import { enqueueNotification } from '../notifications/enqueueNotification';
 import { resolvePlanId } from '../plans/links';
 import { softDeleteRecord } from '../records/deletion';
 import { claimRecordId, claimRecordVersion } from '../records/idempotency';
+import { requireUnchangedGroup } from '../records/publishedGroup';
 
 interface AssignmentRow extends AssignmentForm {
   id: string;
@@ -119,12 +120,7 @@ async function requireValidUpdate(
       `status cannot change from ${row.status} to ${status}`
     );
   }
-  if (groupId !== row.groupId && row.status !== 'draft') {
-    throw new ConflictError(
-      'invalid_assignment_status',
-      `groupId cannot change in status ${row.status}`
-    );
-  }
+  if (row.status !== 'draft') requireUnchangedGroup(row, update);
   if (status === 'published' && (row.status === 'draft' || !isEqual(dueAt, row.dueAt))) {
     requireFutureDueAt(transaction, dueAt);
   }

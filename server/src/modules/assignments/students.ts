@@ -12,7 +12,7 @@ export interface AssignmentStudent {
   studentId: string;
 }
 
-/** Selects the assigned students of the row `assignments`, and former members who have handed in. */
+/** Selects the assigned students of the row `assignments`, and former members who have submitted. */
 export function buildStudentIdsQuery({ db, clock }: DatabaseContext): Knex.Raw {
   return buildSql(
     db,
@@ -47,7 +47,7 @@ export async function listSubmissionTable(
   );
 }
 
-/** Lists the students who still need to hand in, and still can. */
+/** Lists the students who still need to submit, and still can. */
 export function listMissingStudents(
   { db, clock }: DatabaseContext,
   assignmentId: string

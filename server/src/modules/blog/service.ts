@@ -2,6 +2,7 @@ import type { BlogPost, BlogPostCreate, BlogPostForm, BlogPostUpdate } from '@kv
 import type { PublicationStatus } from '@kvist/contract/common';
 import { hasContent } from '@kvist/contract/documentation';
 import { difference } from 'es-toolkit';
+import type { Knex } from 'knex';
 
 import { loadPostSource, syncLogCopies } from './logCopies';
 import { blogPostNotification } from './notifications';
@@ -19,6 +20,7 @@ import { saveAttachments } from '../media/attachments';
 import { enqueueNotification } from '../notifications/enqueueNotification';
 import { resolvePlanId } from '../plans/links';
 import { claimRecordId, claimRecordVersion } from '../records/idempotency';
+import { requireUnchangedGroup } from '../records/publishedGroup';
 
 interface BlogPostRow extends BlogPostForm {
   id: string;
@@ -92,6 +94,16 @@ export function createBlogPost(
   });
 }
 
+/** Guardians wrote their comments for the audience that the post had then. */
+async function requireNoGuardianComments(db: Knex, postId: string): Promise<void> {
+  if (await db('comments').where({ parentId: postId, isAuthorStaff: false }).first('id')) {
+    throw new ConflictError(
+      'audience_fixed',
+      `id (${postId}) has comments, so audience cannot widen`
+    );
+  }
+}
+
 async function applyBlogPostUpdate(
   transaction: RequestContext,
   row: BlogPostRow,
@@ -104,10 +116,13 @@ async function applyBlogPostUpdate(
   if (wasPublished && !isPublished) {
     throw new ConflictError('already_published', `id (${row.id}) cannot return to status draft`);
   }
+  if (wasPublished) requireUnchangedGroup(row, update);
+  if (row.audience === 'group' && audience === 'department')
+    await requireNoGuardianComments(db, row.id);
   for (const childId of difference(update.childIds ?? [], row.childIds)) {
     requireChildAccess(principal, childId);
   }
-  const isAudienceFixed = wasPublished && groupId === row.groupId && audience === row.audience;
+  const isAudienceFixed = wasPublished && audience === row.audience;
   const audienceGroupIds = isAudienceFixed
     ? row.audienceGroupIds
     : await resolveAudienceGroupIds(transaction, { groupId, audience });

@@ -13,6 +13,7 @@ import { recordAuditEvent } from '../audit/events';
 import { saveAttachments } from '../media/attachments';
 import { enqueueNotification } from '../notifications/enqueueNotification';
 import { claimRecordId, claimRecordVersion } from '../records/idempotency';
+import { requireUnchangedGroup } from '../records/publishedGroup';
 
 type HomeworkRow = Pick<Homework, 'id' | 'groupId' | 'version' | 'deletedAt'>;
 
@@ -53,14 +54,14 @@ async function applyHomeworkUpdate(
   row: HomeworkRow,
   update: HomeworkUpdate
 ): Promise<void> {
-  const { db, clock, principal } = transaction;
-  const { groupId = row.groupId, title, subject, body, dueDate } = update;
-  requireGroupAccess(principal, groupId);
+  const { db, clock } = transaction;
+  const { title, subject, body, dueDate } = update;
+  requireUnchangedGroup(row, update);
   const editedAt = clock.getCurrentTime();
   await db('homework')
     .where({ id: row.id })
-    .update({ groupId, title, subject, body, dueDate, editedAt, version: row.version + 1 });
-  await saveAttachments(transaction, row.id, { ...update, audienceGroupIds: [groupId] });
+    .update({ title, subject, body, dueDate, editedAt, version: row.version + 1 });
+  await saveAttachments(transaction, row.id, { ...update, audienceGroupIds: [row.groupId] });
   await recordAuditEvent(transaction, 'homework.update', row.id);
 }
 

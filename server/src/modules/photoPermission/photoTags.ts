@@ -51,6 +51,9 @@ export async function copyPhotoRestrictions(
     `with copied_tags as (
        insert into photo_tags (media_id, child_id)
        select :copyId, child_id from photo_tags where media_id = :sourceId
+     ), copied_origin as (
+       update media set origin_group_id = (select origin_group_id from media where id = :sourceId)
+       where id = :copyId
      ), copied_reviews as (
        insert into photo_reviews (media_id, child_id, group_id)
        select :copyId, child_id, group_id from photo_reviews where media_id = :sourceId

@@ -10,6 +10,7 @@ interface PhotoPublication {
 
 /**
  * Records that the photos are now shown to `groupIds`, so that a later withdrawal can find them.
+ * A photo's origin group counts too, since it shows that group's children.
  * If a child lost `group` after the author last saw the permissions, as with a post queued
  * offline, the newly published untagged photos go to review at once.
  */
@@ -27,8 +28,9 @@ export async function recordPhotoPublication(
     db,
     `with publication as (
        insert into photo_publications (media_id, group_id, published_at)
-       select media.id, group_id, :now from media, unnest(:groupIds::uuid[]) as group_id
-       where media.id = any(:mediaIds) and media.kind = 'image'
+       select media.id, group_id, :now
+       from media, unnest(:groupIds::uuid[] || media.origin_group_id) as group_id
+       where media.id = any(:mediaIds) and media.kind = 'image' and group_id is not null
        on conflict do nothing returning media_id, group_id
      )
      insert into photo_reviews (media_id, child_id, group_id)

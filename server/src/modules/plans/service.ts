@@ -24,6 +24,7 @@ import { getMatrix } from '../matrices/queries';
 import { saveAttachments } from '../media/attachments';
 import { enqueueNotification } from '../notifications/enqueueNotification';
 import { claimRecordId, claimRecordVersion } from '../records/idempotency';
+import { requireUnchangedGroup } from '../records/publishedGroup';
 
 const CONTENT_FIELDS = [
   'groupId',
@@ -91,6 +92,7 @@ async function applyPlanUpdate(
   if (wasPublished && !isPublished) {
     throw new ConflictError('already_published', `id (${row.id}) cannot return to status draft`);
   }
+  if (wasPublished) requireUnchangedGroup(row, update);
   parseInput(periodSchema.superRefine(checkPeriod), pick(content, ['startDate', 'endDate']));
   requireGroupAccess(principal, content.groupId);
   if (update.matrixId) await getMatrix(transaction, update.matrixId);

@@ -1,5 +1,6 @@
 import type { Page } from '@kvist/contract/common';
 import type { SearchKind, SearchQuery, SearchResult } from '@kvist/contract/search';
+import { isBefore } from 'date-fns/isBefore';
 import { keyBy } from 'es-toolkit';
 
 import {
@@ -20,13 +21,19 @@ const MAX_LEADING_PEOPLE_COUNT = 5;
 
 function findResultScope(
   { groupIds, childIds, membershipPeriods }: Principal,
-  { scopeIds }: SearchDocument
+  { scopeIds, sortAt }: SearchDocument
 ): Pick<SearchResult, 'groupId' | 'childId'> {
+  // Of siblings who have attended the same group, the record concerns the one who was there then.
+  const periods = membershipPeriods.filter(({ groupId }) => scopeIds.includes(groupId));
+  const period =
+    periods.find(
+      ({ startsAt, endsAt }) => !isBefore(sortAt, startsAt) && (!endsAt || isBefore(sortAt, endsAt))
+    ) ??
+    periods.find(({ isActive }) => isActive) ??
+    periods.at(0);
   return {
     groupId: scopeIds.find(id => groupIds.includes(id)),
-    childId:
-      scopeIds.find(id => childIds.includes(id)) ??
-      membershipPeriods.find(period => scopeIds.includes(period.groupId))?.childId,
+    childId: scopeIds.find(id => childIds.includes(id)) ?? period?.childId,
   };
 }
 

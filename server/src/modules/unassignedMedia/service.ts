@@ -24,6 +24,11 @@ export function createUnassignedMediaBatch(
       const createdAt = context.clock.getCurrentTime();
       await transaction.db('unassignedMediaBatches').insert({ id, groupId, createdAt });
       await saveAttachments(transaction, id, { ...input, audienceGroupIds: [] });
+      await transaction
+        .db('media')
+        .whereIn('id', input.mediaIds)
+        .whereNull('originGroupId')
+        .update({ originGroupId: groupId });
       await recordAuditEvent(transaction, 'unassignedMedia.create', id);
     }
     return { record: { id }, isNew };

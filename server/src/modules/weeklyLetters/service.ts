@@ -19,6 +19,7 @@ import type { CreateResult } from '../../http/router';
 import { recordAuditEvent } from '../audit/events';
 import { saveAttachments } from '../media/attachments';
 import { claimRecordId, claimRecordVersion } from '../records/idempotency';
+import { requireUnchangedGroup } from '../records/publishedGroup';
 
 type PublicationRequest = Pick<WeeklyLetter, 'status' | 'publishAt'>;
 type WeeklyLetterRow = IsoWeek &
@@ -111,6 +112,7 @@ async function applyWeeklyLetterUpdate(
   if (visibleSince && status === 'draft') {
     throw new ConflictError('already_published', `id (${id}) cannot return to status draft`);
   }
+  if (visibleSince) requireUnchangedGroup(row, update);
   await db('weeklyLetters')
     .where({ id })
     .update({
