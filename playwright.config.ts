@@ -7,8 +7,7 @@ export default defineConfig({
   testDir: 'tests/e2e',
   outputDir: '.output/e2e',
   reporter: 'list',
-  // The journeys share one demo database.
-  workers: 1,
+  workers: 2,
   timeout: 90_000,
   expect: { timeout: 20_000 },
   use: {
@@ -23,6 +22,8 @@ export default defineConfig({
     {
       name: 'tablet',
       use: { viewport: VIEWPORTS.tablet },
+      // The sizes share one demo database, so a journey must not run in both at once.
+      dependencies: ['phone'],
       // These test the WebViews' content, which has one layout.
       testIgnore: ['documents.test.ts', 'richText.test.ts'],
     },

@@ -25,6 +25,7 @@ import { privacy } from './translations/privacy';
 import { search } from './translations/search';
 import { settings } from './translations/settings';
 import { shares } from './translations/shares';
+import { timeSlots } from './translations/timeSlots';
 import { weeklyLetters } from './translations/weeklyLetters';
 
 /** Merged deeply, so every feature can add its own keys under `errors` and `draftKinds`. */
@@ -45,6 +46,7 @@ export const FEATURE_TRANSLATIONS = [
   homework,
   weeklyLetters,
   developmentTalks,
+  timeSlots,
   assessments,
   learningLog,
   childMode,

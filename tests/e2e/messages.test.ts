@@ -30,6 +30,7 @@ test("shows an answer in the guardian's open thread, and its read receipt to the
 
   await expect(guardianPage.getByText(answer, { exact: true })).toBeInViewport();
   await expect(page.getByText(/^Du · .* · läst$/).last()).toBeVisible();
+  await expect(page.getByText(/^Du · (\d\d:\d\d|skickas)$/)).toHaveCount(0);
   await guardianPage.close();
 });
 

@@ -1,5 +1,4 @@
 import type { Goal } from '@kvist/contract/goals';
-import { FlashList } from '@shopify/flash-list';
 import { compact, uniqBy } from 'es-toolkit/array';
 import Search from 'lucide-react-native/icons/search';
 import Target from 'lucide-react-native/icons/target';
@@ -16,6 +15,7 @@ import { ChoiceRow } from '../ui/ChoiceRow';
 import { EmptyState } from '../ui/EmptyState';
 import { Section } from '../ui/Section';
 import { TextField } from '../ui/TextField';
+import { VirtualList } from '../ui/VirtualList';
 
 interface GoalPickerProps {
   goals: Goal[];
@@ -83,7 +83,7 @@ export function GoalPicker({ goals, selectedIds, onChange }: GoalPickerProps): R
         onChangeText={setSearchText}
         className="px-4 pb-2"
       />
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={row => row.key}
         renderItem={({ item }) => renderRow(item)}

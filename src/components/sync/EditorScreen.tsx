@@ -21,8 +21,8 @@ interface EditorScreenProps {
   /** The buttons that stay above the keyboard. */
   footer: ReactNode;
   children: ReactNode;
-  /** Replaces going back when the editor is closed with changes. */
-  onCloseWithChanges?: () => Promise<void>;
+  /** Runs when the editor is closed with changes. Resolves to true if it has left the screen. */
+  onCloseWithChanges?: () => Promise<boolean>;
 }
 
 /** The frame of every full-screen editor. Closing it keeps the draft. */
@@ -52,7 +52,7 @@ export function EditorScreen({
 
   async function closeEditor(): Promise<void> {
     await editor.flushFields();
-    if (saveStatus === 'saved' && onCloseWithChanges) return onCloseWithChanges();
+    if (saveStatus === 'saved' && (await onCloseWithChanges?.())) return;
     if (saveStatus === 'saved') showSuccess(t('drafts.keptToast'));
     const canClose =
       saveStatus !== 'failed' ||

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { ErrorNotice } from './ErrorNotice';
 import { QueryFallback } from './QueryFallback';
 import type { SkeletonShape } from './Skeleton';
 import { Spinner } from './Spinner';
+import { VirtualList } from './VirtualList';
 import type { ListQueryResult } from '../../hooks/api';
 import { useIsOnline } from '../../hooks/network';
 import { usePullToRefresh } from '../../hooks/pullToRefresh';
@@ -44,7 +44,7 @@ export function QueryList<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
+    <VirtualList
       {...pullToRefresh}
       data={items}
       numColumns={columnCount}

@@ -120,7 +120,7 @@ export function SubmissionEditor({
   const areFilesReady = useStore(editor.store, state => state.preparingCount === 0);
   const canSave = areFilesReady && assignment.status === 'published';
 
-  async function enqueueWorkingCopy(onQueued: () => void): Promise<void> {
+  async function enqueueWorkingCopy(onQueued: () => void): Promise<boolean> {
     const isQueued = await editor.submit({
       buildRequest: ({ values, attachments, baseVersion }) => ({
         method: 'patch',
@@ -134,9 +134,10 @@ export function SubmissionEditor({
       }),
     });
     if (isQueued) onQueued();
+    return isQueued;
   }
 
-  function saveWorkingCopy(): Promise<void> {
+  function saveWorkingCopy(): Promise<boolean> {
     return enqueueWorkingCopy(() => exitEditor(t('submissions.draftSaved')));
   }
 

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
@@ -11,6 +10,7 @@ import { Photo } from '../../components/media/Photo';
 import { AppText } from '../../components/ui/AppText';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryFallback } from '../../components/ui/QueryFallback';
+import { VirtualList } from '../../components/ui/VirtualList';
 
 interface ChildTileGridProps extends ChildAlbum {
   onOpenTile: (id: string) => void;
@@ -20,7 +20,7 @@ interface ChildTileGridProps extends ChildAlbum {
 export function ChildTileGrid({ query, tiles, onOpenTile }: ChildTileGridProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <FlashList
+    <VirtualList
       data={tiles}
       numColumns={2}
       keyExtractor={tile => tile.id}

@@ -1,6 +1,6 @@
 import type { Message, MessageForm, Thread } from '@kvist/contract/messages';
 import { toSchoolDate } from '@kvist/contract/time';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
@@ -10,6 +10,7 @@ import { AppText } from '../../components/ui/AppText';
 import { ErrorNotice } from '../../components/ui/ErrorNotice';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Spinner } from '../../components/ui/Spinner';
+import { VirtualList } from '../../components/ui/VirtualList';
 import type { ListQueryResult } from '../../hooks/api';
 import { useFormatters } from '../../hooks/format';
 import { usePendingRecords, type PendingRecord } from '../../hooks/syncQueue';
@@ -83,7 +84,7 @@ export function MessageList({ thread, query }: MessageListProps): ReactElement {
     );
   }
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={items}
       keyExtractor={item => item.id}
