@@ -56,12 +56,14 @@ export function buildMembershipPeriodFilter(
   const periods = principal.membershipPeriods;
   return buildSql(
     db,
-    `exists (
+    // The overlap test rejects other groups' rows before the costlier subquery runs.
+    `case when ${columns.groupIds} && :groupIds::uuid[] then exists (
        select from unnest(:groupIds::uuid[], :startTimes::timestamptz[], :endTimes::timestamptz[])
          as period (group_id, starts_at, ends_at)
        where period.group_id = any(${columns.groupIds})
          and ${columns.publishedAt} >= period.starts_at
-         and (period.ends_at is null or ${columns.publishedAt} < period.ends_at))`,
+         and (period.ends_at is null or ${columns.publishedAt} < period.ends_at))
+     else false end`,
     {
       groupIds: periods.map(period => period.groupId),
       startTimes: periods.map(period => period.startsAt),

@@ -2,7 +2,7 @@ import {
   experimental_createQueryPersister,
   type PersistedQuery,
 } from '@tanstack/query-persist-client-core';
-import { QueryCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { onlineManager, QueryCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
 
 import { createCacheStorage } from './cacheStorage';
 import { clearMediaCaches } from './userCache';
@@ -13,6 +13,7 @@ import type { DeviceServices } from '../device/deviceServices';
 /** Increment when a response schema changes, so that no screen reads data in the old shape. */
 const CACHE_FORMAT_VERSION = '1';
 const MAX_AGE_MS = 30 * 24 * 60 * 60_000;
+const RETRY_DELAY_MS = 1000;
 const STALE_TIME_MS = 30_000;
 const MAX_PERSISTED_PAGE_COUNT = 3;
 const KEY_PREFIX = 'query';
@@ -80,6 +81,8 @@ export async function createUserQueryCache(
         networkMode: 'offlineFirst',
         staleTime: STALE_TIME_MS,
         retry: shouldRetry,
+        // A query pauses, and so shows its offline state, only after this delay.
+        retryDelay: () => (onlineManager.isOnline() ? RETRY_DELAY_MS : 0),
       },
       // A mutation fails at once when offline. Writes that must wait go through the sync queue.
       mutations: { networkMode: 'always', gcTime: 0 },

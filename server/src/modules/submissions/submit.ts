@@ -13,7 +13,6 @@ import {
 import type { RequestContext } from '../../context';
 import { queryRows, runInTransaction } from '../../db/query';
 import { ConflictError, ValidationError } from '../../http/errors';
-import { getAssignment } from '../assignments/queries';
 import { requireAssignedStudent, type AssignmentStudent } from '../assignments/students';
 import { enqueueNotification } from '../notifications/enqueueNotification';
 import { claimRecordId } from '../records/idempotency';
@@ -96,7 +95,7 @@ export function recordPaperSubmission(
   return runInTransaction(context, async transaction => {
     const { db, clock } = transaction;
     await requireAssignedStudent(transaction, student);
-    const { status } = await getAssignment(transaction, student.assignmentId);
+    const { status } = await db('assignments').where({ id: student.assignmentId }).first('status');
     if (status !== 'published') {
       throw new ConflictError(
         'assignment_closed',
