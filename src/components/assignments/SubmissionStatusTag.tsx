@@ -16,11 +16,20 @@ const STATUS_TONES: Record<DisplayStatus, Tone> = {
   excused: 'accent',
 };
 
-export function SubmissionStatusTag({ status }: { status: SubmissionStatus }): ReactElement {
+interface SubmissionStatusTagProps {
+  status: SubmissionStatus;
+  /** By default the tags are stacked, to fit the end of a row. */
+  className?: string;
+}
+
+export function SubmissionStatusTag({
+  status,
+  className = 'max-w-[45%] items-end gap-1',
+}: SubmissionStatusTagProps): ReactElement {
   const { t } = useTranslation();
   const displayStatus = getDisplayStatus(status);
   return (
-    <View className="max-w-[45%] items-end gap-1">
+    <View className={className}>
       <Tag tone={STATUS_TONES[displayStatus]} label={t(`submissions.statuses.${displayStatus}`)} />
       {status.late && <Tag tone="danger" label={t('submissions.late')} />}
     </View>

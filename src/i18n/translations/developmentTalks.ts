@@ -91,7 +91,7 @@ export const developmentTalks = defineTranslations({
       guardianProgress: 'Hem {{answerCount}}/{{questionCount}}',
       ownAnswer: 'Ditt svar',
       present: 'Visa skärmen för familjen',
-      presentHint: 'Döljer vårdnadshavarnas svar och tider',
+      presentHint: 'Döljer svar och tider från hemmen',
       noAnswer: 'Inget svar att visa.',
       answerStatus: {
         saving: 'Sparar …',

@@ -43,9 +43,7 @@ export function AssignmentInstructions({
           leading={<IconTile icon={CalendarClock} tone="warning" />}
         >
           {status && (
-            <View className="flex-row pt-1.5">
-              <SubmissionStatusTag status={status} />
-            </View>
+            <SubmissionStatusTag status={status} className="flex-row flex-wrap gap-1 pt-1.5" />
           )}
         </ListRow>
         {!isRichTextEmpty(instructions) && (

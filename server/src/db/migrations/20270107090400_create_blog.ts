@@ -52,6 +52,7 @@ export async function up(db: Knex): Promise<void> {
       primary key (record_id, child_id, user_id)
     );
     create index on read_receipts (user_id, record_id);
+    create index on read_receipts (child_id);
   `);
 }
 
