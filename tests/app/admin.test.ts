@@ -4,6 +4,7 @@ import { createI18n } from '../../src/i18n/createI18n';
 import { describeAction } from '../../src/screens/admin/auditEventText';
 import { createFixture } from '../support/app/appServer';
 import {
+  expectText,
   fillField,
   openTab,
   pressControl,
@@ -24,7 +25,7 @@ test("shows a group's children with their guardians", async () => {
 
   await pressControl(/Ekorren/);
 
-  expect(await screen.findByText('Anders Berg and Maria Berg')).toBeOnTheScreen();
+  await expectText('Anders Berg and Maria Berg');
 });
 
 test('finds a person by name', async () => {
@@ -35,7 +36,7 @@ test('finds a person by name', async () => {
   await fillField('Search people', 'sofia');
 
   await waitUntilTextIsGone('Alva Lund');
-  expect(await screen.findByText('Sofia Lund')).toBeOnTheScreen();
+  await expectText('Sofia Lund');
 });
 
 test("opens a child's audit events from the child's page", async () => {
@@ -46,7 +47,7 @@ test("opens a child's audit events from the child's page", async () => {
 
   await pressControl('Show in the audit log');
 
-  expect(await screen.findByText('Maria Berg, concerning Elsa Berg')).toBeOnTheScreen();
+  await expectText('Maria Berg, concerning Elsa Berg');
   expect(screen.queryByText('Roster imported')).not.toBeOnTheScreen();
 });
 
@@ -60,7 +61,7 @@ test('filters the audit log to refusals', async () => {
   await pressControl('Refused', 'radio');
 
   await waitUntilTextIsGone('Post created');
-  expect(await screen.findByText('Access refused: Post')).toBeOnTheScreen();
+  await expectText('Access refused: Post');
 });
 
 test.each([

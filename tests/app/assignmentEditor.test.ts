@@ -1,8 +1,12 @@
-import { screen } from '@testing-library/react-native';
-
 import { createFixture } from '../support/app/appServer';
 import { openAssignment, waitForItems } from '../support/app/assignmentActions';
-import { fillField, openTab, pressControl, renderSignedInApp } from '../support/app/renderApp';
+import {
+  expectText,
+  fillField,
+  openTab,
+  pressControl,
+  renderSignedInApp,
+} from '../support/app/renderApp';
 import { insertAssignment } from '../support/factories/assignments';
 import { insertPhoto } from '../support/factories/media';
 
@@ -32,7 +36,7 @@ async function chooseMenuAction(name) {
 test('shows an error beside a past deadline', async () => {
   await publishWithDueDate('2020-01-15');
 
-  expect(await screen.findByText('Choose a time in the future.')).toBeOnTheScreen();
+  await expectText('Choose a time in the future.');
 });
 
 test('copies an assignment with its attachments', async () => {

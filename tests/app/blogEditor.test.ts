@@ -12,6 +12,7 @@ import {
   waitForPosts,
 } from '../support/app/blogActions';
 import {
+  expectText,
   fillField,
   openTab,
   pressControl,
@@ -123,7 +124,7 @@ describe('a new post', () => {
 
     await pressControl('Preview');
 
-    expect(await screen.findByText(/1 photo is hidden here/)).toBeOnTheScreen();
+    await expectText(/1 photo is hidden here/);
   });
 
   test('stays open when a restricted child appears in an untagged photo', async () => {
@@ -152,8 +153,8 @@ describe('a new post', () => {
     await pressControl('Add');
     await pressControl('Choose a file');
 
-    expect(await screen.findByText('stor.pdf: The file is larger than 25 MB.')).toBeOnTheScreen();
-    expect(await screen.findByText('liten.pdf')).toBeOnTheScreen();
+    await expectText('stor.pdf: The file is larger than 25 MB.');
+    await expectText('liten.pdf');
   });
 
   test('refuses a title over 120 characters inline', async () => {
@@ -161,7 +162,7 @@ describe('a new post', () => {
 
     await pressControl('Publish');
 
-    expect(await screen.findByText('At most 120 characters.')).toBeOnTheScreen();
+    await expectText('At most 120 characters.');
   });
 
   test('re-renders no photo on a keystroke', async () => {

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getBody } from '../support/actors';
 import { createFixture } from '../support/app/appServer';
 import {
+  expectText,
   fillField,
   openTab,
   pressControl,
@@ -76,7 +77,7 @@ test("closes one sibling's post when the guardian switches child", async () => {
 
   await pressControl(/Ebbe/, 'radio');
 
-  expect(await screen.findByText('Choose a post')).toBeOnTheScreen();
+  await expectText('Choose a post');
 });
 
 test('restores a deleted post with Undo', async () => {
@@ -88,7 +89,7 @@ test('restores a deleted post with Undo', async () => {
 
   await pressControl('Undo');
 
-  expect(await screen.findByText('Skogsdag')).toBeOnTheScreen();
+  await expectText('Skogsdag');
 });
 
 test('prompts a guardian on Home until they answer about photo permission', async () => {
@@ -124,5 +125,5 @@ test('shows staff the activation code that they issue', async () => {
   await pressControl(/Nora Ek/);
   await pressControl('Create activation code');
 
-  expect(await screen.findByText(/^\w{4}-\w{4}-\w{4}$/)).toBeOnTheScreen();
+  await expectText(/^\w{4}-\w{4}-\w{4}$/);
 });

@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 
 import { createFixture } from '../support/app/appServer';
 import { PIN, startChildMode, waitForLogEntries } from '../support/app/logActions';
-import { enterPin, fillField, pressControl, restartApp } from '../support/app/renderApp';
+import {
+  enterPin,
+  expectText,
+  fillField,
+  pressControl,
+  restartApp,
+} from '../support/app/renderApp';
 import { insertPhotoPost } from '../support/factories/blog';
 
 test('saves a photo in three taps offline, and sends it as the child for approval', async () => {
@@ -70,7 +76,7 @@ test('refuses the right PIN directly after five wrong ones', async () => {
 
   await enterPin(PIN);
 
-  expect(await screen.findByText(/Too many attempts/)).toBeOnTheScreen();
+  await expectText(/Too many attempts/);
 });
 
 test('asks for the PIN before the sign-in screen after a restart', async () => {

@@ -6,7 +6,13 @@ import { screen } from '@testing-library/react-native';
 
 import { createFixture } from '../support/app/appServer';
 import { openAssignment, waitForItems } from '../support/app/assignmentActions';
-import { fillField, openTab, pressControl, renderSignedInApp } from '../support/app/renderApp';
+import {
+  expectText,
+  fillField,
+  openTab,
+  pressControl,
+  renderSignedInApp,
+} from '../support/app/renderApp';
 import { insertAssignment } from '../support/factories/assignments';
 
 beforeAll(() => {
@@ -21,7 +27,7 @@ test('shows deadlines in Stockholm time on both sides of the end of daylight sav
 
   await openTab('Assignments');
 
-  expect(await screen.findByText('30 Oct 2038 16:00')).toBeOnTheScreen();
+  await expectText('30 Oct 2038 16:00');
   expect(screen.getByText('31 Oct 2038 16:00')).toBeOnTheScreen();
 });
 

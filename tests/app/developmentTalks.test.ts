@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getBody, listIds } from '../support/actors';
 import { createFixture } from '../support/app/appServer';
 import {
+  expectText,
   fillField,
   pressControl,
   renderSignedInApp,
@@ -41,7 +42,7 @@ describe('a guardian', () => {
 
     for (const text of ['H', 'Hon', 'Hon trivs.']) await fillField(ANSWER_LABEL, text);
 
-    expect(await screen.findByText('Saved')).toBeOnTheScreen();
+    await expectText('Saved');
     await waitForTalk({ answers: [{ text: 'Hon trivs.' }] });
   });
 
@@ -63,7 +64,7 @@ describe('a guardian', () => {
 
     device.setOnline(true);
 
-    expect(await screen.findByText(/was not sent before the talk/)).toBeOnTheScreen();
+    await expectText(/was not sent before the talk/);
     expect(screen.getByText('Skrivet på bussen.')).toBeOnTheScreen();
     expect((await getTalk(teacher, talk)).answers).toEqual([]);
   });
@@ -95,7 +96,7 @@ describe('a guardian', () => {
 
     await pressControl('Book this time');
 
-    expect(await screen.findByText(/That time is no longer free/)).toBeOnTheScreen();
+    await expectText(/That time is no longer free/);
     await waitUntilTextIsGone('15:00–15:30');
   });
 });
@@ -130,7 +131,7 @@ describe('a teacher', () => {
 
     await pressControl('Offer 4 times');
 
-    expect(await screen.findByText('15:30–16:00 · Free')).toBeOnTheScreen();
+    await expectText('15:30–16:00 · Free');
     expect((await getBody(guardian.get('/time-slots'))).items).toHaveLength(4);
   });
 

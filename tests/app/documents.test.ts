@@ -3,7 +3,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createFixture } from '../support/app/appServer';
 import { startPost } from '../support/app/blogActions';
 import { openDocumentPost, renderDocumentPost } from '../support/app/documentActions';
-import { pressControl, renderSignedInApp, restartApp, signOut } from '../support/app/renderApp';
+import {
+  expectText,
+  pressControl,
+  renderSignedInApp,
+  restartApp,
+  signOut,
+} from '../support/app/renderApp';
 import { startUnreachableServer } from '../support/app/unreachableServer';
 import { PDF_CONTENT } from '../support/factories/media';
 
@@ -22,7 +28,7 @@ test('opens a document offline after it has been opened once', async () => {
   await reopenPostOffline(device);
   await pressControl(/Schema.pdf/);
 
-  expect(await screen.findByText(/%PDF/)).toBeOnTheScreen();
+  await expectText(/%PDF/);
 });
 
 test('explains that a document that was never opened needs a connection', async () => {
@@ -32,7 +38,7 @@ test('explains that a document that was never opened needs a connection', async 
   await reopenPostOffline(device);
   await pressControl(/Schema.pdf/);
 
-  expect(await screen.findByText(/This is not saved on the device/)).toBeOnTheScreen();
+  await expectText(/This is not saved on the device/);
 });
 
 test('deletes an opened document on sign-out', async () => {
@@ -56,7 +62,7 @@ test('does not open a document of a post that has been deleted', async () => {
 
   await pressControl(/Schema.pdf/);
 
-  expect(await screen.findByText('Not available')).toBeOnTheScreen();
+  await expectText('Not available');
 });
 
 test('prints an office file as the HTML that was rendered', async () => {
@@ -93,5 +99,5 @@ test("opens a draft's document before it is uploaded", async () => {
 
   await pressControl(/^Schema.pdf/);
 
-  expect(await screen.findByText(/%PDF/)).toBeOnTheScreen();
+  await expectText(/%PDF/);
 });

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFixture } from '../support/app/appServer';
 import { startPost, waitForPosts } from '../support/app/blogActions';
-import { fillField, pressControl, renderSignedInApp } from '../support/app/renderApp';
+import { expectText, fillField, pressControl, renderSignedInApp } from '../support/app/renderApp';
 import { connectDrive } from '../support/authorization';
 
 let fixture, device;
@@ -44,7 +44,7 @@ test('connects a drive from the editor', async () => {
 
   await pressControl('Connect');
 
-  expect(await screen.findByText('Matsedel.xlsx')).toBeOnTheScreen();
+  await expectText('Matsedel.xlsx');
 });
 
 test('publishes copies of files from two directories', async () => {
@@ -66,7 +66,7 @@ test('searches the whole drive', async () => {
 
   await fillField('Search your files', 'spår');
 
-  expect(await screen.findByText('Spår i snön.jpg')).toBeOnTheScreen();
+  await expectText('Spår i snön.jpg');
 });
 
 test('stores no drive listing on the device', async () => {
@@ -89,7 +89,7 @@ describe('when the grant dies while browsing', () => {
   test('continues in the same directory after a reconnect', async () => {
     await pressControl('Reconnect');
 
-    expect(await screen.findByText('Snigeln.jpg')).toBeOnTheScreen();
+    await expectText('Snigeln.jpg');
   });
 
   test('keeps the cached documents', () => {

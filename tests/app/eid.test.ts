@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { FAKE_PERSONAL_NUMBER } from '../../dev/fakes/eidProvider';
 import { createFixture, runServerCommand } from '../support/app/appServer';
 import {
+  expectText,
   fillField,
   pressControl,
   renderApp,
@@ -47,7 +48,7 @@ test('tells a person who is not on the roster to contact the school', async () =
 
   await pressControl('Sign in with e-ID');
 
-  expect(await screen.findByText(/personal number is not registered/)).toBeOnTheScreen();
+  await expectText(/personal number is not registered/);
   expect(screen.getByRole('button', { name: 'Sign in with e-ID' })).toBeEnabled();
 });
 
@@ -133,6 +134,6 @@ describe('a person on the roster', () => {
     await fillField('New password', 'ett nytt lösenord');
     await pressControl('Save');
 
-    expect(await screen.findByText('Password changed')).toBeOnTheScreen();
+    await expectText('Password changed');
   });
 });

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { getBody } from '../support/actors';
 import { createFixture } from '../support/app/appServer';
-import { fillField, pressControl, renderSignedInApp } from '../support/app/renderApp';
+import { expectText, fillField, pressControl, renderSignedInApp } from '../support/app/renderApp';
 import { insertHomework } from '../support/factories/homework';
 import { insertPhoto } from '../support/factories/media';
 
@@ -21,7 +21,7 @@ test('publishes homework with a subject', async () => {
 
   await pressControl('Publish');
 
-  expect(await screen.findByText('Homework · Mathematics')).toBeOnTheScreen();
+  await expectText('Homework · Mathematics');
   expect((await getBody(fixture.student.get('/homework'))).items).toMatchObject([
     { title: 'Bråk' },
   ]);
@@ -33,7 +33,7 @@ test("opens homework from a student's Home", async () => {
 
   await pressControl(/Glosor/);
 
-  expect(await screen.findByText('Öva på veckans ord.')).toBeOnTheScreen();
+  await expectText('Öva på veckans ord.');
 });
 
 test('undoes a deletion', async () => {
@@ -46,7 +46,7 @@ test('undoes a deletion', async () => {
 
   await pressControl('Undo');
 
-  expect(await screen.findByText('Glosor')).toBeOnTheScreen();
+  await expectText('Glosor');
 });
 
 test('prints a photographed worksheet at full size', async () => {

@@ -4,6 +4,7 @@ import { createFixture } from '../support/app/appServer';
 import { startPost } from '../support/app/blogActions';
 import { openChildLog, waitForLogEntries } from '../support/app/logActions';
 import {
+  expectText,
   fillField,
   openTab,
   pressControl,
@@ -94,7 +95,7 @@ describe('writing', () => {
 
     await pressControl('Publish');
 
-    expect(await screen.findByText(/Write something/)).toBeOnTheScreen();
+    await expectText(/Write something/);
   });
 
   test('copies a post to the logs with one switch', async () => {
@@ -172,7 +173,7 @@ describe('reading', () => {
     await pressControl('Language', 'checkbox');
 
     await waitUntilTextIsGone('Torn');
-    expect(await screen.findByText('Rim')).toBeOnTheScreen();
+    await expectText('Rim');
   });
 
   test("stores no staff note in a guardian's cache", async () => {

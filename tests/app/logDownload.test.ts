@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import supertest from 'supertest';
 
 import { createFixture, runServerCommand } from '../support/app/appServer';
-import { pressControl, renderSignedInApp } from '../support/app/renderApp';
+import { expectText, pressControl, renderSignedInApp } from '../support/app/renderApp';
 import { buildPeriod } from '../support/dates';
 import { deliverAppServerPushes, registerDevice } from '../support/factories/notifications';
 
@@ -67,5 +67,5 @@ test('opens the download from the leaving push', async () => {
 
   await act(async () => push.tapPush(data));
 
-  expect(await screen.findByText('Download the learning log')).toBeOnTheScreen();
+  await expectText('Download the learning log');
 });

@@ -4,7 +4,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getBody } from '../support/actors';
 import { createFixture } from '../support/app/appServer';
 import { capturePhotos, startPost, waitForPosts } from '../support/app/blogActions';
-import { fillField, openTab, pressControl, renderSignedInApp } from '../support/app/renderApp';
+import {
+  expectText,
+  fillField,
+  openTab,
+  pressControl,
+  renderSignedInApp,
+} from '../support/app/renderApp';
 import { buildPeriod, getDateInDays } from '../support/dates';
 import { listGoals } from '../support/factories/learningLog';
 import { insertPhoto } from '../support/factories/media';
@@ -122,9 +128,7 @@ test('refuses an end date before the start date inline', async () => {
   await pressControl(/End date/);
   await fillField('End date', getDateInDays(-8));
 
-  expect(
-    await screen.findByText('The end date cannot be before the start date.')
-  ).toBeOnTheScreen();
+  await expectText('The end date cannot be before the start date.');
 });
 
 test('refuses a title over 120 characters inline', async () => {
@@ -135,7 +139,7 @@ test('refuses a title over 120 characters inline', async () => {
   await fillField('Title', 'a'.repeat(121));
   await pressControl('Save changes');
 
-  expect(await screen.findByText(/120 characters/)).toBeOnTheScreen();
+  await expectText(/120 characters/);
 });
 
 test('copies a plan to a new period without its photos or evaluation', async () => {

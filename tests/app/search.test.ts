@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFixture } from '../support/app/appServer';
-import { fillField, pressControl, renderSignedInApp } from '../support/app/renderApp';
+import { expectText, fillField, pressControl, renderSignedInApp } from '../support/app/renderApp';
 import { insertBlogPost } from '../support/factories/blog';
 import { insertLogEntry } from '../support/factories/learningLog';
 import { insertMessage, insertThread } from '../support/factories/messages';
@@ -34,7 +34,7 @@ test('shows the last search again after a result was opened', async () => {
   await pressControl('Search');
 
   expect(screen.getByDisplayValue('igel')).toBeOnTheScreen();
-  expect(await screen.findByText('Igelkotten')).toBeOnTheScreen();
+  await expectText('Igelkotten');
 });
 
 test('switches to the child whom a result concerns', async () => {
@@ -60,7 +60,7 @@ test('narrows the results to one kind', async () => {
 
   await pressControl('Learning log', 'radio');
 
-  expect(await screen.findByText('Igelkottar')).toBeOnTheScreen();
+  await expectText('Igelkottar');
   expect(screen.queryByText('Igelkotten')).not.toBeOnTheScreen();
 });
 
@@ -79,5 +79,5 @@ test('says that a search waits for a connection', async () => {
 
   await searchFor('igel');
 
-  expect(await screen.findByText('The search runs when you are online again.')).toBeOnTheScreen();
+  await expectText('The search runs when you are online again.');
 });

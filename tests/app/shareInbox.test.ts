@@ -5,6 +5,7 @@ import { createFixture } from '../support/app/appServer';
 import { createFakeDevice } from '../support/app/fakeDevice';
 import { startChildMode, waitForLogEntries } from '../support/app/logActions';
 import {
+  expectText,
   pressControl,
   renderApp,
   renderSignedInApp,
@@ -37,7 +38,7 @@ test('continues a share that started the app after sign-in', async () => {
 
   await submitSignInForm(fixture.guardian);
 
-  expect(await screen.findByText('Schema.pdf')).toBeOnTheScreen();
+  await expectText('Schema.pdf');
 });
 
 test('keeps a file that was shared while signed out through a restart', async () => {
@@ -90,7 +91,7 @@ test.each([
 
   await shareItems(device, { files: [{ ...file, fileName }, SHARED_PDF] });
 
-  expect(await screen.findByText(`${fileName}: ${reason}`)).toBeOnTheScreen();
+  await expectText(`${fileName}: ${reason}`);
   await chooseLog();
   await pressControl('Publish');
   expect(await listPublishedFileNames()).toEqual(['Schema.pdf']);
@@ -118,7 +119,7 @@ test("does not offer one user's share to the next user", async () => {
   await signIn(fixture.otherGuardian);
   await shareItems(device, { texts: ['Vecka 3'] });
 
-  expect(await screen.findByText('Vecka 3')).toBeOnTheScreen();
+  await expectText('Vecka 3');
   expect(screen.queryByText('Schema.pdf')).not.toBeOnTheScreen();
 });
 

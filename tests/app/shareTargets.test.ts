@@ -3,7 +3,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getBody } from '../support/actors';
 import { createFixture } from '../support/app/appServer';
 import { waitForLogEntries } from '../support/app/logActions';
-import { fillField, openTab, pressControl, renderSignedInApp } from '../support/app/renderApp';
+import {
+  expectText,
+  fillField,
+  openTab,
+  pressControl,
+  renderSignedInApp,
+} from '../support/app/renderApp';
 import { SHARED_PDF, shareItems, sharePdf } from '../support/app/shareActions';
 import { insertAssignment, insertDraftSubmission } from '../support/factories/assignments';
 import { insertMessage, insertThread, listMessages } from '../support/factories/messages';
@@ -133,7 +139,7 @@ describe('a submission', () => {
 
     await shareItems(device, { texts: ['Vecka 3'] });
 
-    expect(await screen.findByText('Add to Kvist')).toBeOnTheScreen();
+    await expectText('Add to Kvist');
     expect(screen.getByText('Schema.pdf')).toBeOnTheScreen();
   });
 });

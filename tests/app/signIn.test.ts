@@ -5,6 +5,7 @@ import { createFixture } from '../support/app/appServer';
 import { startPost, waitForPosts } from '../support/app/blogActions';
 import {
   enterPin,
+  expectText,
   fillField,
   openTab,
   pressControl,
@@ -34,7 +35,7 @@ test('shows a wrong password inline', async () => {
 
   await submitSignInForm(teacher, 'wrong');
 
-  expect(await screen.findByText('Wrong username or password.')).toBeOnTheScreen();
+  await expectText('Wrong username or password.');
 });
 
 test('offers Retry when the server is unreachable', async () => {
@@ -62,7 +63,7 @@ test('signs in with an activation code', async () => {
   await fillField('New password', 'blåbärssoppa');
   await pressControl('Save and sign in');
 
-  expect(await screen.findByText('About Elsa')).toBeOnTheScreen();
+  await expectText('About Elsa');
 });
 
 test('opens the role chosen in the school picker', async () => {
@@ -72,7 +73,7 @@ test('opens the role chosen in the school picker', async () => {
 
   await pressControl(/Guardian/, 'radio');
 
-  expect(await screen.findByText('About Alva')).toBeOnTheScreen();
+  await expectText('About Alva');
 });
 
 test('opens a cached post and its photo after a restart without a network', async () => {
@@ -150,7 +151,7 @@ test('switches the language in Settings', async () => {
   await pressControl(/Language/);
   await pressControl('Svenska', 'radio');
 
-  expect(await screen.findByText('Inställningar')).toBeOnTheScreen();
+  await expectText('Inställningar');
 });
 
 test('follows a system language that changed while the app was in the background', async () => {
@@ -188,7 +189,7 @@ describe('shared tablet', () => {
     await pressControl('Sara Lind');
     await enterPin('1234');
 
-    expect(await screen.findByText('Document now')).toBeOnTheScreen();
+    await expectText('Document now');
   });
 
   test('locks after five minutes in the background', async () => {
@@ -197,7 +198,7 @@ describe('shared tablet', () => {
     device.setForeground(true);
     dateSpy.mockRestore();
 
-    expect(await screen.findByText('Who are you?')).toBeOnTheScreen();
+    await expectText('Who are you?');
   });
 
   test('signs the user out after five wrong PINs and keeps their queue', async () => {
@@ -207,7 +208,7 @@ describe('shared tablet', () => {
     await pressControl('Sara Lind');
     await enterPin('0000'.repeat(5));
 
-    expect(await screen.findByText(/Wrong PIN five times/)).toBeOnTheScreen();
+    await expectText(/Wrong PIN five times/);
     expect(getStoredText(device.storage)).toContain('Saras inlägg');
   });
 
@@ -222,6 +223,6 @@ describe('shared tablet', () => {
     await enterPin('56785678');
     await openTab('Blog');
 
-    expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
+    await expectText('No posts yet');
   });
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFixture, runServerCommand } from '../support/app/appServer';
 import { openAssignment, waitForItems } from '../support/app/assignmentActions';
-import { fillField, pressControl, renderSignedInApp } from '../support/app/renderApp';
+import { expectText, fillField, pressControl, renderSignedInApp } from '../support/app/renderApp';
 import {
   getInstantInDays,
   insertAssignment,
@@ -72,6 +72,6 @@ test('offers both versions when another device has saved first', async () => {
 
   await pressControl('Compare the versions');
 
-  expect(await screen.findByText('Från plattan')).toBeOnTheScreen();
+  await expectText('Från plattan');
   expect(screen.getByText('Mitt svar')).toBeOnTheScreen();
 });

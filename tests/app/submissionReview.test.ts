@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFixture, runServerCommand } from '../support/app/appServer';
 import { openAssignment, waitForItems } from '../support/app/assignmentActions';
 import {
+  expectText,
   fillField,
   pressControl,
   renderSignedInApp,
@@ -45,7 +46,7 @@ test('assesses three criteria and opens the next student in 4 taps', async () =>
   await pressControl(/^Dokumentation, Level 3/, 'checkbox');
   await pressControl('Approve and go to next');
 
-  expect(await screen.findByText('Sagas svar')).toBeOnTheScreen();
+  await expectText('Sagas svar');
   await waitForItems(fixture.student, '/assessments', [{ marks: buildMarks(matrix, [0, 1, 2]) }]);
 });
 

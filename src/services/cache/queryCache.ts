@@ -69,7 +69,9 @@ export async function createUserQueryCache(
       void clearMediaCaches(services);
       // The cause can be a lost membership or guardian link, which other queries depend on.
       void queryClient.invalidateQueries({
-        predicate: other => other.queryHash !== query.queryHash,
+        // Refetching a query that is already refused would flash its loading state.
+        predicate: other =>
+          other.queryHash !== query.queryHash && !isAccessError(other.state.error),
       });
     },
   });

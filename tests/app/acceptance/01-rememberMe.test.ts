@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { TEST_PASSWORD } from '../../support/actors';
 import { createFixture } from '../../support/app/appServer';
-import { pressControl, renderSignedInApp, restartApp } from '../../support/app/renderApp';
+import {
+  expectText,
+  pressControl,
+  renderSignedInApp,
+  restartApp,
+} from '../../support/app/renderApp';
 
 test('pre-fills the credentials after a restart and signs in with them', async () => {
   const { teacher } = await createFixture();
@@ -13,5 +18,5 @@ test('pre-fills the credentials after a restart and signs in with them', async (
   expect(await screen.findByLabelText('Username')).toHaveDisplayValue(teacher.username);
   expect(screen.getByLabelText('Password')).toHaveDisplayValue(TEST_PASSWORD);
   await pressControl('Sign in');
-  expect(await screen.findByText('Document now')).toBeOnTheScreen();
+  await expectText('Document now');
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFixture } from '../../support/app/appServer';
-import { openTab, renderSignedInApp } from '../../support/app/renderApp';
+import { expectText, openTab, renderSignedInApp } from '../../support/app/renderApp';
 
 test('shows a teacher with an empty group the empty message and a create button', async () => {
   const { otherClassTeacher } = await createFixture();
@@ -9,6 +9,6 @@ test('shows a teacher with an empty group the empty message and a create button'
 
   await openTab('Assignments');
 
-  expect(await screen.findByText('No assignments yet')).toBeOnTheScreen();
+  await expectText('No assignments yet');
   expect(screen.getByRole('button', { name: 'Create assignment' })).toBeEnabled();
 });

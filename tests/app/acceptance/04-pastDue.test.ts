@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFixture, runServerCommand } from '../../support/app/appServer';
 import { openAssignment } from '../../support/app/assignmentActions';
-import { pressControl, renderSignedInApp } from '../../support/app/renderApp';
+import { expectText, pressControl, renderSignedInApp } from '../../support/app/renderApp';
 import {
   getInstantInDays,
   insertAssignment,
@@ -24,7 +24,7 @@ test('disables Hand in and says why', async () => {
 
   await openAssignment();
 
-  expect(await screen.findByText(/The deadline has passed/)).toBeOnTheScreen();
+  await expectText(/The deadline has passed/);
   expect(screen.getByRole('button', { name: 'Hand in' })).toBeDisabled();
 });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFixture } from '../../support/app/appServer';
-import { openTab, pressControl, renderSignedInApp } from '../../support/app/renderApp';
+import { expectText, openTab, pressControl, renderSignedInApp } from '../../support/app/renderApp';
 import { insertHomework } from '../../support/factories/homework';
 import { insertWeeklyLetter } from '../../support/factories/weeklyLetters';
 
@@ -23,7 +23,7 @@ test("lists only the selected child's homework and weekly letters", async () => 
 
   await pressControl(/Ylva/, 'radio');
 
-  expect(await screen.findByText('Läxa 4A')).toBeOnTheScreen();
+  await expectText('Läxa 4A');
   expect(screen.getByText('Brev 4A')).toBeOnTheScreen();
   expect(screen.queryByText(/^(Läxa|Brev) 6B/)).not.toBeOnTheScreen();
 

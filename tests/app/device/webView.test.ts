@@ -1,7 +1,5 @@
-import { screen } from '@testing-library/react-native';
-
 import { renderDocumentPost } from '../../support/app/documentActions';
-import { pressControl } from '../../support/app/renderApp';
+import { expectText, pressControl } from '../../support/app/renderApp';
 import { PDF_CONTENT } from '../../support/factories/media';
 
 test('opens a document whose fileName contains template literal syntax', async () => {
@@ -9,5 +7,5 @@ test('opens a document whose fileName contains template literal syntax', async (
 
   await pressControl(/Tema/);
 
-  expect(await screen.findByText(/%PDF/)).toBeOnTheScreen();
+  await expectText(/%PDF/);
 });

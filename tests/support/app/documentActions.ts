@@ -9,11 +9,12 @@ export async function openDocumentPost() {
   await pressControl(/Inför mötet/);
 }
 
-/** Publishes a post with one document, and opens the post as a guardian. */
+/** Publishes a post with one document, and opens it as a guardian who has read it. */
 export async function renderDocumentPost(fileName, content, signInOptions = {}) {
   const fixture = await createFixture();
   const media = await getBody(postMedia(fixture.teacher, content, { fileName, source: 'file' }));
   const post = await insertBlogPost(fixture, { title: 'Inför mötet', mediaIds: [media.id] });
+  await getBody(fixture.guardian.post(`/blog-posts/${post.id}/read`));
   const device = await renderSignedInApp(fixture.guardian, signInOptions);
   await openDocumentPost();
   return { fixture, media, post, device };

@@ -75,6 +75,11 @@ export async function signOut() {
   await pressControl('Yes, sign out');
 }
 
+/** Asserts inside `waitFor`, since an element that `findByText` returns can already be replaced. */
+export function expectText(text) {
+  return waitFor(() => expect(screen.getByText(text)).toBeOnTheScreen());
+}
+
 export function waitUntilTextIsGone(text) {
   return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 }
