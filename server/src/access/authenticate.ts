@@ -23,11 +23,11 @@ export const scopeHeadersSchema = z.object({
 
 /** Writes at most once per LAST_USED_RESOLUTION_MINUTES, and once to store the device's name. */
 async function recordSessionUse(
-  { db, clock }: Dependencies,
+  { db }: Dependencies,
   row: SessionRow,
-  headers: IncomingHttpHeaders
+  headers: IncomingHttpHeaders,
+  now: Date
 ): Promise<void> {
-  const now = clock.getCurrentTime();
   const isNameNew = row.deviceName === null && 'x-device-name' in headers;
   const deviceName = isNameNew
     ? deviceNameSchema.safeParse(headers['x-device-name']).data
@@ -42,12 +42,14 @@ async function requireSessionRow(
   headers: IncomingHttpHeaders,
   scope: SessionScope
 ): Promise<SessionRow> {
+  // Read before the expiry check, so that a use is never recorded later than it was checked.
+  const now = dependencies.clock.getCurrentTime();
   const token = headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
   const row = token && (await findSessionRow(dependencies, token, scope));
   if (!row) {
     throw new UnauthorizedError('unauthenticated', 'Bearer token is missing, revoked or expired');
   }
-  await recordSessionUse(dependencies, row, headers);
+  await recordSessionUse(dependencies, row, headers, now);
   return row;
 }
 
