@@ -1,9 +1,13 @@
 import { z } from 'zod';
 
-import { createPageSchema, dateSchema, idSchema, instantSchema, pageQuerySchema } from './common';
+import {
+  createPageSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+  personPageQuerySchema,
+} from './common';
 import { roleSchema } from './roles';
-
-export const MAX_PERSON_QUERY_LENGTH = 100;
 
 export const schoolOverviewSchema = z.object({
   lastImportAt: instantSchema.nullable(),
@@ -35,11 +39,8 @@ export const rosterGroupDetailSchema = groupNameSchema.extend({
 
 export const personCategorySchema = z.enum(['staff', 'children', 'guardians', 'neverSignedIn']);
 
-export const rosterPersonQuerySchema = pageQuerySchema.extend({
-  cursor: idSchema.optional(),
+export const rosterPersonQuerySchema = personPageQuerySchema.extend({
   category: personCategorySchema.optional(),
-  /** A part of the name or username. */
-  query: z.string().trim().max(MAX_PERSON_QUERY_LENGTH).optional(),
 });
 
 const rosterPersonSchema = z.object({

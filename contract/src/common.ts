@@ -36,7 +36,17 @@ export const scopeQuerySchema = z.object({
 
 export const scopedPageQuerySchema = pageQuerySchema.extend(scopeQuerySchema.shape);
 
+export const MAX_PERSON_QUERY_LENGTH = 100;
+
+export const personPageQuerySchema = pageQuerySchema.extend({
+  /** The last person's id, which keeps names out of URLs and proxy logs. */
+  cursor: idSchema.optional(),
+  /** A part of the name or username. */
+  query: z.string().trim().max(MAX_PERSON_QUERY_LENGTH).optional(),
+});
+
 export type PageQuery = z.infer<typeof pageQuerySchema>;
+export type PersonPageQuery = z.infer<typeof personPageQuerySchema>;
 export type ScopeQuery = z.infer<typeof scopeQuerySchema>;
 
 export interface Page<Item> {
@@ -44,6 +54,8 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
+export function createPageSchema<Item>(
+  itemSchema: z.ZodType<Item>
+): z.ZodObject<{ items: z.ZodArray<z.ZodType<Item>>; nextCursor: z.ZodNullable<z.ZodString> }> {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }

@@ -149,7 +149,7 @@ export const logOverviewQuerySchema = z.object({
 });
 
 export const logOverviewSchema = z.object({
-  children: z.array(logSummarySchema.extend({ entryCount: z.number() })),
+  children: z.array(logSummarySchema),
   months: z.array(monthSchema),
   /** `counts` has one number for each of `months`. */
   areas: z.array(goalAreaSchema.extend({ counts: z.array(z.number()) })),
@@ -173,6 +173,10 @@ const coverageRecordSchema = z.object({
 });
 
 export const logEntryPageSchema = createPageSchema(logEntrySchema);
+export const logPageSchema = logEntryPageSchema.extend({
+  /** For staff, on the first page of one owner's log: all of its published entries. */
+  entryCount: z.int().optional(),
+});
 export const coverageRecordPageSchema = createPageSchema(coverageRecordSchema);
 
 export const learningLogFeedSchema = z.object({
@@ -184,6 +188,7 @@ export const learningLogFeedSchema = z.object({
 
 export type LogAuthorKind = z.infer<typeof logAuthorKindSchema>;
 export type LogEntry = z.infer<typeof logEntrySchema>;
+export type LogPage = z.infer<typeof logPageSchema>;
 export type LogEntryForm = z.infer<typeof logEntryFormSchema>;
 export type LogEntryCreate = z.infer<typeof logEntryCreateSchema>;
 export type LogEntryBatchCreate = z.infer<typeof logEntryBatchCreateSchema>;

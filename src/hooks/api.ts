@@ -85,15 +85,11 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
   return data.pages.flatMap(page => page.items);
 }
 
-/** Reads a paged list. `data` holds the items of every loaded page. */
-export function useApiListQuery<Item>({
-  path,
-  params,
-  schema,
-  enabled,
-  isScoped,
-  isCached = true,
-}: ApiQueryOptions<Page<Item>>): ListQueryResult<Item> {
+/** Reads a paged list. `data` is what `select` derives from the loaded pages. */
+export function useApiPagesQuery<ListPage extends Page<unknown>, Data>(
+  { path, params, schema, enabled, isScoped, isCached = true }: ApiQueryOptions<ListPage>,
+  select: (data: InfiniteData<ListPage>) => Data
+): UseInfiniteQueryResult<Data> {
   const sendRequest = useSendRequest();
   return useInfiniteQuery({
     queryKey: [...useQueryKey(path, params, isScoped), 'list'],
@@ -101,10 +97,15 @@ export function useApiListQuery<Item>({
       sendRequest({ path, params: { ...params, cursor: pageParam }, schema }),
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
-    select: flattenPages<Item>,
+    select,
     enabled,
     ...(!isCached && { persister: undefined, gcTime: 0 }),
   });
+}
+
+/** Reads a paged list. `data` holds the items of every loaded page. */
+export function useApiListQuery<Item>(options: ApiQueryOptions<Page<Item>>): ListQueryResult<Item> {
+  return useApiPagesQuery(options, flattenPages<Item>);
 }
 
 interface ListedRecordOptions<Item> extends Pick<ApiQueryOptions<Item>, 'schema' | 'enabled'> {

@@ -41,8 +41,12 @@ export function useAttendanceNoticeQuery(id: string): RecordQueryResult<Attendan
   return useListedRecordQuery({ collectionPath: NOTICES_PATH, id, schema: attendanceNoticeSchema });
 }
 
-export function useAttendanceChildrenQuery(): ListQueryResult<AttendanceChild> {
-  return useApiListQuery({ path: '/attendance-children', schema: attendanceChildPageSchema });
+export function useAttendanceChildrenQuery(query: string): ListQueryResult<AttendanceChild> {
+  return useApiListQuery({
+    path: '/attendance-children',
+    params: { query },
+    schema: attendanceChildPageSchema,
+  });
 }
 
 /** Creates a notice, or edits `notice`. It is never queued: the sender must know that it arrived. */

@@ -1,5 +1,5 @@
 import {
-  logEntryPageSchema,
+  logPageSchema,
   logEntrySchema,
   logOverviewSchema,
   type LogEntry,
@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   useApiListQuery,
+  useApiPagesQuery,
   useApiMutation,
   useApiQuery,
   useListedRecordQuery,
@@ -27,7 +28,15 @@ export const LOG_ENTRIES_PATH = '/log-entries';
 export function useLogEntriesQuery(
   params: LogFilter & { ownerUserId?: string; groupId?: string }
 ): ListQueryResult<LogEntry> {
-  return useApiListQuery({ path: LOG_ENTRIES_PATH, params, schema: logEntryPageSchema });
+  return useApiListQuery({ path: LOG_ENTRIES_PATH, params, schema: logPageSchema });
+}
+
+/** Shares its request with the unfiltered timeline. */
+export function useLogEntryCount(ownerUserId: string): number | undefined {
+  return useApiPagesQuery(
+    { path: LOG_ENTRIES_PATH, params: { ownerUserId }, schema: logPageSchema },
+    ({ pages }) => pages[0].entryCount
+  ).data;
 }
 
 export function useLogEntryQuery(id: string, enabled: boolean = true): RecordQueryResult<LogEntry> {

@@ -5,6 +5,7 @@ import { BackHandler, Platform } from 'react-native';
 import { useScope } from './scope';
 import { getTabNames } from '../config/tabs';
 import type { ScreenName, ScreenParams } from '../types/navigation';
+import type { RecordKind } from '../types/screenParams/common';
 
 export type OpenScreen = <Name extends ScreenName>(name: Name, params?: ScreenParams[Name]) => void;
 
@@ -32,6 +33,13 @@ export function useSelectId(): (selectedId: string | undefined) => void {
     selectedId => navigation.dispatch(CommonActions.setParams({ selectedId })),
     [navigation]
   );
+}
+
+/** Returns a function that opens a record in the current screen's `RecordSplitView`. */
+export function useSelectRecord(): (kind: RecordKind, id: string) => void {
+  const navigation = useNavigation();
+  return (selectedKind, selectedId) =>
+    navigation.dispatch(CommonActions.setParams({ selectedKind, selectedId }));
 }
 
 /** Closes the detail when the user switches group or child, so it never shows under another one. */

@@ -5,10 +5,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NotificationListener } from './NotificationListener';
+import { RecordDetail } from './RecordDetail';
 import { getScreenComponent, SCREEN_NAMES, SCREENS } from './screenRegistry';
 import { ShareListener } from './ShareListener';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
+import { RecordDetailContext } from '../components/layout/RecordSplitView';
 import { getTabNames } from '../config/tabs';
 import { useUserRuntime } from '../hooks/runtime';
 import { useScope, type Scope } from '../hooks/scope';
@@ -16,6 +18,7 @@ import { findEditableDraft } from '../services/sync/drafts';
 import type { UserRuntime } from '../services/userRuntime';
 
 const Stack = createNativeStackNavigator();
+const RECORD_DETAIL = { Detail: RecordDetail };
 
 /** Reopens the editor that was open when the app was closed, locked or signed out. */
 function getInitialState(
@@ -61,26 +64,28 @@ export function MainNavigator(): ReactElement {
       onStateChange={refetchStaleQueries}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
-      >
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        {SCREEN_NAMES.filter(name => !tabNames.includes(name)).map(name => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={getScreenComponent(name)}
-            options={
-              SCREENS[name].isEditor
-                ? {
-                    animation: isMotionReduced ? 'none' : 'slide_from_bottom',
-                    gestureEnabled: false,
-                  }
-                : { contentStyle: { paddingBottom: bottom } }
-            }
-          />
-        ))}
-      </Stack.Navigator>
+      <RecordDetailContext value={RECORD_DETAIL}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+        >
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {SCREEN_NAMES.filter(name => !tabNames.includes(name)).map(name => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={getScreenComponent(name)}
+              options={
+                SCREENS[name].isEditor
+                  ? {
+                      animation: isMotionReduced ? 'none' : 'slide_from_bottom',
+                      gestureEnabled: false,
+                    }
+                  : { contentStyle: { paddingBottom: bottom } }
+              }
+            />
+          ))}
+        </Stack.Navigator>
+      </RecordDetailContext>
       {isReady && <NotificationListener />}
       {isReady && <ShareListener />}
     </NavigationContainer>

@@ -53,6 +53,26 @@ test('searches names in any letter case', async () => {
   expect(await listIds(admin.get('/roster/people', { query: 'åSTRÖ' }))).toEqual([admin.id]);
 });
 
+test('lists a person under the name from the latest import', async () => {
+  const fixture = await createFixture();
+
+  await fixture.changeRoster({ guardian: { name: 'Maria Ödman' } });
+
+  expect(await listIds(fixture.admin.get('/roster/people', { query: 'ödman' }))).toEqual([
+    fixture.guardian.id,
+  ]);
+});
+
+test('stops listing a guardian whose only child has left', async () => {
+  const fixture = await createFixture();
+
+  await fixture.changeRoster({ otherChild: { endDate: '2020-01-01' } });
+
+  const guardianIds = await listIds(fixture.admin.get('/roster/people', { category: 'guardians' }));
+  expect(guardianIds).toHaveLength(4);
+  expect(guardianIds).not.toContain(fixture.otherGuardian.id);
+});
+
 test('stops listing a person as never signed in after a sign-in', async () => {
   const { admin, guardian, coGuardian } = await createFixture();
   await clearSignIns(guardian, coGuardian);

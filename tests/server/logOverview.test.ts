@@ -31,7 +31,18 @@ test('counts the days since the last entry that was not written at home', async 
 
   const { children } = await getBody(teacher.get('/log-overview', { groupId: groupIds.group }));
 
-  expect(children[0]).toMatchObject({ childId: child.id, daysWithoutEntry: 9, entryCount: 2 });
+  expect(children[0]).toMatchObject({ childId: child.id, daysWithoutEntry: 9 });
+});
+
+test("counts all of a log's published entries on its first page", async () => {
+  const { teacher, guardian, child } = await createFixture();
+  await insertLogEntry(teacher, child);
+  await insertLogEntry(teacher, child, { status: 'draft' });
+  await insertLogEntry(guardian, child);
+
+  const page = await getBody(teacher.get('/log-entries', { ownerUserId: child.id, limit: 1 }));
+
+  expect(page.entryCount).toBe(2);
 });
 
 test('puts a child on Home after 14 days without an entry', async () => {

@@ -4,7 +4,12 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { getBody } from '../support/actors';
 import { insertBlogPost } from '../support/factories/blog';
 import { insertLogEntry } from '../support/factories/learningLog';
-import { insertBroadcast, insertMessage, insertThread } from '../support/factories/messages';
+import {
+  insertBroadcast,
+  insertMessage,
+  insertThread,
+  listThreads,
+} from '../support/factories/messages';
 import { listSearchIds, listSearchResults } from '../support/factories/search';
 import { insertWeeklyLetter } from '../support/factories/weeklyLetters';
 import { createFixture } from '../support/server/fixture';
@@ -177,6 +182,25 @@ describe('messages', () => {
     const broadcast = await insertBroadcast(fixture, { body: 'Ta med matsäck.' });
 
     expect(await listSearchIds(fixture.teacher, 'matsäck')).toEqual([broadcast.id]);
+  });
+
+  test('leads each guardian from a broadcast to their own thread', async () => {
+    await insertBroadcast(fixture, { body: 'Ta med matsäck.' });
+
+    for (const guardian of [fixture.guardian, fixture.coGuardian]) {
+      const [thread] = await listThreads(guardian);
+      expect(await listSearchResults(guardian, 'matsäck')).toMatchObject([
+        { kind: 'message', threadId: thread.id, childId: fixture.child.id },
+      ]);
+    }
+  });
+
+  test('gives a guardian no withdrawn broadcast', async () => {
+    const broadcast = await insertBroadcast(fixture, { subject: 'Matsäck' });
+
+    await fixture.teacher.delete(`/broadcasts/${broadcast.id}`);
+
+    expect(await listSearchIds(fixture.guardian, 'matsäck')).toEqual([]);
   });
 });
 

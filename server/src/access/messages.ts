@@ -71,6 +71,21 @@ function buildBroadcastGroupFilter({ db, principal }: RequestContext): Knex.Raw 
   });
 }
 
+/** Selects the id of the thread that holds a guardian's copy of a broadcast, or null. */
+export function buildCopyThreadColumn(
+  context: RequestContext,
+  broadcastIdColumn: string
+): Knex.Raw {
+  if (context.principal.role !== 'parent') return buildSql(context.db, 'null::uuid');
+  return buildSql(
+    context.db,
+    `(select threads.id from threads join messages on messages.thread_id = threads.id
+      where threads.broadcast_id = ${broadcastIdColumn} and :threadFilter
+        and messages.is_broadcast_copy and messages.withdrawn_at is null limit 1)`,
+    { threadFilter: buildThreadFilter(context) }
+  );
+}
+
 /** Everyone who can read a thread can write in it. */
 export const threadAccess: EditableRecordAccess = {
   type: 'thread',
@@ -101,6 +116,16 @@ export const broadcastAccess: EditableRecordAccess = {
     buildSql(context.db, 'broadcasts.author_id = :userId and :groupFilter', {
       userId: context.principal.userId,
       groupFilter: buildBroadcastGroupFilter(context),
+    }),
+};
+
+/** For search, which indexes a broadcast once: a guardian finds it when they can read their copy. */
+export const receivedBroadcastAccess: RecordAccess = {
+  type: broadcastAccess.type,
+  table: broadcastAccess.table,
+  buildReadFilter: context =>
+    buildSql(context.db, ':threadId is not null', {
+      threadId: buildCopyThreadColumn(context, 'broadcasts.id'),
     }),
 };
 

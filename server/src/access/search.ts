@@ -8,7 +8,12 @@ import { ASSIGNMENT_PERMISSIONS, assignmentAccess } from './assignments';
 import { BLOG_PERMISSIONS, blogPostAccess } from './blog';
 import { HOMEWORK_PERMISSIONS, homeworkAccess } from './homework';
 import { LEARNING_LOG_PERMISSIONS, logEntryAccess } from './learningLog';
-import { broadcastAccess, MESSAGE_PERMISSIONS, messageAccess } from './messages';
+import {
+  broadcastAccess,
+  receivedBroadcastAccess,
+  MESSAGE_PERMISSIONS,
+  messageAccess,
+} from './messages';
 import { PERMISSIONS, type PermissionTable } from './permissions';
 import { PLAN_PERMISSIONS, planAccess } from './plans';
 import type { RecordAccess } from './recordAccess';
@@ -34,9 +39,8 @@ const SEARCH_SOURCES: SearchSource[] = [
   { kind: 'homework', access: homeworkAccess, roles: HOMEWORK_PERMISSIONS.read },
   { kind: 'weeklyLetter', access: weeklyLetterAccess, roles: WEEKLY_LETTER_PERMISSIONS.read },
   { kind: 'message', access: messageAccess, roles: MESSAGE_PERMISSIONS.useThreads },
-  // Staff find a broadcast once, and not each guardian's copy of it.
   { kind: 'broadcast', access: broadcastAccess, roles: MESSAGE_PERMISSIONS.useBroadcasts },
-  { kind: 'message', access: { ...messageAccess, type: 'broadcastCopy' }, roles: ['parent'] },
+  { kind: 'message', access: receivedBroadcastAccess, roles: ['parent'] },
 ];
 
 export function listSearchSources({ role }: Principal): SearchSource[] {
@@ -68,7 +72,7 @@ export function buildCandidateFilter(
       types: sources.map(source => source.access.type),
     }),
     !isStaffRole(role) &&
-      buildSql(db, `type not in ('message', 'broadcastCopy') or scope_ids && :childIds`, {
+      buildSql(db, `type <> 'message' or scope_ids && :childIds`, {
         childIds,
       }),
   ]);

@@ -12,6 +12,8 @@ export const search = defineTranslations({
         school:
           'Hitta uppgifter, läxor, lärloggar, planeringar, veckobrev och meddelanden. Det räcker med början av ett ord.',
       },
+      select: 'Välj en träff',
+      selectHint: 'Den visas här, och listan ligger kvar.',
       noResults: 'Inga träffar',
       noResultsHint: 'Prova färre ord, eller bara början av ett ord.',
       offline: 'Sökningen görs när du är online igen.',
@@ -40,6 +42,8 @@ export const search = defineTranslations({
         school:
           'Find assignments, homework, learning logs, plans, weekly letters and messages. The start of a word is enough.',
       },
+      select: 'Choose a result',
+      selectHint: 'It opens here, and the list stays.',
       noResults: 'No results',
       noResultsHint: 'Try fewer words, or only the start of a word.',
       offline: 'The search runs when you are online again.',

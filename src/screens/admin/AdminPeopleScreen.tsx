@@ -12,9 +12,9 @@ import { View } from 'react-native';
 
 import { CategoryChips } from './CategoryChips';
 import { PersonDetail } from './PersonDetail';
-import { PersonSearchField } from './PersonSearchField';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { SplitView } from '../../components/layout/SplitView';
+import { PersonSearchField } from '../../components/people/PersonSearchField';
 import { Avatar } from '../../components/ui/Avatar';
 import { Card } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';

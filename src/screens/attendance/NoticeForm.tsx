@@ -1,57 +1,20 @@
 import { attendanceNoticeFormSchema, type AttendanceNotice } from '@kvist/contract/attendance';
 import { toSchoolDate } from '@kvist/contract/time';
 import Eye from 'lucide-react-native/icons/eye';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ChildField } from './ChildField';
 import { Button } from '../../components/ui/Button';
 import { DateTimeRow } from '../../components/ui/DateTimeRow';
-import { ErrorNotice } from '../../components/ui/ErrorNotice';
-import { FieldError } from '../../components/ui/FieldError';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { Notice } from '../../components/ui/Notice';
 import { RowGroup } from '../../components/ui/RowGroup';
-import { SelectRow } from '../../components/ui/SelectRow';
-import {
-  useAttendanceChildrenQuery,
-  useSaveAttendanceNoticeMutation,
-} from '../../hooks/attendance';
+import { useSaveAttendanceNoticeMutation } from '../../hooks/attendance';
 import { useSchemaForm } from '../../hooks/form';
 import { useSelectId } from '../../hooks/navigation';
 import { useScope } from '../../hooks/scope';
-
-interface ChildFieldProps {
-  value: string | undefined;
-  onChange: (childId: string) => void;
-  isInvalid: boolean;
-}
-
-function ChildField({ isInvalid, ...selectProps }: ChildFieldProps): ReactElement {
-  const { t } = useTranslation();
-  const { school } = useScope();
-  const query = useAttendanceChildrenQuery();
-  const options = (query.data ?? []).map(child => ({
-    value: child.id,
-    label: child.displayName,
-    description: child.groupName,
-  }));
-  return (
-    <>
-      <RowGroup>
-        <SelectRow
-          {...selectProps}
-          icon={UserRound}
-          title={t(`messages.childLabel.${school.kind}`)}
-          options={options}
-        />
-      </RowGroup>
-      <FieldError message={isInvalid ? t('messages.childRequired') : undefined} />
-      <ErrorNotice error={query.error} onRetry={query.refetch} />
-    </>
-  );
-}
 
 interface NoticeFormProps {
   kind: AttendanceNotice['kind'];
@@ -77,9 +40,9 @@ export function NoticeForm({ kind, notice }: NoticeFormProps): ReactElement {
     }
   );
   const { control } = form;
-  const [childId, startDate, endDate, pickupTime] = useWatch({
+  const [startDate, endDate, pickupTime] = useWatch({
     control,
-    name: ['childId', 'startDate', 'endDate', 'pickupTime'],
+    name: ['startDate', 'endDate', 'pickupTime'],
   });
   const { errors, isSubmitted } = useFormState({ control });
   const isPickup = kind === 'pickup';
@@ -101,7 +64,6 @@ export function NoticeForm({ kind, notice }: NoticeFormProps): ReactElement {
     <>
       {isStaff && !notice && (
         <ChildField
-          value={childId}
           onChange={id => setField('childId', id)}
           isInvalid={errors.childId !== undefined}
         />

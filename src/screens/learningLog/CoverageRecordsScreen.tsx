@@ -5,8 +5,8 @@ import { upperFirst } from 'es-toolkit/string';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { RecordSplitView } from '../../components/layout/RecordSplitView';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { Photo } from '../../components/media/Photo';
 import { Card } from '../../components/ui/Card';
@@ -15,17 +15,23 @@ import { ListRow } from '../../components/ui/ListRow';
 import { QueryList } from '../../components/ui/QueryList';
 import { useApiListQuery } from '../../hooks/api';
 import { useFormatters } from '../../hooks/format';
-import { useOpenScreen } from '../../hooks/navigation';
+import { useSelectRecord } from '../../hooks/navigation';
 import type { ScreenProps } from '../../types/navigation';
 import { isImage } from '../../utils/attachments';
 import { getFirstName } from '../../utils/names';
 
 const MAX_EXCERPT_LENGTH = 80;
 
-function CoverageRecordRow({ record }: { record: CoverageRecord }): ReactElement {
+function CoverageRecordRow({
+  record,
+  isSelected,
+}: {
+  record: CoverageRecord;
+  isSelected: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatList } = useFormatters();
-  const openScreen = useOpenScreen();
+  const selectRecord = useSelectRecord();
   const photo = record.media.find(isImage);
   const isPost = record.type === 'blog';
   const excerpt = extractPlainText(record.body).trim().slice(0, MAX_EXCERPT_LENGTH);
@@ -35,7 +41,7 @@ function CoverageRecordRow({ record }: { record: CoverageRecord }): ReactElement
     formatList(record.childNames.map(getFirstName)),
   ];
   return (
-    <Card>
+    <Card isSelected={isSelected}>
       <ListRow
         title={
           record.title || excerpt || t(isPost ? 'draftKinds.blogPost' : 'learningLog.untitled')
@@ -48,7 +54,8 @@ function CoverageRecordRow({ record }: { record: CoverageRecord }): ReactElement
             <IconTile icon={Sprout} tone="success" />
           )
         }
-        onPress={() => openScreen(isPost ? 'Blog' : 'LogEntry', { selectedId: record.id })}
+        isSelected={isSelected}
+        onPress={() => selectRecord(record.type, record.id)}
       />
     </Card>
   );
@@ -58,24 +65,32 @@ function CoverageRecordRow({ record }: { record: CoverageRecord }): ReactElement
 export function CoverageRecordsScreen({ route }: ScreenProps<'CoverageRecords'>): ReactElement {
   const { t } = useTranslation();
   const { formatPattern } = useFormatters();
-  const { areaName, ...params } = route.params;
+  const { areaName, groupId, area, month, selectedId } = route.params;
   const query = useApiListQuery({
     path: '/log-overview/records',
-    params,
+    params: { groupId, area, month },
     schema: coverageRecordPageSchema,
   });
   return (
-    <View className="w-full max-w-[820px] flex-1 self-center">
+    <RecordSplitView
+      placeholder={{
+        icon: Sprout,
+        title: t('blog.selectPost'),
+        message: t('blog.selectPostMessage'),
+      }}
+    >
       <ScreenHeader
         title={areaName}
-        subtitle={upperFirst(formatPattern(`${params.month}-01`, 'LLLL yyyy'))}
+        subtitle={upperFirst(formatPattern(`${month}-01`, 'LLLL yyyy'))}
       />
       <QueryList
         query={query}
         items={query.data}
-        renderItem={record => <CoverageRecordRow record={record} />}
+        renderItem={record => (
+          <CoverageRecordRow record={record} isSelected={record.id === selectedId} />
+        )}
         emptyState={{ icon: Sprout, title: t('learningLog.noMatches') }}
       />
-    </View>
+    </RecordSplitView>
   );
 }

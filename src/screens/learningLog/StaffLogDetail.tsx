@@ -13,7 +13,7 @@ import { PortfolioButton } from './PortfolioButton';
 import { DetailHeader } from '../../components/layout/DetailHeader';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
-import { useLogOverviewQuery } from '../../hooks/logEntries';
+import { useLogEntryCount } from '../../hooks/logEntries';
 import { useOpenScreen } from '../../hooks/navigation';
 import { useScope } from '../../hooks/scope';
 
@@ -25,12 +25,12 @@ export function StaffLogDetail({ owner }: { owner: LogOwner }): ReactElement {
   const { groups, school } = useScope();
   const openScreen = useOpenScreen();
   const isWide = useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
-  const log = useLogOverviewQuery().data?.children.find(({ childId }) => childId === owner.id);
+  const entryCount = useLogEntryCount(owner.id);
   const details = compact([
     owner.birthDate &&
       t('learningLog.age', { age: differenceInYears(new Date(), parseISO(owner.birthDate)) }),
     groups.find(group => group.children?.some(({ id }) => id === owner.id))?.name,
-    log && t('learningLog.entryCount', { count: log.entryCount }),
+    entryCount !== undefined && t('learningLog.entryCount', { count: entryCount }),
   ]);
   const childModeButton = {
     icon: FaceSlightlySmiling,

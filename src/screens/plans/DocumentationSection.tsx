@@ -50,7 +50,12 @@ export function DocumentationSection({
       <View className="-m-1 flex-row flex-wrap">
         {records.slice(0, PREVIEW_COUNT).map(record => (
           <View key={record.id} className={isWide ? 'w-1/4' : 'w-1/2'}>
-            <DocumentationTile record={record} />
+            <DocumentationTile
+              record={record}
+              onPress={() =>
+                openScreen(record.type === 'blog' ? 'Blog' : 'LogEntry', { selectedId: record.id })
+              }
+            />
           </View>
         ))}
       </View>

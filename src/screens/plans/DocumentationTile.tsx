@@ -10,23 +10,25 @@ import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { useFormatters } from '../../hooks/format';
-import { useOpenScreen } from '../../hooks/navigation';
 import { isImage } from '../../utils/attachments';
 
-export function DocumentationTile({ record }: { record: PlanDocumentation }): ReactElement {
+interface DocumentationTileProps {
+  record: PlanDocumentation;
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+export function DocumentationTile({
+  record,
+  isSelected,
+  onPress,
+}: DocumentationTileProps): ReactElement {
   const { t } = useTranslation();
   const { formatPattern } = useFormatters();
-  const openScreen = useOpenScreen();
   const photo = record.media.find(isImage);
   return (
-    <Pressable
-      role="button"
-      onPress={() =>
-        openScreen(record.type === 'blog' ? 'Blog' : 'LogEntry', { selectedId: record.id })
-      }
-      className="grow p-1 active:opacity-60"
-    >
-      <Card className="grow">
+    <Pressable role="button" onPress={onPress} className="grow p-1 active:opacity-60">
+      <Card isSelected={isSelected} className="grow">
         {photo ? (
           <Photo photo={photo} className="aspect-[1.3]" />
         ) : (

@@ -17,7 +17,13 @@ import { useFormatters } from '../../hooks/format';
 import { useSchoolChildren } from '../../hooks/schoolChildren';
 import { getFirstName } from '../../utils/names';
 
-export function SearchResultRow({ result }: { result: SearchResult }): ReactElement {
+export function SearchResultRow({
+  result,
+  isSelected,
+}: {
+  result: SearchResult;
+  isSelected: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const openResult = useOpenSearchResult();
@@ -33,7 +39,7 @@ export function SearchResultRow({ result }: { result: SearchResult }): ReactElem
   const isColleague = kind === 'person' && childId === undefined;
 
   return (
-    <Card>
+    <Card isSelected={isSelected}>
       <Pressable
         role="button"
         disabled={isColleague}

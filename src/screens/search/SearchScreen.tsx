@@ -1,6 +1,7 @@
 import { MAX_SEARCH_QUERY_LENGTH } from '@kvist/contract/search';
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import FileSearch from 'lucide-react-native/icons/file-search';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -12,6 +13,7 @@ import { useStore } from 'zustand';
 
 import { listSearchKinds } from './searchKinds';
 import { SearchResultRow } from './SearchResultRow';
+import { RecordSplitView } from '../../components/layout/RecordSplitView';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Chip } from '../../components/ui/Chip';
 import { ChipRow } from '../../components/ui/ChipRow';
@@ -25,10 +27,14 @@ import { useUserRuntime } from '../../hooks/runtime';
 import { useScope } from '../../hooks/scope';
 import { useSearchQuery } from '../../hooks/search';
 import type { SearchState } from '../../store/searchStore';
+import type { ScreenProps } from '../../types/navigation';
 
 const MIN_QUERY_LENGTH = 2;
 
-function SearchResults(search: SearchState): ReactElement {
+function SearchResults({
+  selectedId,
+  ...search
+}: SearchState & { selectedId?: string }): ReactElement {
   const { t } = useTranslation();
   const query = useSearchQuery(search);
   const isOnline = useIsOnline();
@@ -55,13 +61,18 @@ function SearchResults(search: SearchState): ReactElement {
           title: t('search.noResults'),
           message: t('search.noResultsHint'),
         }}
-        renderItem={result => <SearchResultRow result={result} />}
+        renderItem={result => (
+          <SearchResultRow
+            result={result}
+            isSelected={(result.threadId ?? result.id) === selectedId}
+          />
+        )}
       />
     </KeyboardAvoidingView>
   );
 }
 
-export function SearchScreen(): ReactElement {
+export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const scope = useScope();
@@ -80,7 +91,9 @@ export function SearchScreen(): ReactElement {
   }
 
   return (
-    <View className="w-full max-w-[820px] flex-1 self-center">
+    <RecordSplitView
+      placeholder={{ icon: FileSearch, title: t('search.select'), message: t('search.selectHint') }}
+    >
       <View className="gap-3 px-4 py-3">
         <View className="flex-row items-center gap-3">
           <IconButton
@@ -117,7 +130,11 @@ export function SearchScreen(): ReactElement {
         </ChipRow>
       </View>
       {search.query.length >= MIN_QUERY_LENGTH ? (
-        <SearchResults query={search.query} kind={activeKind} />
+        <SearchResults
+          query={search.query}
+          kind={activeKind}
+          selectedId={route.params?.selectedId}
+        />
       ) : (
         <ScrollContent>
           <EmptyState
@@ -128,6 +145,6 @@ export function SearchScreen(): ReactElement {
           />
         </ScrollContent>
       )}
-    </View>
+    </RecordSplitView>
   );
 }

@@ -1,34 +1,15 @@
 import type { SearchResult } from '@kvist/contract/search';
+import { Keyboard } from 'react-native';
 
-import { useOpenScreen } from '../../hooks/navigation';
+import { useOpenScreen, useSelectRecord } from '../../hooks/navigation';
 import { useUserRuntime } from '../../hooks/runtime';
 import { useScope, type Scope } from '../../hooks/scope';
 import type { ScreenRoute } from '../../types/navigation';
 
-function getResultRoute({ id, kind, threadId, childId, role }: SearchResult): ScreenRoute {
-  const params = { selectedId: id };
-  switch (kind) {
-    case 'blog':
-      return { name: 'Blog', params };
-    case 'log':
-      return { name: 'LogEntry', params };
-    case 'plan':
-      return { name: 'Planning', params };
-    case 'assignment':
-      return { name: 'Assignments', params };
-    case 'homework':
-      return { name: 'HomeworkAndLetters', params };
-    case 'weeklyLetter':
-      return { name: 'WeeklyLetters', params };
-    case 'message':
-      return { name: 'Messages', params: { selectedId: threadId } };
-    case 'broadcast':
-      return { name: 'Messages', params: { ...params, isBroadcast: true } };
-    case 'person':
-      if (role === 'child') return { name: 'LearningLog', params };
-      if (role === 'student') return { name: 'Students', params };
-      return { name: 'GroupMembers', params: { selectedId: childId } };
-  }
+function getPersonRoute({ id, childId, role }: SearchResult): ScreenRoute {
+  if (role === 'child') return { name: 'LearningLog', params: { selectedId: id } };
+  if (role === 'student') return { name: 'Students', params: { selectedId: id } };
+  return { name: 'GroupMembers', params: { selectedId: childId } };
 }
 
 function findStaffGroupId(
@@ -40,17 +21,24 @@ function findStaffGroupId(
   )?.id;
 }
 
-/** Returns a function that opens a result on its own screen, under the group or child it belongs to. */
+/** Returns a function that opens a result under the group or child that it belongs to. */
 export function useOpenSearchResult(): (result: SearchResult) => void {
   const { preferencesStore } = useUserRuntime();
   const scope = useScope();
   const openScreen = useOpenScreen();
+  const selectRecord = useSelectRecord();
   return result => {
+    Keyboard.dismiss();
     const groupId = scope.isStaff && findStaffGroupId(scope, result);
     if (groupId) preferencesStore.setState({ groupId });
     if (scope.role === 'parent' && result.childId)
       preferencesStore.setState({ childId: result.childId });
-    const { name, params } = getResultRoute(result);
-    openScreen(name, params);
+    const { kind, id, threadId } = result;
+    if (kind === 'person') {
+      const { name, params } = getPersonRoute(result);
+      openScreen(name, params);
+    } else {
+      selectRecord(kind === 'message' ? 'thread' : kind, threadId ?? id);
+    }
   };
 }

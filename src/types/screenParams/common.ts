@@ -5,3 +5,9 @@ export type ListParams = { selectedId?: string } | undefined;
 export interface EditorParams {
   recordId?: string;
 }
+
+export type RecordKind =
+  'blog' | 'log' | 'plan' | 'assignment' | 'homework' | 'weeklyLetter' | 'thread' | 'broadcast';
+
+/** The selection of a list that holds several kinds of record. */
+export type RecordListParams = { selectedId?: string; selectedKind?: RecordKind };

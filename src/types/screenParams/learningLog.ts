@@ -1,7 +1,7 @@
 import type { CoverageRecordQuery } from '@kvist/contract/learningLog';
 import type { Media } from '@kvist/contract/media';
 
-import type { EditorParams, ListParams } from './common';
+import type { EditorParams, ListParams, RecordListParams } from './common';
 import type { ActivityValues } from './plans';
 
 export type LearningLogScreenParams = {
@@ -15,7 +15,8 @@ export type LearningLogScreenParams = {
     activityValues?: ActivityValues;
   };
   LogApprovals: undefined;
-  CoverageRecords: Pick<CoverageRecordQuery, 'groupId' | 'area' | 'month'> & { areaName: string };
+  CoverageRecords: Pick<CoverageRecordQuery, 'groupId' | 'area' | 'month'> &
+    RecordListParams & { areaName: string };
   Portfolio: { ownerUserId: string; ownerName: string };
   GoalEditor: EditorParams;
   ChildModeStart: { childId?: string };

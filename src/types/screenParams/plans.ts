@@ -1,7 +1,7 @@
 import type { PlanReflection } from '@kvist/contract/planReflections';
 import type { Plan } from '@kvist/contract/plans';
 
-import type { EditorParams, ListParams } from './common';
+import type { EditorParams, ListParams, RecordListParams } from './common';
 
 /** What the draft that follows an evaluated plan starts from. */
 export interface PreviousPlan extends Pick<Plan, 'groupId' | 'endDate'> {
@@ -20,6 +20,6 @@ export type PlanScreenParams = {
   PlanEditor: EditorParams & { copyFromId?: string; previousPlan?: PreviousPlan };
   PlanActivityEditor: EditorParams & { planId: string; groupId: string; date?: string };
   PlanReflectionEditor: EditorParams & Pick<PlanReflection, 'planId' | 'kind'>;
-  PlanDocumentation: { planId: string; planTitle: string };
+  PlanDocumentation: RecordListParams & { planId: string; planTitle: string };
   TermReport: { groupId: string; groupName: string };
 };

@@ -1,3 +1,5 @@
+import type { RecordListParams } from './common';
+
 export type SearchScreenParams = {
-  Search: undefined;
+  Search: RecordListParams | undefined;
 };

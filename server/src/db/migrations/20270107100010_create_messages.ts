@@ -38,8 +38,9 @@ export async function up(db: Knex): Promise<void> {
     );
     create index on threads (school_id, last_message_at, id) where is_listed_for_staff;
     create index on threads (child_id, last_message_at, id);
+    create index on threads using gin (sibling_ids) where sibling_ids <> '{}';
     create index on threads (staff_user_id) where staff_user_id is not null;
-    create index on threads (broadcast_id) where broadcast_id is not null;
+    create index on threads (broadcast_id, child_id) where broadcast_id is not null;
 
     -- The family side.
     create table thread_participants (

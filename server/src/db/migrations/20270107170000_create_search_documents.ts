@@ -34,10 +34,11 @@ const DOCUMENT_QUERIES = {
     from changed_rows`,
   // The subject matches only the first message, so that it does not list the whole thread.
   messages: `
-    select message.id, case when is_broadcast_copy then 'broadcastCopy' else 'message' end,
-      school_id, array_remove(child_id || sibling_ids || group_id, null), sent_at, subject,
+    select message.id, 'message', school_id,
+      array_remove(child_id || sibling_ids || group_id, null), sent_at, subject,
       sent_at = (select min(sent_at) from messages where thread_id = threads.id), body, ''
-    from changed_rows message join threads on threads.id = message.thread_id`,
+    from changed_rows message join threads on threads.id = message.thread_id
+    where not is_broadcast_copy`,
 };
 
 function buildIndexingSql(table: string, documentQuery: string): string {

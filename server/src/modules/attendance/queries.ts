@@ -3,7 +3,7 @@ import type {
   AttendanceNotice,
   AttendanceNoticeQuery,
 } from '@kvist/contract/attendance';
-import type { Page } from '@kvist/contract/common';
+import type { Page, PersonPageQuery } from '@kvist/contract/common';
 import { isStaffRole } from '@kvist/contract/roles';
 import { toSchoolDate } from '@kvist/contract/time';
 import type { Knex } from 'knex';
@@ -14,6 +14,11 @@ import type { RequestContext } from '../../context';
 import { buildKeysetFilter, toPage } from '../../db/pagination';
 import { buildSql, joinFilters, queryRows } from '../../db/query';
 import { NotFoundError } from '../../http/errors';
+import {
+  buildCurrentPeopleFilter,
+  buildPersonPageQuery,
+  toPersonPage,
+} from '../people/schoolPeople';
 
 function selectNotices(
   context: RequestContext,
@@ -71,14 +76,32 @@ export async function getAttendanceNotice(
   return notice;
 }
 
-export function listAttendanceChildren(context: RequestContext): Promise<AttendanceChild[]> {
-  return queryRows<AttendanceChild>(
-    context.db,
-    `select users.id, users.display_name, min(groups.name) as group_name
-     from (:children) membership
-     join users on users.id = membership.user_id
-     join groups on groups.id = membership.group_id and groups.school_id = :schoolId
-     group by users.id order by users.display_name`,
-    { children: buildReportableChildrenQuery(context), schoolId: context.principal.schoolId }
+export async function listAttendanceChildren(
+  context: RequestContext,
+  query: PersonPageQuery
+): Promise<Page<AttendanceChild>> {
+  const { db } = context;
+
+  function buildGroupNameColumn(childIdColumn: string): Knex.Raw {
+    return buildSql(
+      db,
+      `(select min(name) from (:children) membership join groups on groups.id = group_id
+        where membership.user_id = ${childIdColumn})`,
+      { children: buildReportableChildrenQuery(context) }
+    );
+  }
+
+  const filter = buildSql(db, ':currentFilter and :groupName is not null', {
+    currentFilter: buildCurrentPeopleFilter(context, ['child', 'student']),
+    groupName: buildGroupNameColumn('school_people.user_id'),
+  });
+  const children = await queryRows<AttendanceChild>(
+    db,
+    'select *, :groupName as group_name from (:pageQuery) page order by display_name, id',
+    {
+      groupName: buildGroupNameColumn('page.id'),
+      pageQuery: buildPersonPageQuery(context, filter, query),
+    }
   );
+  return toPersonPage(children, query.limit);
 }

@@ -6,12 +6,11 @@ import {
   attendanceNoticeSchema,
   attendanceNoticeUpdateSchema,
 } from '@kvist/contract/attendance';
-import { idParamsSchema } from '@kvist/contract/common';
+import { idParamsSchema, personPageQuerySchema } from '@kvist/contract/common';
 
 import { getAttendanceNotice, listAttendanceChildren, listAttendanceNotices } from './queries';
 import { cancelAttendanceNotice, createAttendanceNotice, updateAttendanceNotice } from './service';
 import { ATTENDANCE_PERMISSIONS } from '../../access/attendance';
-import { toSinglePage } from '../../db/pagination';
 import { applyCreateStatus, registerRoute, type ApiRouter } from '../../http/router';
 
 export function registerAttendanceRoutes(router: ApiRouter): void {
@@ -23,9 +22,9 @@ export function registerAttendanceRoutes(router: ApiRouter): void {
       method: 'get',
       path: '/attendance-children',
       permission: ATTENDANCE_PERMISSIONS.listChildren,
-      schemas: { response: attendanceChildPageSchema },
+      schemas: { query: personPageQuerySchema, response: attendanceChildPageSchema },
     },
-    async context => toSinglePage(await listAttendanceChildren(context))
+    (context, { query }) => listAttendanceChildren(context, query)
   );
 
   registerRoute(

@@ -17,8 +17,8 @@ export interface AuditContext extends DatabaseContext {
 const READ_EVENT_INTERVAL_MINUTES = 10;
 
 const ACCOUNT_SCHOOL_IDS = `(
-  select coalesce(array_agg(distinct school_id), '{null}') from school_people(:now)
-  where user_id = :userId and not has_left)`;
+  select coalesce(array_agg(distinct school_id), '{null}') from school_people
+  where user_id = :userId and ends_at > :now)`;
 
 /**
  * Records who did what to which id. `action` is `<recordType>.<verb>`. An event without a session

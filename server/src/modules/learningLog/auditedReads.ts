@@ -1,7 +1,8 @@
 import type { Page } from '@kvist/contract/common';
-import type { LogEntry, LogEntryQuery, PortfolioQuery } from '@kvist/contract/learningLog';
+import type { LogEntry, LogEntryQuery, LogPage, PortfolioQuery } from '@kvist/contract/learningLog';
+import { isStaffRole } from '@kvist/contract/roles';
 
-import { getLogEntry, listLogEntries } from './queries';
+import { countPublishedEntries, getLogEntry, listLogEntries } from './queries';
 import { toPortfolioContext } from '../../access/learningLog';
 import type { RequestContext } from '../../context';
 import { recordAuditEvent, recordReadEvent } from '../audit/events';
@@ -11,14 +12,16 @@ export function recordLogRead(context: RequestContext, targetId: string): Promis
 }
 
 /** A list that spans several logs is audited once, with its group or school as the target. */
-export async function readLog(
-  context: RequestContext,
-  query: LogEntryQuery
-): Promise<Page<LogEntry>> {
+export async function readLog(context: RequestContext, query: LogEntryQuery): Promise<LogPage> {
+  const { role, schoolId } = context.principal;
+  const { ownerUserId, childId, groupId, cursor } = query;
   const page = await listLogEntries(context, query);
-  const targetId = query.ownerUserId ?? query.childId ?? query.groupId;
-  await recordLogRead(context, targetId ?? context.principal.schoolId);
-  return page;
+  const isCounted = ownerUserId && !cursor && isStaffRole(role);
+  const [entryCount] = await Promise.all([
+    isCounted ? countPublishedEntries(context, ownerUserId) : undefined,
+    recordLogRead(context, ownerUserId ?? childId ?? groupId ?? schoolId),
+  ]);
+  return { ...page, entryCount };
 }
 
 export async function readLogEntry(context: RequestContext, id: string): Promise<LogEntry> {

@@ -62,19 +62,6 @@ export function listLogSummaries(context: RequestContext): Promise<LogSummary[]>
   );
 }
 
-async function countEntriesByChildId(context: RequestContext): Promise<Map<string, number>> {
-  const rows = await queryRows<{ childId: string; entryCount: number }>(
-    context.db,
-    `select child_id, (
-       select count(*) from log_entries
-       where owner_user_id = child_id and status = 'published' and :readFilter
-     ) as entry_count
-     from unnest(:childIds::uuid[]) child_id`,
-    { childIds: context.principal.childIds, readFilter: logEntryAccess.buildReadFilter(context) }
-  );
-  return new Map(rows.map(({ childId, entryCount }) => [childId, entryCount]));
-}
-
 /**
  * Selects the published documentation of the principal's groups from `startsAt` until `endsAt`:
  * their posts, and the entries written at school while the child was a member.
@@ -172,15 +159,10 @@ export async function getLogOverview(
 ): Promise<LogOverview> {
   const scope = narrowContext(context, { groupId });
   const months = range(1 - CHART_MONTH_COUNT, 1).map(offset => addMonthsToMonth(month, offset));
-  const [summaries, entryCounts, areas] = await Promise.all([
+  const [children, areas] = await Promise.all([
     listLogSummaries(scope),
-    countEntriesByChildId(scope),
     countAreaCoverage(scope, months),
   ]);
-  const children = summaries.map(summary => ({
-    ...summary,
-    entryCount: entryCounts.get(summary.childId) ?? 0,
-  }));
   return { children, months, areas };
 }
 

@@ -123,6 +123,19 @@ export function listLogEntries(
   return selectLogEntries(context, filter, query);
 }
 
+export async function countPublishedEntries(
+  context: RequestContext,
+  ownerUserId: string
+): Promise<number> {
+  const [{ count }] = await queryRows<{ count: number }>(
+    context.db,
+    `select count(*) from log_entries
+     where owner_user_id = :ownerUserId and status = 'published' and :readFilter`,
+    { ownerUserId, readFilter: logEntryAccess.buildReadFilter(context) }
+  );
+  return count;
+}
+
 export async function getLogEntry(
   context: RequestContext,
   id: string,

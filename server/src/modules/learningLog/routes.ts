@@ -6,6 +6,7 @@ import {
   logEntryBatchCreateSchema,
   logEntryCreateSchema,
   logEntryPageSchema,
+  logPageSchema,
   logEntryQuerySchema,
   logEntrySchema,
   logEntryUpdateSchema,
@@ -32,7 +33,7 @@ function registerEntryRoutes(router: ApiRouter): void {
       method: 'get',
       path: '/log-entries',
       permission,
-      schemas: { query: logEntryQuerySchema, response: logEntryPageSchema },
+      schemas: { query: logEntryQuerySchema, response: logPageSchema },
     },
     (context, { query }) => readLog(context, query)
   );

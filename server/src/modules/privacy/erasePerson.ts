@@ -14,9 +14,10 @@ import {
 /** Statements for the references that no foreign key action handles, in order. */
 const UNLINK_STATEMENTS = [
   `update blog_posts set child_ids = array_remove(child_ids, :personId)
-   where :personId = any(child_ids)`,
+   where :personId = any(child_ids)
+     and school_id = any(array(select school_id from memberships where user_id = :personId))`,
   `update threads set sibling_ids = array_remove(sibling_ids, :personId)
-   where :personId = any(sibling_ids)`,
+   where sibling_ids <> '{}' and sibling_ids @> array[:personId::uuid]`,
   // The threads that remain are those of broadcasts that also concern a sibling.
   `update threads set child_id = sibling_ids[1], sibling_ids = array_remove(sibling_ids, sibling_ids[1])
    where child_id = :personId`,

@@ -28,8 +28,8 @@ export async function recordPersonEvent(
 ): Promise<void> {
   const schools = await queryRows<{ schoolId: string }>(
     db,
-    'select distinct school_id from school_people(:now) where user_id = :personId',
-    { personId, now: clock.getCurrentTime() }
+    'select distinct school_id from school_people where user_id = :personId',
+    { personId }
   );
   if (schools.length === 0) await recordAuditEvent({ db, clock }, action, personId);
   for (const principal of schools) {

@@ -1,5 +1,6 @@
 import type { PageQuery } from '@kvist/contract/common';
 
+import { buildCopyThreadColumn } from '../../access/messages';
 import {
   buildCandidateFilter,
   buildDocumentReadFilter,
@@ -88,6 +89,7 @@ export async function listMatchingDocuments(
     schoolId: principal.schoolId,
     rowCount: limit + 1,
     includesStaffNotes: canSearchStaffNotes(principal),
+    copyThreadId: buildCopyThreadColumn(context, 'page.id'),
     readFilter: buildDocumentReadFilter(context, sources),
     candidateFilter: buildCandidateFilter(context, sources),
     keysetFilter: buildKeysetFilter(db, { columns: 'sort_at, id', order: 'desc', cursor }),
@@ -99,7 +101,7 @@ export async function listMatchingDocuments(
       // "offset 0" sorts before the read filter, which then runs only until the page is full.
       `select page.*, scope_ids, title, body,
          case when :includesStaffNotes then staff_note else '' end as staff_note,
-         (select thread_id from messages where id = page.id) as thread_id
+         coalesce((select thread_id from messages where id = page.id), :copyThreadId) as thread_id
        from (
          select * from (${matchesSql} order by sort_at desc, id desc offset 0) document
          where :readFilter order by sort_at desc, id desc limit :rowCount

@@ -1,10 +1,10 @@
-import { MAX_PERSON_QUERY_LENGTH } from '@kvist/contract/admin';
+import { MAX_PERSON_QUERY_LENGTH } from '@kvist/contract/common';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from '../../components/ui/TextField';
 import { useDebouncedSearch } from '../../hooks/debouncedSearch';
+import { TextField } from '../ui/TextField';
 
 export function PersonSearchField({
   onSearch,
