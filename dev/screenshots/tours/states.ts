@@ -1,33 +1,11 @@
 import type { Page, Route } from '@playwright/test';
 
-import { openTab, signIn, tapControl } from '../../automation/actions';
+import { signIn } from '../../automation/actions';
+import { resetToRoute } from '../../automation/navigation';
+import { ROLE_ROUTES, type RoleRoutes } from '../stateRoutes';
 import type { Tour } from '../tour';
 
-// Opens each role's lists while they load, fail, are empty or have no network.
-
-interface RoleScreens {
-  username: string;
-  schoolName?: string;
-  tabs: string[];
-  shortcuts: string[];
-}
-
-const ROLE_SCREENS: RoleScreens[] = [
-  {
-    username: 'sara.lind',
-    tabs: ['Blogg', 'Lärlogg', 'Planering', 'Meddelanden'],
-    shortcuts: ['Veckobrev', 'Samtal', 'Fototillstånd', 'Gruppen'],
-  },
-  { username: 'johan.eriksson', tabs: ['Uppgifter', 'Elever'], shortcuts: ['Matriser'] },
-  { username: 'hugo.berg', tabs: ['Uppgifter', 'Lärlogg'], shortcuts: [] },
-  {
-    username: 'maria.berg',
-    schoolName: 'Björkskolan',
-    tabs: ['Läxor', 'Kunskaper'],
-    shortcuts: ['Frånvaro', 'Samtal'],
-  },
-  { username: 'lena.astrom', schoolName: 'Björkskolan', tabs: ['Personer', 'Logg'], shortcuts: [] },
-];
+// Opens each screen while it loads, fails, has nothing to show or has no network.
 
 function interceptReads(page: Page, handleRoute: (route: Route) => unknown): Promise<unknown> {
   return page.route('**', route =>
@@ -35,7 +13,10 @@ function interceptReads(page: Page, handleRoute: (route: Route) => unknown): Pro
   );
 }
 
+const SCOPE_PATHS = ['/me', '/groups', '/children'];
+
 async function removeItems(route: Route): Promise<void> {
+  if (SCOPE_PATHS.includes(new URL(route.request().url()).pathname)) return route.fallback();
   const response = await route.fetch();
   const entries = Object.entries(await response.json().catch(() => ({})));
   const json = Object.fromEntries(
@@ -54,27 +35,15 @@ const STATE_SETTERS: Record<string, (page: Page) => Promise<unknown>> = {
 // Longer than the retry of a failed query.
 const ERROR_DELAY_MS = 1200;
 
-function createTour(
-  stateName: string,
-  { username, schoolName, tabs, shortcuts }: RoleScreens
-): Tour {
+function createTour(stateName: string, { username, schoolName, routes }: RoleRoutes): Tour {
   return async (page, capture) => {
-    async function captureState(label: string): Promise<void> {
-      if (stateName === 'error') await page.waitForTimeout(ERROR_DELAY_MS);
-      await capture(`state-${stateName}-${username}-${label}`);
-    }
-
     await signIn(page, username, schoolName);
     await page.waitForLoadState('networkidle');
     await STATE_SETTERS[stateName](page);
-    for (const label of shortcuts) {
-      await tapControl(page, label);
-      await captureState(label);
-      await tapControl(page, 'Tillbaka');
-    }
-    for (const label of tabs) {
-      await openTab(page, label);
-      await captureState(label);
+    for (const [index, route] of routes.entries()) {
+      await resetToRoute(page, route);
+      if (stateName === 'error') await page.waitForTimeout(ERROR_DELAY_MS);
+      await capture(`state-${stateName}-${username}-${route.name}-${index}`);
     }
     await page.unrouteAll({ behavior: 'ignoreErrors' });
   };
@@ -82,9 +51,9 @@ function createTour(
 
 export const TOURS: Record<string, Tour> = Object.fromEntries(
   Object.keys(STATE_SETTERS).flatMap(stateName =>
-    ROLE_SCREENS.map(screens => [
-      `${stateName}-${screens.username}`,
-      createTour(stateName, screens),
+    ROLE_ROUTES.map(roleRoutes => [
+      `${stateName}-${roleRoutes.username}`,
+      createTour(stateName, roleRoutes),
     ])
   )
 );

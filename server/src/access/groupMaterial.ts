@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { isStaffRole } from '@kvist/contract/roles';
 import { toSchoolDate } from '@kvist/contract/time';
 import type { Knex } from 'knex';
@@ -5,7 +6,7 @@ import type { Knex } from 'knex';
 import type { RequestContext } from '../context';
 import type { EditableRecordAccess } from './recordAccess';
 import { buildMembershipPeriodFilter } from './scope';
-import { buildSql } from '../db/query';
+import { buildAnyOperand, buildSql } from '../db/query';
 
 interface GroupMaterialDefinition extends Pick<EditableRecordAccess, 'type' | 'table'> {
   /** A timestamptz expression. Families read nothing while it is null or in the future. */
@@ -25,8 +26,8 @@ export function createGroupMaterialAccess({
   currentUntil,
 }: GroupMaterialDefinition): EditableRecordAccess {
   function buildEditFilter({ db, principal }: RequestContext): Knex.Raw {
-    return buildSql(db, `${table}.group_id = any(:groupIds)`, {
-      groupIds: isStaffRole(principal.role) ? principal.groupIds : [],
+    return buildSql(db, `${table}.group_id = :anyGroupId`, {
+      anyGroupId: buildAnyOperand(db, isStaffRole(principal.role) ? principal.groupIds : []),
     });
   }
 
@@ -43,13 +44,15 @@ export function createGroupMaterialAccess({
     }
     if (role !== 'parent' && role !== 'student') return buildSql(db, 'false');
     const now = clock.getCurrentTime();
+    const periodGroupIds = uniq(principal.membershipPeriods.map(period => period.groupId));
     return buildSql(
       db,
-      `${publishedAt} <= :now and (:periodFilter
+      `${table}.group_id = :anyPeriodGroupId and ${publishedAt} <= :now and (:periodFilter
          or (${table}.group_id = any(:groupIds) and ${currentUntil} >= :today))`,
       {
         now,
         groupIds,
+        anyPeriodGroupId: buildAnyOperand(db, periodGroupIds),
         today: toSchoolDate(now),
         periodFilter: buildMembershipPeriodFilter(context, {
           groupIds: `array[${table}.group_id]`,

@@ -63,7 +63,7 @@ const EXPORT_FILTERS = {
     or (author_id = :readerId and :personId in (author_id, child_id) and child_id in (
       select child_user_id from guardian_links where guardian_user_id = :readerId))`,
   talkAnswerFilter: `(answer.author_id = :readerId and :personId in (answer.author_id, student_id))
-    or (student_id = :personId and answer.author_kind = 'student')`,
+    or (answer.author_id = :personId and answer.author_kind = 'student')`,
   bookingFilter: 'guardian_id = :readerId and :personId in (guardian_id, student_id)',
   talkSummaryFilter: 'held_at is not null',
   versionFilter: 'submission_versions.submitted_at is not null or student_id = :readerId',

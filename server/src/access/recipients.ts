@@ -1,7 +1,7 @@
 import { isStaffRole, type Role } from '@kvist/contract/roles';
 
 import type { DatabaseContext } from '../context';
-import { queryRows } from '../db/query';
+import { buildAnyOperand, queryRows } from '../db/query';
 
 /** A user, with the role, group and child in which they can read a record. */
 export interface Recipient {
@@ -30,13 +30,13 @@ export function listGroupRecipients(
   return queryRows<Recipient>(
     db,
     `select user_id, role, group_id, null as child_id from active_memberships(:now)
-     where group_id = any(:groupIds) and role = any(:roles)
+     where group_id = :anyGroupId and role = any(:roles)
      union
      select link.guardian_user_id, 'parent', child.group_id, child.user_id
      from active_child_memberships(:now) child
      join active_guardian_links(:now) link on link.child_user_id = child.user_id
-     where child.group_id = any(:groupIds) and 'parent' = any(:roles)`,
-    { groupIds, roles, now: clock.getCurrentTime() }
+     where child.group_id = :anyGroupId and 'parent' = any(:roles)`,
+    { anyGroupId: buildAnyOperand(db, groupIds), roles, now: clock.getCurrentTime() }
   );
 }
 
@@ -48,8 +48,8 @@ export async function listChildRecipients(
   const groups = await queryRows<{ groupId: string }>(
     context.db,
     `select group_id from active_child_memberships(:now)
-     where user_id = any(:childIds) and school_id = :schoolId`,
-    { schoolId, childIds, now: context.clock.getCurrentTime() }
+     where user_id = :anyChildId and school_id = :schoolId`,
+    { schoolId, anyChildId: buildAnyOperand(context.db, childIds), now: context.clock.getCurrentTime() }
   );
   const recipients = await listGroupRecipients(context, {
     groupIds: groups.map(group => group.groupId),

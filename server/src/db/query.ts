@@ -11,6 +11,14 @@ export function buildSql(db: Knex, sql: string, bindings: Bindings = {}): Knex.R
   return db.raw(sql, bindings as Knex.ValueDict);
 }
 
+/**
+ * Builds the right side of `column = any(ids)`. A single id becomes an equality, because PostgreSQL
+ * assumes ten elements in an array parameter, and then plans every call anew or skips the index.
+ */
+export function buildAnyOperand(db: Knex, ids: readonly string[]): Knex.Raw {
+  return ids.length === 1 ? buildSql(db, ':id', { id: ids[0] }) : buildSql(db, 'any(:ids)', { ids });
+}
+
 /** Joins the filters with `and`, skipping the falsy ones. */
 export function joinFilters(db: Knex, filters: (Knex.Raw | false | '' | undefined)[]): Knex.Raw {
   const presentFilters = compact(filters);

@@ -27,6 +27,7 @@ export async function up(db: Knex): Promise<void> {
       check ((status = 'published') = (published_at is not null))
     );
     create index on weekly_letters (school_id, week_start_date, id);
+    create index on weekly_letters (school_id, group_id, week_start_date, id);
     create index on weekly_letters (author_id);
     create index on weekly_letters (published_at) where notified_at is null;
     create index on weekly_letters (deleted_at) where deleted_at is not null;

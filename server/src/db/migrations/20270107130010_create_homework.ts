@@ -18,6 +18,7 @@ export async function up(db: Knex): Promise<void> {
       foreign key (school_id, group_id) references groups (school_id, id)
     );
     create index on homework (school_id, due_date, id);
+    create index on homework (school_id, group_id, due_date, id);
     create index on homework (author_id);
     create index on homework (deleted_at) where deleted_at is not null;
   `);

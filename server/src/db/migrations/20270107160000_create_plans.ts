@@ -26,7 +26,7 @@ export async function up(db: Knex): Promise<void> {
       check ((status = 'published') = (published_at is not null))
     );
     create index on plans (school_id, end_date, id);
-    create index on plans (group_id, end_date, id);
+    create index on plans (school_id, group_id, end_date, id);
     create index on plans (author_id);
     create index on plans (editor_id);
     create index on plans (matrix_id) where matrix_id is not null;

@@ -115,7 +115,8 @@ export function buildTalkScopeFilter(
     groupId &&
       buildSql(
         db,
-        'student_id in (select user_id from active_child_memberships(:now) where group_id = :groupId)',
+        `student_id = any(array(
+           select user_id from active_child_memberships(:now) where group_id = :groupId))`,
         { groupId, now: clock.getCurrentTime() }
       ),
   ]);

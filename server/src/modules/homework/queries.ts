@@ -48,7 +48,7 @@ export async function listHomework(
   query: HomeworkQuery
 ): Promise<Page<Homework>> {
   const { db, clock } = context;
-  const { view, cursor, limit } = query;
+  const { groupId, view, cursor, limit } = query;
   const scope = narrowContext(context, query);
   const monday = getMondayOfDate(toSchoolDate(clock.getCurrentTime()));
   const order = view === 'current' ? 'asc' : 'desc';
@@ -56,6 +56,7 @@ export async function listHomework(
     view === 'deleted'
       ? buildDeletedFilter(scope, homeworkAccess)
       : homeworkAccess.buildReadFilter(scope),
+    groupId && buildSql(db, 'group_id = :groupId', { groupId }),
     view === 'current' && buildSql(db, 'due_date >= :monday', { monday }),
     view === 'past' && buildSql(db, 'due_date < :monday', { monday }),
     buildKeysetFilter(db, { columns: 'due_date, id', order, cursor }),

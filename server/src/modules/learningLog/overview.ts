@@ -18,7 +18,7 @@ import { logEntryAccess } from '../../access/learningLog';
 import { narrowContext } from '../../access/scope';
 import type { RequestContext } from '../../context';
 import { buildKeysetFilter, toPage } from '../../db/pagination';
-import { buildSql, queryRows } from '../../db/query';
+import { buildAnyOperand, buildSql, queryRows } from '../../db/query';
 import { buildAreaFilter } from '../goals/recordGoals';
 import { buildAttachmentsColumn } from '../media/queries';
 import { signRecordMedia, type WithUnsignedMedia } from '../media/signedUrls';
@@ -41,7 +41,7 @@ export function listLogSummaries(context: RequestContext): Promise<LogSummary[]>
        greatest(0, :today::date - coalesce(log.last_entry_on, member.joined_on)) as days_without_entry
      from (
        select user_id, (min(starts_at) at time zone :timeZone)::date as joined_on
-       from active_child_memberships(:now) where group_id = any(:groupIds) group by user_id
+       from active_child_memberships(:now) where group_id = :anyGroupId group by user_id
      ) member
      join users child on child.id = member.user_id,
      lateral (
@@ -56,7 +56,7 @@ export function listLogSummaries(context: RequestContext): Promise<LogSummary[]>
       now,
       today: toSchoolDate(now),
       timeZone: SCHOOL_TIME_ZONE,
-      groupIds: context.principal.groupIds,
+      anyGroupId: buildAnyOperand(context.db, context.principal.groupIds),
       readFilter: logEntryAccess.buildReadFilter(context),
     }
   );
@@ -76,13 +76,13 @@ export function buildDocumentationQuery(
     `select id, id as batch_id, 'blog' as type, null::uuid as owner_user_id, title, body, sort_at,
        (sort_at at time zone :timeZone)::date as occurred_on
      from blog_posts
-     where group_id = any(:groupIds) and status = 'published' and :blogReadFilter
+     where group_id = :anyGroupId and status = 'published' and :blogReadFilter
        and sort_at >= :startsAt and sort_at < :endsAt
      union all
      select id, batch_id, 'log', owner_user_id, title, body, sort_at, occurred_on
      from (
        select user_id, min(starts_at) as joined_at, max(coalesce(ends_at, 'infinity')) as left_at
-       from memberships where group_id = any(:groupIds) group by user_id
+       from memberships where group_id = :anyGroupId group by user_id
      ) member
      join log_entries on owner_user_id = member.user_id
        and published_at >= member.joined_at and published_at < member.left_at
@@ -92,7 +92,7 @@ export function buildDocumentationQuery(
       startsAt,
       endsAt,
       timeZone: SCHOOL_TIME_ZONE,
-      groupIds: context.principal.groupIds,
+      anyGroupId: buildAnyOperand(context.db, context.principal.groupIds),
       blogReadFilter: blogPostAccess.buildReadFilter(context),
       logReadFilter: logEntryAccess.buildReadFilter(context),
     }

@@ -3,7 +3,7 @@ import { isStaffRole } from '@kvist/contract/roles';
 
 import { buildFamilyReadersQuery } from '../../access/threadReaders';
 import type { RequestContext, SessionContext } from '../../context';
-import { queryRows } from '../../db/query';
+import { buildAnyOperand, queryRows } from '../../db/query';
 
 const STAFF_GROUP_COLUMNS = `,
   (select coalesce(json_agg(json_build_object(
@@ -40,7 +40,7 @@ export function listGroupMembers({ db, clock, principal }: RequestContext): Prom
   return queryRows<GroupMember>(
     db,
     `with members as (
-       select distinct user_id, role from active_memberships(:now) where group_id = any(:groupIds)
+       select distinct user_id, role from active_memberships(:now) where group_id = :anyGroupId
      )
      select users.id, users.display_name, users.username, users.is_protected, people.role,
        people.child_ids, users.password_hash is not null or users.e_id_linked as is_activated
@@ -52,7 +52,7 @@ export function listGroupMembers({ db, clock, principal }: RequestContext): Prom
        where members.role in ('child', 'student') group by link.guardian_user_id
      ) people
      join users on users.id = people.user_id order by users.display_name, users.id`,
-    { groupIds: principal.groupIds, now: clock.getCurrentTime() }
+    { anyGroupId: buildAnyOperand(db, principal.groupIds), now: clock.getCurrentTime() }
   );
 }
 

@@ -25,12 +25,13 @@ export async function getPlanFeed(context: RequestContext, query: ScopeQuery): P
         from (:activityQuery limit ${FEED_ACTIVITY_COUNT}) activity) as today_plan_activities,
        (select coalesce(json_agg(plan), '[]') from (
           select id, title, end_date as "endDate" from plans
-          where :readFilter and status = 'published' and end_date < :today
+          where :groupFilter and :readFilter and status = 'published' and end_date < :today
             and not ${EVALUATED_FILTER}
           order by end_date desc, id desc limit ${FEED_PLAN_COUNT}) plan) as unevaluated_plans`,
     {
       today,
       activityQuery: buildActivityQuery(scope, buildSql(db, 'date = :today', { today })),
+      groupFilter: planAccess.buildEditFilter(scope),
       readFilter: planAccess.buildReadFilter(scope),
     }
   );

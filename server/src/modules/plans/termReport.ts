@@ -85,8 +85,9 @@ export async function getTermReport(
   const plans = await selectPlans(scope, {
     filter: buildSql(
       db,
-      ":readFilter and status = 'published' and end_date >= :startDate and start_date <= :endDate",
-      { ...period, readFilter: planAccess.buildReadFilter(scope) }
+      `:groupFilter and :readFilter and status = 'published'
+       and end_date >= :startDate and start_date <= :endDate`,
+      { ...period, groupFilter: planAccess.buildEditFilter(scope), readFilter: planAccess.buildReadFilter(scope) }
     ),
     rowLimit: null,
     photoFilter: buildGuardianPhotoFilter(db, []),

@@ -35,16 +35,25 @@ interface DocumentQuery extends PageQuery {
   sources: SearchSource[];
 }
 
-const RECENT_DOCUMENT_COUNT = 80;
+const RECENT_PAGE_COUNT = 4;
+const SAMPLE_SIZE = 10;
+const MIN_SAMPLE_MATCH_COUNT = 3;
 
-// "is true" rules out the GIN index on scope_ids, which would read the caller's whole history.
-const RECENT_MATCHES_SQL = `
-  select * from (
-    select id, type, sort_at from search_documents
-    where school_id = :schoolId and :keysetFilter and (:candidateFilter) is true
-    order by sort_at desc, id desc limit ${RECENT_DOCUMENT_COUNT}
-  ) recent
-  where (select lexemes @@ :tsquery from search_documents where id = recent.id)`;
+function getRecentMatchesSql(documentCount: number | string): string {
+  // "is true" rules out the GIN index on scope_ids, which would read the caller's whole history.
+  return `
+    select * from (
+      select id, type, sort_at from search_documents
+      where school_id = :schoolId and :keysetFilter and (:candidateFilter) is true
+      order by sort_at desc, id desc limit ${documentCount}
+    ) recent
+    where (select lexemes @@ :tsquery from search_documents where id = recent.id)`;
+}
+
+// The sample skips the scan for a word that is too rare to fill the page.
+const RECENT_MATCHES_SQL = `${getRecentMatchesSql(':recentCount')}
+  and (select count(*) from (${getRecentMatchesSql(SAMPLE_SIZE)}) sample)
+    >= ${MIN_SAMPLE_MATCH_COUNT}`;
 
 // The lexemes imply the school. Without school_id the planner cannot scan the school's history.
 const ALL_MATCHES_SQL = `
@@ -88,6 +97,7 @@ export async function listMatchingDocuments(
     tsquery,
     schoolId: principal.schoolId,
     rowCount: limit + 1,
+    recentCount: RECENT_PAGE_COUNT * limit,
     includesStaffNotes: canSearchStaffNotes(principal),
     copyThreadId: buildCopyThreadColumn(context, 'page.id'),
     readFilter: buildDocumentReadFilter(context, sources),
