@@ -22,7 +22,7 @@ interface DraftEditorOptions<Values> {
   editorRoute: ScreenRoute;
   schema: z.ZodType<Values>;
   /** The server's record, or the defaults of a new one. Local content takes precedence. */
-  initial: { values: NoInfer<Values>; media?: Media[]; version?: number };
+  initial: { values: NoInfer<Values>; media?: Media[]; record?: { version: number } };
   getSummary: (values: Values) => string;
 }
 
@@ -83,7 +83,8 @@ export function useDraftEditor<Values extends FieldValues>({
     const initialContent = localDraft ?? {
       values: initial.values,
       attachments: media.map(toAttachment),
-      baseVersion: initial.version ?? null,
+      baseVersion: initial.record?.version ?? null,
+      baseRecord: initial.record,
       baseMediaIds: media.map(({ id }) => id),
     };
     const isStored = sync.drafts.findItem(recordId) !== undefined;
@@ -105,6 +106,7 @@ export function useDraftEditor<Values extends FieldValues>({
     return {
       formatVersion: 1,
       baseVersion: content.baseVersion,
+      baseRecord: content.baseRecord,
       baseMediaIds: content.baseMediaIds,
       id: recordId,
       kind,

@@ -1,7 +1,14 @@
-import { CommonActions, useFocusEffect, useNavigation, useRoute } from '@react-navigation/native';
+import {
+  CommonActions,
+  StackActions,
+  useFocusEffect,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
+import { useIsTablet } from './layout';
 import { useScope } from './scope';
 import { getTabNames } from '../config/tabs';
 import type { ScreenName, ScreenParams } from '../types/navigation';
@@ -26,12 +33,35 @@ export function useOpenScreen(): OpenScreen {
   );
 }
 
+/**
+ * Like `useOpenScreen`, for a link from one screen to a record of another. A phone shows only the
+ * record, so there Back returns to the link and not to the record's list.
+ */
+export function useOpenLink(): OpenScreen {
+  const navigation = useNavigation();
+  const openScreen = useOpenScreen();
+  const isTablet = useIsTablet();
+  return (name, params) => {
+    if (isTablet || !params || !('selectedId' in params) || !params.selectedId)
+      openScreen(name, params);
+    else navigation.dispatch(StackActions.push(name, { ...params, isLinkTarget: true }));
+  };
+}
+
+export function useIsLinkTarget(): boolean {
+  return 'isLinkTarget' in (useRoute().params ?? {});
+}
+
 /** Returns a function that sets the `selectedId` param of the current list screen. */
 export function useSelectId(): (selectedId: string | undefined) => void {
   const navigation = useNavigation();
+  const isLinkTarget = useIsLinkTarget();
   return useCallback(
-    selectedId => navigation.dispatch(CommonActions.setParams({ selectedId })),
-    [navigation]
+    selectedId => {
+      if (isLinkTarget && selectedId === undefined) navigation.goBack();
+      else navigation.dispatch(CommonActions.setParams({ selectedId }));
+    },
+    [navigation, isLinkTarget]
   );
 }
 

@@ -46,7 +46,6 @@ export function MainNavigator(): ReactElement {
   const isMotionReduced = useReducedMotion();
   const [initialState] = useState(() => getInitialState(runtime, scope));
   const [isReady, setIsReady] = useState(false);
-  const tabNames = getTabNames(scope.school.kind, scope.role);
 
   // Screens stay mounted, so navigating is what refreshes the data that has gone stale on them.
   function refetchStaleQueries(): void {
@@ -69,7 +68,7 @@ export function MainNavigator(): ReactElement {
           screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          {SCREEN_NAMES.filter(name => !tabNames.includes(name)).map(name => (
+          {SCREEN_NAMES.map(name => (
             <Stack.Screen
               key={name}
               name={name}

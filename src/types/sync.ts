@@ -53,6 +53,8 @@ export interface Draft<Values = Record<string, unknown>> {
   attachments: Attachment[];
   /** The version that the edit started from; null for a new record. */
   baseVersion: number | null;
+  /** The record that the edit started from, for an editor that resumes without the cache. */
+  baseRecord?: unknown;
   baseMediaIds: string[];
   updatedAt: string;
 }

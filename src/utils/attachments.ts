@@ -23,3 +23,16 @@ export function toAttachmentDetails(attachments: Attachment[]): AttachmentDetail
     captions: Object.fromEntries(attachments.map(({ id, caption }) => [id, caption])),
   };
 }
+
+/** Omits the untagged attachments that `publishedMedia` already has untagged. */
+export function omitPublishedUntagged(
+  attachments: Attachment[],
+  publishedMedia: Media[]
+): Attachment[] {
+  const untaggedIds = publishedMedia
+    .filter(media => !media.taggedChildIds?.length)
+    .map(({ id }) => id);
+  return attachments.filter(
+    item => item.taggedChildIds.length > 0 || !untaggedIds.includes(item.id)
+  );
+}

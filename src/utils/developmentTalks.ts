@@ -30,3 +30,8 @@ export function sortTalks(talks: DevelopmentTalkListItem[]): DevelopmentTalkList
     ...orderBy(held, ['heldAt'], ['desc']),
   ];
 }
+
+/** A student never sees a guardian's booking, so their talk can have a time that they lack. */
+export function getNoTimeKey(role: Role): 'talks.askAboutTime' | 'talks.noTime' {
+  return role === 'student' ? 'talks.askAboutTime' : 'talks.noTime';
+}

@@ -5,6 +5,7 @@ import { Image } from 'expo-image';
 
 import { getBody } from '../support/actors';
 import { createFixture } from '../support/app/appServer';
+import { waitForItems } from '../support/app/assignmentActions';
 import {
   addGalleryPhotos,
   capturePhotos,
@@ -21,7 +22,7 @@ import {
   setWindowSize,
   submitSignInForm,
 } from '../support/app/renderApp';
-import { insertBlogPost } from '../support/factories/blog';
+import { insertPhotoPost, insertBlogPost } from '../support/factories/blog';
 import { answerPhotoPermission, PDF_CONTENT } from '../support/factories/media';
 
 test('publishes three photos in six taps from Home', async () => {
@@ -37,6 +38,21 @@ test('publishes three photos in six taps from Home', async () => {
     await pressControl(name);
 
   expect((await waitForPosts(guardian, 1))[0].media).toHaveLength(3);
+  expect(device.dialogs.confirm).not.toHaveBeenCalled();
+});
+
+test('does not ask again about the photos of a published post', async () => {
+  const fixture = await createFixture();
+  await insertPhotoPost(fixture, [], { title: 'Skogsdag' });
+  const device = await renderSignedInApp(fixture.teacher);
+  await openTab('Blog');
+  await pressControl('Actions for Skogsdag');
+  await pressControl('Edit');
+  await fillField('Title', 'Sjödag');
+
+  await pressControl('Save changes');
+
+  await waitForItems(fixture.guardian, '/blog-posts', [{ title: 'Sjödag' }]);
   expect(device.dialogs.confirm).not.toHaveBeenCalled();
 });
 

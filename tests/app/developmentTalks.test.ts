@@ -211,6 +211,30 @@ describe('a teacher', () => {
     await waitUntilTextIsGone('Hon trivs.');
   });
 
+  test("hides the other children's talks while a tablet is shown to the family", async () => {
+    await insertTalk(teacher, fixture.otherChild);
+    await renderSignedInApp(teacher, { size: 'tablet' });
+    await pressControl('Talks');
+    await pressControl(/Elsa Berg/);
+    await expectText('Nora Ek');
+
+    await setSwitch('Show the screen to the family', true);
+
+    await waitUntilTextIsGone('Nora Ek');
+  });
+
+  test('says who already has an upcoming talk before creating another', async () => {
+    await renderSignedInApp(teacher);
+    await pressControl('Talks');
+    await pressControl(/^New/);
+
+    await pressControl('Choose');
+    await pressControl('Select all');
+    await pressControl('Done');
+
+    await expectText('There is already an upcoming talk for Elsa.');
+  });
+
   test('opens a chosen log entry without its staff note', async () => {
     const entry = await insertLogEntry(teacher, fixture.child, {
       title: 'Tornet',

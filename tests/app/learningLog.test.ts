@@ -12,6 +12,7 @@ import {
   setSwitch,
   waitUntilTextIsGone,
 } from '../support/app/renderApp';
+import { insertBlogPost } from '../support/factories/blog';
 import {
   findGoal,
   insertLogBatch,
@@ -155,6 +156,32 @@ describe('writing', () => {
     await pressControl('Approve');
 
     expect(await waitForLogEntries(fixture.guardian, fixture.child, 1)).toMatchObject([{ id }]);
+  });
+
+  test("deletes a child's photo instead of approving it", async () => {
+    const fixture = await createFixture();
+    await insertUnapprovedEntry(fixture);
+    await renderSignedInApp(fixture.teacher);
+    await pressControl(/Elsa has taken 1 photo/);
+
+    await pressControl('Delete the photo');
+
+    expect(await waitForLogEntries(fixture.teacher, fixture.child, 0)).toEqual([]);
+  });
+
+  test('restores the log copies that were deleted with a post', async () => {
+    const fixture = await createFixture();
+    const { teacher, child } = fixture;
+    const { id, title } = await insertBlogPost(fixture, { copyToLogs: true, childIds: [child.id] });
+    await teacher.delete(`/blog-posts/${id}?applyToCopies=true`);
+    await renderSignedInApp(teacher);
+    await openTab('Blog');
+    await pressControl('Browse the blog');
+    await pressControl('Recently deleted', 'radio');
+
+    await pressControl('Restore');
+
+    expect(await waitForLogEntries(teacher, child, 1)).toMatchObject([{ title }]);
   });
 });
 

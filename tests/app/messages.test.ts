@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createFixture } from '../support/app/appServer';
 import { openThread, sendMessage, submitEditor } from '../support/app/messageActions';
 import {
+  expectText,
   fillField,
   openTab,
   pressControl,
@@ -174,4 +175,29 @@ test('sends an important broadcast and reminds those who have not read it', asyn
 
   expect(await screen.findByText('3 reminders were sent')).toBeVisible();
   expect(await listThreads(guardian)).toMatchObject([{ needsConfirmation: true }]);
+});
+
+test('opens a web address in a message, without the full stop after it', async () => {
+  const fixture = await createFixture();
+  const thread = await insertThread(fixture, { body: 'Läs https://example.se/info.' });
+  const device = await renderSignedInApp(fixture.teacher);
+  await openThread(thread.subject);
+
+  await pressControl(/example/, 'link');
+
+  expect(device.system.openUrl).toHaveBeenCalledWith('https://example.se/info');
+});
+
+test('refuses a broadcast to a group without children', async () => {
+  const { teacher } = await createFixture({
+    child: { group: 'departmentGroup' },
+    otherChild: { group: 'departmentGroup' },
+  });
+  await renderSignedInApp(teacher, { size: 'tablet' });
+  await pressControl('Create');
+  await pressControl('New broadcast');
+
+  await submitEditor('Utflykt', 'Ta med matsäck.');
+
+  await expectText('The group is empty, so there is nobody to send to.');
 });

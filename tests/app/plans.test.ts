@@ -1,8 +1,10 @@
 import { createRichText, extractPlainText } from '@kvist/contract/richText';
-import { screen, waitFor } from '@testing-library/react-native';
+import { getMondayOfDate } from '@kvist/contract/weeks';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getBody } from '../support/actors';
 import { createFixture } from '../support/app/appServer';
+import { waitForItems } from '../support/app/assignmentActions';
 import { capturePhotos, startPost, waitForPosts } from '../support/app/blogActions';
 import {
   expectText,
@@ -10,8 +12,11 @@ import {
   openTab,
   pressControl,
   renderSignedInApp,
+  restartApp,
+  submitSignInForm,
 } from '../support/app/renderApp';
 import { buildPeriod, getDateInDays } from '../support/dates';
+import { insertBlogPost } from '../support/factories/blog';
 import { listGoals } from '../support/factories/learningLog';
 import { insertPhoto } from '../support/factories/media';
 import { insertActivity, insertPlan, insertReflection } from '../support/factories/plans';
@@ -118,6 +123,48 @@ test('marks an activity done in the week view', async () => {
   await pressControl('Completed: Spårjakt', 'checkbox');
 
   expect(await screen.findByRole('checkbox', { checked: true })).toBeOnTheScreen();
+});
+
+test('adds an activity to a day in the week view', async () => {
+  const plan = await insertPlan(fixture);
+  await renderSignedInApp(teacher);
+  await openTab('Planning');
+  await pressControl('Week', 'radio');
+
+  fireEvent.press((await screen.findAllByRole('button', { name: 'Add' }))[0]);
+  await pressControl(/Vinterns spår/, 'radio');
+  await fillField('What will you do?', 'Spårjakt');
+  await pressControl('Save');
+
+  await waitForItems(teacher, `/plan-activities?planId=${plan.id}`, [
+    { title: 'Spårjakt', date: getMondayOfDate(getDateInDays(0)) },
+  ]);
+});
+
+test('offers no Save draft when the edit of a published plan resumes after a restart', async () => {
+  await insertPlan(fixture);
+  const device = await openPlan();
+  await selectPlanAction('Edit');
+  await fillField('Title', 'Halvfärdig');
+  await waitFor(() => expect([...device.storage.values].join()).toContain('Halvfärdig'));
+
+  restartApp(device);
+  await submitSignInForm(teacher);
+
+  await expectText('Save changes');
+  expect(screen.queryByText('Save draft')).not.toBeOnTheScreen();
+});
+
+test("returns from a post's plan to the post on a phone", async () => {
+  await insertBlogPost(fixture, { title: 'Skogsdag', planId: (await insertPlan(fixture)).id });
+  await renderSignedInApp(teacher);
+  await pressControl(/^Skogsdag/);
+  await pressControl(/Vinterns spår/);
+  await expectText('New activity');
+
+  await pressControl('Back');
+
+  await waitFor(() => expect(screen.getByLabelText('Write a comment')).toBeVisible());
 });
 
 test('refuses an end date before the start date inline', async () => {

@@ -30,9 +30,10 @@ beforeEach(async () => {
 });
 
 async function openReview(studentName) {
-  await renderSignedInApp(fixture.schoolTeacher, { size: 'tablet' });
+  const device = await renderSignedInApp(fixture.schoolTeacher, { size: 'tablet' });
   await openAssignment();
   await pressControl(new RegExp(studentName));
+  return device;
 }
 
 const waitForStatus = (student, status) =>
@@ -48,6 +49,15 @@ test('assesses three criteria and opens the next student in 4 taps', async () =>
 
   await expectText('Sagas svar');
   await waitForItems(fixture.student, '/assessments', [{ marks: buildMarks(matrix, [0, 1, 2]) }]);
+});
+
+test('asks before approving without a level', async () => {
+  const device = await openReview('Hugo Dahl');
+
+  await pressControl('Approve and go to next');
+
+  await expectText('Sagas svar');
+  expect(device.dialogs.confirm.mock.lastCall[0].title).toBe('Approve without levels?');
 });
 
 test('keeps marks in progress with their own student', async () => {

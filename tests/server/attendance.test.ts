@@ -81,3 +81,14 @@ test('removes a cancelled notice from the Today list and tells the staff', async
     { title: 'En frånvaro eller hämtning gäller inte längre' },
   ]);
 });
+
+test("pages the preschool's children by name", async () => {
+  const { teacher } = await createFixture();
+
+  const { nextCursor: cursor } = await getBody(teacher.get('/attendance-children', { limit: 3 }));
+
+  expect(await getBody(teacher.get('/attendance-children', { cursor }))).toMatchObject({
+    items: [{ displayName: 'Nora Ek', groupName: 'Ekorren' }],
+    nextCursor: null,
+  });
+});

@@ -172,6 +172,26 @@ describe('a batch', () => {
     await getBody(fixture.teacher.post(`/log-entries/${id}/restore?applyToCopies=true`));
     expect(await listFieldByLog(fixture, 'title')).toEqual([['Bak'], ['Bak']]);
   });
+
+  test('is restored as a whole from any copy', async () => {
+    const fixture = await createFixture();
+    const [first, second] = await insertLogBatch(fixture, { title: 'Bak' });
+    await getBody(fixture.teacher.delete(`/log-entries/${first.id}?applyToCopies=true`));
+
+    await getBody(fixture.teacher.post(`/log-entries/${second.id}/restore?applyToCopies=true`));
+
+    expect(await listFieldByLog(fixture, 'title')).toEqual([['Bak'], ['Bak']]);
+  });
+
+  test('is restored without a copy that was deleted separately', async () => {
+    const fixture = await createFixture();
+    const entries = await insertLogBatch(fixture, { title: 'Bak' });
+    for (const { id } of entries) await getBody(fixture.teacher.delete(`/log-entries/${id}`));
+
+    await getBody(fixture.teacher.post(`/log-entries/${entries[0].id}/restore?applyToCopies=true`));
+
+    expect((await listFieldByLog(fixture, 'id')).flat()).toEqual([entries[0].id]);
+  });
 });
 
 describe('a blog post with copyToLogs', () => {

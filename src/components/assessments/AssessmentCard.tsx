@@ -1,5 +1,6 @@
 import { hasFeedback, type Assessment } from '@kvist/contract/assessments';
 import { compact } from 'es-toolkit/array';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +13,7 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
+import { Tag } from '../ui/Tag';
 
 export function AssessmentCard({ assessment }: { assessment: Assessment }): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +27,13 @@ export function AssessmentCard({ assessment }: { assessment: Assessment }): Reac
         subtitle={details.join(' · ')}
         trailing={<AssessmentMenu assessment={assessment} />}
         leading={<IconTile {...getSubjectStyle(subject)} />}
-      />
+      >
+        {assessment.submissionId && (
+          <View className="flex-row pt-1.5">
+            <Tag tone="success" icon={Check} label={t('review.isApproved')} />
+          </View>
+        )}
+      </ListRow>
       {hasFeedback(assessment) && (
         <View className="gap-4 px-3.5 pb-4 pt-1">
           {comment !== '' && (

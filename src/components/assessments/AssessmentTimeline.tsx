@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AssessmentCard } from './AssessmentCard';
 import { useAssessmentsQuery } from '../../hooks/assessments';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { Section } from '../ui/Section';
@@ -31,6 +32,7 @@ export function AssessmentTimeline({
       {(loadedItems ?? embeddedItems).map(assessment => (
         <AssessmentCard key={assessment.id} assessment={assessment} />
       ))}
+      {loadedItems?.length === 0 && <AppText color="muted">{t('progress.empty')}</AppText>}
       <ErrorNotice error={query.error} onRetry={query.refetch} />
       {hasMore && (
         <Button

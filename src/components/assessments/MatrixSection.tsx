@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MatrixView } from './MatrixView';
 import { useMatrixQuery } from '../../hooks/matrices';
-import { useOpenScreen } from '../../hooks/navigation';
+import { useOpenLink } from '../../hooks/navigation';
 import { useScope } from '../../hooks/scope';
 import { QueryFallback } from '../ui/QueryFallback';
 import { Section } from '../ui/Section';
@@ -18,7 +18,7 @@ interface MatrixSectionProps {
 export function MatrixSection({ matrixId, progress }: MatrixSectionProps): ReactElement {
   const { t } = useTranslation();
   const { isStaff } = useScope();
-  const openScreen = useOpenScreen();
+  const openLink = useOpenLink();
   const query = useMatrixQuery(matrixId);
   // A marked criterion keeps the wording that it had when it was assessed.
   const criteria = query.data?.criteria.map(
@@ -26,7 +26,7 @@ export function MatrixSection({ matrixId, progress }: MatrixSectionProps): React
   );
   const assessAction = {
     label: t('matrices.assess'),
-    onPress: () => openScreen('Matrices', { selectedId: matrixId }),
+    onPress: () => openLink('Matrices', { selectedId: matrixId, initialView: 'class' }),
   };
   return (
     <Section title={t('matrices.sectionTitle')} action={isStaff ? assessAction : undefined}>

@@ -10,6 +10,13 @@ import { DriveReconnectButton } from '../drives/DriveReconnectButton';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
+const PERMANENT_ERROR_CODES = [
+  'file_too_large',
+  'image_too_large',
+  'drive_export_too_large',
+  'unsupported_file_type',
+];
+
 /** The files that are still being prepared, and those that could not be added. */
 export function ImportStatus({ picker }: { picker: AttachmentPicker }): ReactElement {
   const { t } = useTranslation();
@@ -20,6 +27,9 @@ export function ImportStatus({ picker }: { picker: AttachmentPicker }): ReactEle
   const refusedProvider = picker.failures.find(
     ({ errorCode }) => errorCode === 'reconnect_required'
   )?.driveProvider;
+  const canRetry = picker.failures.some(
+    ({ errorCode }) => !PERMANENT_ERROR_CODES.includes(errorCode)
+  );
 
   return (
     <>
@@ -39,9 +49,10 @@ export function ImportStatus({ picker }: { picker: AttachmentPicker }): ReactEle
       )}
       {failureLines.length > 0 && (
         <Notice tone="danger" icon={CircleAlert} message={failureLines.join('\n')}>
-          {refusedProvider ? (
+          {refusedProvider && (
             <DriveReconnectButton provider={refusedProvider} onReconnected={picker.retryFailures} />
-          ) : (
+          )}
+          {!refusedProvider && canRetry && (
             <Button
               variant="outline"
               size="small"

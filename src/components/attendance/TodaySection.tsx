@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AttendanceNoticeRow } from './AttendanceNoticeRow';
-import { useOpenScreen } from '../../hooks/navigation';
+import { useOpenLink } from '../../hooks/navigation';
 import { useScope } from '../../hooks/scope';
 import { listTodayNotices } from '../../utils/attendance';
 import { getFirstName } from '../../utils/names';
@@ -17,7 +17,7 @@ import { Section } from '../ui/Section';
 
 function SummaryRow({ notices }: { notices: AttendanceNotice[] }): ReactElement {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
+  const openLink = useOpenLink();
   // Both guardians may have reported the same child.
   const absences = uniqBy(
     notices.filter(({ kind }) => kind === 'absence'),
@@ -37,7 +37,7 @@ function SummaryRow({ notices }: { notices: AttendanceNotice[] }): ReactElement 
       title={compact(counts).join(', ')}
       subtitle={compact(names).join(' · ')}
       leading={<IconTile icon={CalendarX} tone="accent" />}
-      onPress={() => openScreen('Attendance')}
+      onPress={() => openLink('Attendance')}
     />
   );
 }
@@ -46,7 +46,7 @@ function SummaryRow({ notices }: { notices: AttendanceNotice[] }): ReactElement 
 export function TodaySection({ notices }: { notices: AttendanceNotice[] }): ReactElement | null {
   const { t } = useTranslation();
   const { isStaff, group } = useScope();
-  const openScreen = useOpenScreen();
+  const openLink = useOpenLink();
   const todayNotices = listTodayNotices(notices, toSchoolDate(new Date()), group?.name);
   if (todayNotices.length === 0) return null;
 
@@ -60,7 +60,7 @@ export function TodaySection({ notices }: { notices: AttendanceNotice[] }): Reac
             <AttendanceNoticeRow
               key={notice.id}
               notice={notice}
-              onPress={() => openScreen('Attendance', { selectedId: notice.id })}
+              onPress={() => openLink('Attendance', { selectedId: notice.id })}
             />
           ))
         )}

@@ -34,7 +34,7 @@ export function CommentComposer({
     kind: 'comment',
     editorRoute: parentRoute,
     schema: commentFormSchema,
-    initial: { values: { ...parent, body: comment?.body ?? '' }, version: comment?.version },
+    initial: { values: { ...parent, body: comment?.body ?? '' }, record: comment },
     getSummary: values => values.body,
   });
 

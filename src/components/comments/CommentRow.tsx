@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { useDeleteCommentMutation } from '../../hooks/comments';
 import { useFeedback } from '../../hooks/feedback';
 import { useFormatters } from '../../hooks/format';
+import { LinkifiedText } from '../richText/LinkifiedText';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { MenuButton } from '../ui/MenuButton';
@@ -47,9 +48,9 @@ export function CommentRow({ comment, onEdit }: CommentRowProps): ReactElement {
         <AppText variant="caption" color="muted">
           {details.filter(Boolean).join(' · ')}
         </AppText>
-        <AppText selectable className="pt-1">
-          {comment.body}
-        </AppText>
+        <View className="pt-1">
+          <LinkifiedText text={comment.body} />
+        </View>
       </View>
       <MenuButton
         title={t('comments.by', { name: authorName })}

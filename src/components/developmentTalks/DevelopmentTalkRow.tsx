@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { useFormatters } from '../../hooks/format';
 import { useScope } from '../../hooks/scope';
 import type { Tone } from '../../theme/tokens';
-import { countOwnAnswers, getDisplayedStatus } from '../../utils/developmentTalks';
+import { getNoTimeKey, countOwnAnswers, getDisplayedStatus } from '../../utils/developmentTalks';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
@@ -53,7 +53,7 @@ interface DevelopmentTalkRowProps extends Pick<ListRowProps, 'isSelected' | 'onP
 
 export function DevelopmentTalkRow({ talk, ...rowProps }: DevelopmentTalkRowProps): ReactElement {
   const { t } = useTranslation();
-  const { isStaff } = useScope();
+  const { role, isStaff } = useScope();
   const { formatDayAndTime } = useFormatters();
   const status = getDisplayedStatus(talk);
   const time = talk.scheduledAt ?? talk.heldAt;
@@ -62,7 +62,7 @@ export function DevelopmentTalkRow({ talk, ...rowProps }: DevelopmentTalkRowProp
       <ListRow
         {...rowProps}
         title={isStaff ? talk.studentName : t('talks.talk')}
-        subtitle={time ? formatDayAndTime(time) : t('talks.noTime')}
+        subtitle={time ? formatDayAndTime(time) : t(getNoTimeKey(role))}
         leading={
           <View className="self-start">
             {isStaff ? (

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 
 import { HeaderBar, type HeaderBarProps } from './HeaderBar';
 import { SettingsButton } from './SettingsButton';
-import { getTabNames } from '../../config/tabs';
 import { useIsSmallPhone, useIsTablet } from '../../hooks/layout';
 import { useOpenScreen } from '../../hooks/navigation';
 import { useScope } from '../../hooks/scope';
@@ -23,14 +22,14 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const route = useRoute();
   const { t } = useTranslation();
-  const { school, role, isStaff } = useScope();
+  const { role, isStaff } = useScope();
   const isTablet = useIsTablet();
   const isSmallPhone = useIsSmallPhone();
   const openScreen = useOpenScreen();
   // Staff have search among Home's shortcuts, which leaves room for the greeting.
   const hasSearchButton = role !== 'admin' && !(isStaff && route.name === 'Home');
 
-  if (!getTabNames(school.kind, role).some(name => name === route.name)) {
+  if (navigation.getState()?.type !== 'tab') {
     return (
       <HeaderBar title={title} subtitle={subtitle} onBack={navigation.goBack}>
         {children}

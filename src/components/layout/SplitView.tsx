@@ -6,6 +6,7 @@ import { useIsTablet } from '../../hooks/layout';
 import {
   useAndroidBack,
   useClearSelectionOnScopeChange,
+  useIsLinkTarget,
   useSelectId,
 } from '../../hooks/navigation';
 import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
@@ -17,16 +18,24 @@ interface SplitViewProps {
   detail: ReactNode;
   /** Fills a tablet's detail pane while nothing is selected. */
   placeholder: EmptyStateProps;
+  /** Lets the detail cover the list on a tablet too. */
+  isDetailExpanded?: boolean;
 }
 
 /**
  * List and detail: side by side on a tablet, the detail over the list on a phone. Both panes keep
  * their position in the tree, so rotation keeps scroll positions and typed text.
  */
-export function SplitView({ children, detail, placeholder }: SplitViewProps): ReactElement {
-  const isTablet = useIsTablet();
+export function SplitView({
+  children,
+  detail,
+  placeholder,
+  isDetailExpanded,
+}: SplitViewProps): ReactElement {
+  const isSideBySide = useIsTablet() && !isDetailExpanded;
+  const isLinkTarget = useIsLinkTarget();
   const selectId = useSelectId();
-  const isListCovered = Boolean(detail) && !isTablet;
+  const isListCovered = Boolean(detail) && !isSideBySide;
   useClearSelectionOnScopeChange();
   useAndroidBack(isListCovered ? () => selectId(undefined) : undefined);
 
@@ -36,14 +45,16 @@ export function SplitView({ children, detail, placeholder }: SplitViewProps): Re
         aria-hidden={isListCovered}
         className={clsx(
           'border-border',
-          isTablet ? 'w-[36%] min-w-[310px] max-w-[400px] border-r' : 'flex-1',
+          isSideBySide ? 'w-[36%] min-w-[310px] max-w-[400px] border-r' : 'flex-1',
           isListCovered && 'invisible'
         )}
       >
-        {children}
+        {isLinkTarget && isListCovered ? null : children}
       </View>
-      {(isTablet || isListCovered) && (
-        <View className={clsx('bg-background', isTablet ? 'flex-1 p-2 pb-0' : 'absolute inset-0')}>
+      {(isSideBySide || isListCovered) && (
+        <View
+          className={clsx('bg-background', isSideBySide ? 'flex-1 p-2 pb-0' : 'absolute inset-0')}
+        >
           {detail || <EmptyState {...placeholder} />}
         </View>
       )}

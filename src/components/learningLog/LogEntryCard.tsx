@@ -1,7 +1,7 @@
 import type { LogEntry } from '@kvist/contract/learningLog';
 import { extractPlainText } from '@kvist/contract/richText';
 import { clsx } from 'clsx';
-import { compact } from 'es-toolkit/array';
+import { partition, compact } from 'es-toolkit/array';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -10,6 +10,7 @@ import { ChildQuote, StaffNote } from './LogEntryNotes';
 import { LogEntryTags } from './LogEntryTags';
 import { useFormatters } from '../../hooks/format';
 import { isImage } from '../../utils/attachments';
+import { DocumentIcon } from '../documents/DocumentIcon';
 import { PhotoMosaic } from '../media/PhotoMosaic';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
@@ -50,13 +51,12 @@ export function LogEntryCard({
 }: LogEntryCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
-  const photos = entry.media.filter(isImage);
-  const documentCount = entry.media.length - photos.length;
+  const [photos, documents] = partition(entry.media, isImage);
   const excerpt = extractPlainText(entry.body).trim().slice(0, MAX_EXCERPT_LENGTH);
   const details = compact([
     entry.authorName,
     formatDay(entry.occurredOn),
-    documentCount > 0 && t('media.fileCount', { count: documentCount }),
+    documents.length > 0 && t('media.fileCount', { count: documents.length }),
     entry.commentCount > 1 && t('comments.count', { count: entry.commentCount }),
   ]);
 
@@ -82,6 +82,14 @@ export function LogEntryCard({
           </View>
           {excerpt ? <AppText numberOfLines={4}>{excerpt}</AppText> : null}
           {entry.perChildNote ? <AppText numberOfLines={3}>{entry.perChildNote}</AppText> : null}
+          {documents.length > 0 && !entry.title && !excerpt && (
+            <View className="flex-row items-center gap-3">
+              <DocumentIcon {...documents[0]} />
+              <AppText variant="strong" numberOfLines={2} className="flex-1">
+                {documents[0].fileName}
+              </AppText>
+            </View>
+          )}
           <ChildQuote text={entry.childQuote} numberOfLines={4} />
           <LogEntryTags entry={entry} />
           <StaffNote text={entry.staffNote} numberOfLines={3} />

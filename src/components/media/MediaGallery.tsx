@@ -14,12 +14,12 @@ import { RowGroup } from '../ui/RowGroup';
 
 interface MediaGalleryProps {
   media: Media[];
-  /** For school work. Photos of children are printed only through exports that filter them. */
-  canPrintPhotos?: boolean;
+  /** Shows whole pages, and offers Print. Photos of children are printed only through exports that filter them. */
+  isSchoolWork?: boolean;
 }
 
 /** All attachments of a record: photos that open in the viewer, then documents. */
-export function MediaGallery({ media, canPrintPhotos }: MediaGalleryProps): ReactElement | null {
+export function MediaGallery({ media, isSchoolWork }: MediaGalleryProps): ReactElement | null {
   const [viewerIndex, setViewerIndex] = useState<number>();
   const [photos, documents] = partition(media, isImage);
   if (media.length === 0) return null;
@@ -31,12 +31,15 @@ export function MediaGallery({ media, canPrintPhotos }: MediaGalleryProps): Reac
           {photos.map((photo, index) => {
             // With an odd number of photos the first spans both columns, so that no gap is left.
             const isWide = index === 0 && photos.length % 2 === 1;
+            const landscapeClass = isWide && !isSchoolWork ? 'aspect-[1.6]' : 'aspect-[1.33]';
+            const { width = 0, height = 0 } = photo;
             return (
               <View key={photo.id} className={clsx('gap-1 p-1', isWide ? 'w-full' : 'w-1/2')}>
                 <PhotoTile
                   photo={photo}
                   index={index}
-                  className={isWide ? 'aspect-[1.6]' : 'aspect-[1.33]'}
+                  isUncropped={isSchoolWork}
+                  className={isSchoolWork && height > width ? 'aspect-[0.75]' : landscapeClass}
                   onPress={() => setViewerIndex(index)}
                 />
                 {photo.caption ? (
@@ -60,7 +63,7 @@ export function MediaGallery({ media, canPrintPhotos }: MediaGalleryProps): Reac
         <PhotoViewer
           photos={photos}
           initialIndex={viewerIndex}
-          renderAction={photo => canPrintPhotos && <PrintPhotoButton photo={photo} />}
+          renderAction={photo => isSchoolWork && <PrintPhotoButton photo={photo} />}
           onClose={() => setViewerIndex(undefined)}
         />
       )}

@@ -6,14 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useThreadActionMutation } from '../../hooks/messages';
-import { useOpenScreen } from '../../hooks/navigation';
+import { useOpenLink } from '../../hooks/navigation';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 
 export function ImportantBroadcastCard({ thread }: { thread: PendingThread }): ReactElement {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
+  const openLink = useOpenLink();
   const mutation = useThreadActionMutation(thread.id);
   return (
     <View className="gap-1.5 rounded-card border border-warning bg-warning-tint p-3.5">
@@ -40,7 +40,7 @@ export function ImportantBroadcastCard({ thread }: { thread: PendingThread }): R
           variant="outline"
           size="small"
           label={t('broadcasts.open')}
-          onPress={() => openScreen('Messages', { selectedId: thread.id })}
+          onPress={() => openLink('Messages', { selectedId: thread.id })}
           className="grow"
         />
       </View>

@@ -3,7 +3,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOpenScreen } from '../../hooks/navigation';
+import { useOpenLink } from '../../hooks/navigation';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
@@ -14,7 +14,7 @@ export function PlanLinkCard({
   link: PlanLink;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
+  const openLink = useOpenLink();
   if (!planId || !planTitle) return null;
   return (
     <Card>
@@ -22,7 +22,7 @@ export function PlanLinkCard({
         title={planTitle}
         subtitle={t('draftKinds.plan')}
         leading={<IconTile icon={ClipboardList} tone="accent" />}
-        onPress={() => openScreen('Planning', { selectedId: planId })}
+        onPress={() => openLink('Planning', { selectedId: planId })}
       />
     </Card>
   );

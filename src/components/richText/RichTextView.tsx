@@ -2,9 +2,7 @@ import type { RichText, RichTextBlock, RichTextInline } from '@kvist/contract/ri
 import type { ReactElement, ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
-import { useFeedback } from '../../hooks/feedback';
-import { useServices } from '../../hooks/runtime';
-import { useScope } from '../../hooks/scope';
+import { TextLink } from './TextLink';
 import { FONTS } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 
@@ -14,30 +12,13 @@ function getFontFamily(markTypes: string[]): string | undefined {
   return markTypes.includes('italic') ? FONTS.italic : undefined;
 }
 
-function Link({ href, children }: { href: string; children: ReactNode }): ReactNode {
-  const { system } = useServices();
-  const { role } = useScope();
-  const { showError } = useFeedback();
-  // Child mode has no links out.
-  if (role === 'child') return children;
-  return (
-    <Text
-      role="link"
-      className="text-primary underline"
-      onPress={() => system.openUrl(href).catch(showError)}
-    >
-      {children}
-    </Text>
-  );
-}
-
 function Inline({ node }: { node: RichTextInline }): ReactNode {
   if (node.type === 'hardBreak') return '\n';
   const marks = node.marks ?? [];
   const fontFamily = getFontFamily(marks.map(mark => mark.type));
   const text = fontFamily ? <Text style={{ fontFamily }}>{node.text}</Text> : node.text;
   const link = marks.find(mark => mark.type === 'link');
-  return link ? <Link href={link.attrs.href}>{text}</Link> : text;
+  return link ? <TextLink href={link.attrs.href}>{text}</TextLink> : text;
 }
 
 function renderBlocks(blocks: RichTextBlock[]): ReactElement[] {

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { AppText } from './AppText';
 import { ChoiceRow } from './ChoiceRow';
 import { RowGroup } from './RowGroup';
 import { Sheet, type SheetControlProps } from './Sheet';
@@ -26,6 +28,8 @@ export function OptionSheet<Value extends string>({
   children,
   ...sheetProps
 }: OptionSheetProps<Value>): ReactElement {
+  const { t } = useTranslation();
+
   function selectValue(selectedValue: Value): void {
     sheetProps.onClose();
     onChange(selectedValue);
@@ -33,17 +37,23 @@ export function OptionSheet<Value extends string>({
 
   return (
     <Sheet {...sheetProps}>
-      <RowGroup>
-        {options.map(option => (
-          <ChoiceRow
-            key={option.value}
-            title={option.label}
-            subtitle={option.description}
-            isChecked={option.value === value}
-            onPress={() => selectValue(option.value)}
-          />
-        ))}
-      </RowGroup>
+      {options.length === 0 ? (
+        <AppText color="muted" className="py-4 text-center">
+          {t('common.noOptions')}
+        </AppText>
+      ) : (
+        <RowGroup>
+          {options.map(option => (
+            <ChoiceRow
+              key={option.value}
+              title={option.label}
+              subtitle={option.description}
+              isChecked={option.value === value}
+              onPress={() => selectValue(option.value)}
+            />
+          ))}
+        </RowGroup>
+      )}
       {children}
     </Sheet>
   );

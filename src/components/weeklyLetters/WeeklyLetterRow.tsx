@@ -60,7 +60,7 @@ export function WeeklyLetterRow({
   const { t } = useTranslation();
   const { formatWeekDates } = useWeekFormatters();
   const name = t('weeklyLetters.name', { week: letter.week });
-  const excerpt = extractPlainText(letter.body).trim().slice(0, 200).replace(/\n+/g, ' ');
+  const excerpt = extractPlainText(letter.body).trim().slice(0, 200).replace(/\n+/g, ' · ');
   return (
     <Card isSelected={rowProps.isSelected}>
       <ListRow

@@ -4,6 +4,7 @@ export const common = defineTranslations({
   sv: {
     common: {
       actionsFor: 'Åtgärder för {{title}}',
+      noOptions: 'Det finns inget att välja ännu.',
       all: 'Alla',
       and: 'och',
       back: 'Tillbaka',
@@ -93,6 +94,7 @@ export const common = defineTranslations({
   en: {
     common: {
       actionsFor: 'Actions for {{title}}',
+      noOptions: 'There is nothing to choose from yet.',
       all: 'All',
       and: 'and',
       back: 'Back',

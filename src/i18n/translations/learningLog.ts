@@ -27,6 +27,7 @@ export const learningLog = defineTranslations({
       readers: {
         preschool: 'Läses av {{name}}, vårdnadshavarna och gruppens personal.',
         school: 'Läses av {{name}}, vårdnadshavarna och elevens lärare.',
+        student: 'Läses av dig, dina vårdnadshavare och dina lärare.',
       },
       filter: {
         title: 'Filtrera',
@@ -83,6 +84,7 @@ export const learningLog = defineTranslations({
       approval: {
         notice: 'Hemmet ser bilden först när ni har godkänt den. Tagga andra barn som syns på den.',
         approve: 'Godkänn',
+        delete: 'Radera bilden',
         approved: 'Bilden är godkänd',
         empty: 'Inga bilder väntar',
         tag: 'Tagga barn',
@@ -144,6 +146,7 @@ export const learningLog = defineTranslations({
       readers: {
         preschool: 'Read by {{name}}, the guardians and the group’s staff.',
         school: 'Read by {{name}}, the guardians and the student’s teachers.',
+        student: 'Read by you, your guardians and your teachers.',
       },
       filter: {
         title: 'Filter',
@@ -201,6 +204,7 @@ export const learningLog = defineTranslations({
         notice:
           'The family sees the photo only after you approve it. Tag any other children in it.',
         approve: 'Approve',
+        delete: 'Delete the photo',
         approved: 'The photo is approved',
         empty: 'No photos are waiting',
         tag: 'Tag children',

@@ -108,6 +108,7 @@ export const messages = defineTranslations({
       broadcast: 'Utskick',
     },
     errors: {
+      empty_group: 'Gruppen är tom, så det finns ingen att skicka till.',
       no_recipients: 'Välj vem som ska få meddelandet.',
       thread_closed:
         'Konversationen är avslutad eftersom gruppen eller personalen har ändrats. Skriv ett nytt meddelande.',
@@ -224,6 +225,7 @@ export const messages = defineTranslations({
       broadcast: 'Broadcast',
     },
     errors: {
+      empty_group: 'The group is empty, so there is nobody to send to.',
       no_recipients: 'Choose who gets the message.',
       thread_closed:
         'This conversation has ended because the group or its staff has changed. Write a new message.',

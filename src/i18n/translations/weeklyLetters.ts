@@ -37,8 +37,8 @@ export const weeklyLetters = defineTranslations({
       reminders: 'Kom ihåg',
       reminder: 'Påminnelse',
       addReminder: 'Lägg till påminnelse',
-      reminderCount_one: '{{count}} kom ihåg',
-      reminderCount_other: '{{count}} kom ihåg',
+      reminderCount_one: '{{count}} att komma ihåg',
+      reminderCount_other: '{{count}} att komma ihåg',
       publishLater: 'Publicera senare',
       schedule: 'Schemalägg',
       queued: {

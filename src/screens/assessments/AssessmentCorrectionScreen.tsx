@@ -22,7 +22,7 @@ function AssessmentCorrection({ assessment }: { assessment: Assessment }): React
     kind: 'assessment',
     editorRoute: { name: 'AssessmentCorrection', params: { recordId: id } },
     schema: feedbackFormSchema,
-    initial: { values: { marks, comment }, version },
+    initial: { values: { marks, comment }, record: { version } },
     getSummary: () => assessment.title || assessment.subject,
   });
 

@@ -1,3 +1,4 @@
+import { assignmentSchema } from '@kvist/contract/assignments';
 import { assignmentFormSchema, type Assignment } from '@kvist/contract/assignments';
 import type { PublicationStatus } from '@kvist/contract/common';
 import { createRichText } from '@kvist/contract/richText';
@@ -44,7 +45,7 @@ function AssignmentEditor({ recordId, source, planValues }: AssignmentEditorProp
     schema: assignmentFormSchema,
     getSummary: values => values.title,
     initial: {
-      version: saved?.version,
+      record: saved,
       media: source?.media,
       values: {
         groupId: saved?.groupId ?? group?.id ?? '',
@@ -124,12 +125,16 @@ export function AssignmentEditorScreen({
   route: { params },
 }: ScreenProps<'AssignmentEditor'>): ReactElement {
   const { t } = useTranslation();
-  const { recordId, needsRemoteRecord } = useEditorRecord(params);
+  const { recordId, needsRemoteRecord, baseRecord } = useEditorRecord(params, assignmentSchema);
   const needsSource = needsRemoteRecord || params.copyFromId !== undefined;
   const query = useAssignmentQuery(params.copyFromId ?? recordId, needsSource);
   if (needsSource && !query.data)
     return <EditorFallback title={t('draftKinds.assignment')} query={query} />;
   return (
-    <AssignmentEditor recordId={recordId} source={query.data} planValues={params.planValues} />
+    <AssignmentEditor
+      recordId={recordId}
+      source={query.data ?? baseRecord}
+      planValues={params.planValues}
+    />
   );
 }

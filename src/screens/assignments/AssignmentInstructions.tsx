@@ -52,7 +52,7 @@ export function AssignmentInstructions({
           </View>
         )}
       </RowGroup>
-      <MediaGallery media={media} canPrintPhotos />
+      <MediaGallery media={media} isSchoolWork />
       <PlanLinkCard link={assignment} />
     </>
   );

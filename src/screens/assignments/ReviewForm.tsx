@@ -35,7 +35,7 @@ export function ReviewForm({
   nextStudentId,
 }: ReviewFormProps): ReactElement {
   const { t } = useTranslation();
-  const { showSuccess } = useFeedback();
+  const { confirm, showSuccess } = useFeedback();
   const selectId = useSelectId();
   const [isDeadlineOpen, setIsDeadlineOpen] = useState(false);
   const { matrixId, groupId } = assignment;
@@ -68,11 +68,17 @@ export function ReviewForm({
     if (nextStudentId) selectId(nextStudentId);
   }
 
-  function sendApproval({ marks, comment }: FeedbackForm): void {
-    approveMutation.mutate(
-      { marks: pickValidMarks(marks, criteria), comment },
-      { onSuccess: openNextStudent }
-    );
+  async function sendApproval({ marks, comment }: FeedbackForm): Promise<void> {
+    const validMarks = pickValidMarks(marks, criteria);
+    if (criteria.length > 0 && Object.keys(validMarks).length === 0) {
+      const isConfirmed = await confirm({
+        title: t('review.noMarksQuestion'),
+        message: t('review.noMarksWarning'),
+        confirmLabel: t('review.approve'),
+      });
+      if (!isConfirmed) return;
+    }
+    approveMutation.mutate({ marks: validMarks, comment }, { onSuccess: openNextStudent });
   }
 
   function sendReturn(dueAt?: string): void {

@@ -112,7 +112,7 @@ export function SubmissionEditor({
     initial: {
       values: { text: submission?.text ?? '' },
       media: submission?.media,
-      version: submission?.version,
+      record: submission && { version: submission.version },
     },
     getSummary: () => title,
   });

@@ -55,7 +55,7 @@ export function SubmittedVersions({
           <View className="flex-row flex-wrap gap-3.5">
             {media.length > 0 && (
               <View className="shrink grow basis-52">
-                <MediaGallery media={media} canPrintPhotos />
+                <MediaGallery media={media} isSchoolWork />
               </View>
             )}
             {text !== '' && (

@@ -32,7 +32,12 @@ export function BlogListPane({ selectedId }: { selectedId: string | undefined })
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const monthLabel = filter.month && upperFirst(formatPattern(`${filter.month}-01`, 'LLLL yyyy'));
   const filterLabel = filter.status ? t(`blog.filters.${filter.status}`) : monthLabel;
-  const openEditor = (): void => openScreen('BlogPostEditor');
+
+  function openEditor(): void {
+    // A filter could hide the new post.
+    setFilter({});
+    openScreen('BlogPostEditor');
+  }
 
   return (
     <>

@@ -1,3 +1,4 @@
+import { blogPostSchema } from '@kvist/contract/blog';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,9 +12,9 @@ export function BlogPostEditorScreen({
   route: { params },
 }: ScreenProps<'BlogPostEditor'>): ReactElement {
   const { t } = useTranslation();
-  const { recordId, needsRemoteRecord } = useEditorRecord(params);
+  const { recordId, needsRemoteRecord, baseRecord } = useEditorRecord(params, blogPostSchema);
   const query = useBlogPostQuery(recordId, needsRemoteRecord);
   if (needsRemoteRecord && !query.data)
     return <EditorFallback title={t('blog.editPost')} query={query} />;
-  return <BlogPostEditor params={{ ...params, recordId }} post={query.data} />;
+  return <BlogPostEditor params={{ ...params, recordId }} post={query.data ?? baseRecord} />;
 }

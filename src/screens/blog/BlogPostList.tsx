@@ -61,7 +61,7 @@ export function BlogPostList({ filter, selectedId, onCreate }: BlogPostListProps
               icon={Undo2}
               variant="tinted"
               label={t('common.restore')}
-              onPress={() => restoreMutation.mutate({ id: post.id })}
+              onPress={() => restoreMutation.mutate({ id: post.id, applyToCopies: true })}
             />
           }
         />

@@ -15,7 +15,7 @@ import { useScope } from '../../hooks/scope';
 import { buildRecordRequest } from '../../services/sync/drafts';
 import type { ScreenParams } from '../../types/navigation';
 import type { Draft, SyncRequest } from '../../types/sync';
-import { toAttachmentDetails } from '../../utils/attachments';
+import { omitPublishedUntagged, toAttachmentDetails } from '../../utils/attachments';
 import { AppError } from '../../utils/errors';
 
 export interface BlogPostEditorActions {
@@ -42,7 +42,7 @@ export function useBlogPostEditor(
     schema: blogPostFormSchema,
     getSummary: ({ title, body }) => title || extractPlainText(body).trim(),
     initial: {
-      version: post?.version,
+      record: post,
       media: post?.media,
       values: {
         groupId: post?.groupId ?? group?.id ?? '',
@@ -91,7 +91,15 @@ export function useBlogPostEditor(
       buildRequest: draft => buildRequest(draft, status),
       confirmSubmit({ values, attachments }) {
         if (hasContent({ ...values, attachmentCount: attachments.length })) {
-          return status === 'draft' || confirmUntaggedPhotos(attachments, getAudience(values));
+          const keepsAudience =
+            post?.status === 'published' &&
+            post.groupId === values.groupId &&
+            post.audience === values.audience;
+          const newAttachments = omitPublishedUntagged(
+            attachments,
+            keepsAudience ? post.media : []
+          );
+          return status === 'draft' || confirmUntaggedPhotos(newAttachments, getAudience(values));
         }
         showError(new AppError('empty_content', 'The post has no title, text or attachments'));
         return false;

@@ -1,7 +1,7 @@
 import { hasBeenHeld, type DevelopmentTalk } from '@kvist/contract/developmentTalks';
 import Eye from 'lucide-react-native/icons/eye';
 import Flag from 'lucide-react-native/icons/flag';
-import { useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TalkLogEntrySection } from './TalkLogEntrySection';
@@ -23,10 +23,20 @@ import { useDevelopmentTalkQuery } from '../../hooks/developmentTalks';
 import { useUserRuntime } from '../../hooks/runtime';
 import { useScope } from '../../hooks/scope';
 
-function TalkContent({ talk }: { talk: DevelopmentTalk }): ReactElement {
+interface PresentationProps {
+  /** Staff are showing the screen to the family. */
+  isPresenting: boolean;
+  onPresentingChange: (isPresenting: boolean) => void;
+}
+
+function TalkContent({
+  talk,
+  isPresenting,
+  onPresentingChange,
+}: PresentationProps & { talk: DevelopmentTalk }): ReactElement {
   const { t } = useTranslation();
   const { school, isStaff } = useScope();
-  const [isPresenting, setIsPresenting] = useState(false);
+  useEffect(() => () => onPresentingChange(false), [onPresentingChange]);
   const isHeld = hasBeenHeld(talk);
   const answers = talk.answers.filter(answer => !isPresenting || answer.by === 'student');
   return (
@@ -39,7 +49,7 @@ function TalkContent({ talk }: { talk: DevelopmentTalk }): ReactElement {
             description={t('talks.presentHint')}
             icon={Eye}
             value={isPresenting}
-            onChange={setIsPresenting}
+            onChange={onPresentingChange}
           />
         </RowGroup>
       )}
@@ -63,7 +73,10 @@ function TalkContent({ talk }: { talk: DevelopmentTalk }): ReactElement {
   );
 }
 
-export function DevelopmentTalkDetail({ talkId }: { talkId: string }): ReactElement {
+export function DevelopmentTalkDetail({
+  talkId,
+  ...presentation
+}: PresentationProps & { talkId: string }): ReactElement {
   const { t } = useTranslation();
   const { isStaff } = useScope();
   const { cache } = useUserRuntime();
@@ -81,7 +94,7 @@ export function DevelopmentTalkDetail({ talkId }: { talkId: string }): ReactElem
         {talk && isStaff && !hasBeenHeld(talk) && <TalkMenu talk={talk} />}
       </DetailHeader>
       <ScrollContent onRefresh={cache.invalidatePaths}>
-        {talk ? <TalkContent talk={talk} /> : <QueryFallback query={query} />}
+        {talk ? <TalkContent {...presentation} talk={talk} /> : <QueryFallback query={query} />}
       </ScrollContent>
     </>
   );

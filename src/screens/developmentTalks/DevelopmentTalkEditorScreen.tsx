@@ -1,5 +1,7 @@
-import { developmentTalkBatchFormSchema } from '@kvist/contract/developmentTalks';
+import { hasBeenHeld, developmentTalkBatchFormSchema } from '@kvist/contract/developmentTalks';
+import { partition } from 'es-toolkit/array';
 import { randomUUID } from 'expo-crypto';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Send from 'lucide-react-native/icons/send';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -12,14 +14,17 @@ import { EditorScreen } from '../../components/sync/EditorScreen';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { FieldError } from '../../components/ui/FieldError';
+import { Notice } from '../../components/ui/Notice';
 import { Section } from '../../components/ui/Section';
-import { TALKS_PATH } from '../../hooks/developmentTalks';
+import { TALKS_PATH, useDevelopmentTalksQuery } from '../../hooks/developmentTalks';
 import { useDraftEditor } from '../../hooks/draftEditor';
 import { useExitEditor } from '../../hooks/editorExit';
 import { useEditorRecord } from '../../hooks/editorRecord';
+import { useFormatters } from '../../hooks/format';
 import { useStaffChildren } from '../../hooks/people';
 import { useScope } from '../../hooks/scope';
 import type { ScreenProps } from '../../types/navigation';
+import { getFirstName } from '../../utils/names';
 
 const DEFAULT_QUESTION_KEYS = [
   'wellbeing',
@@ -56,7 +61,14 @@ export function DevelopmentTalkEditorScreen({
   });
   const { control } = editor.form;
   const { field, fieldState } = useController({ control, name: 'studentIds' });
-  const groupChildIds = group?.children?.map(child => child.id) ?? [];
+  const { formatList } = useFormatters();
+  const upcomingTalks = useDevelopmentTalksQuery().data?.filter(talk => !hasBeenHeld(talk)) ?? [];
+  const [childrenWithTalk, childrenWithoutTalk] = partition(group?.children ?? [], child =>
+    upcomingTalks.some(talk => talk.studentId === child.id)
+  );
+  const duplicateNames = childrenWithTalk
+    .filter(child => field.value.includes(child.id))
+    .map(child => getFirstName(child.displayName));
 
   async function submitTalks(): Promise<void> {
     const isQueued = await editor.submit({
@@ -95,14 +107,24 @@ export function DevelopmentTalkEditorScreen({
         onChange={field.onChange}
       />
       <FieldError message={fieldState.invalid ? t('talks.selectSomeone') : undefined} />
-      {field.value.length === 0 && groupChildIds.length > 1 && (
+      {field.value.length === 0 && childrenWithoutTalk.length > 1 && (
         <Button
           variant="outline"
           size="small"
           icon={Users}
-          label={t('talks.wholeGroup', { name: group?.name })}
-          onPress={() => field.onChange(groupChildIds)}
+          label={
+            childrenWithTalk.length > 0
+              ? t('talks.allWithoutTalk')
+              : t('talks.wholeGroup', { name: group?.name })
+          }
+          onPress={() => field.onChange(childrenWithoutTalk.map(child => child.id))}
           className="self-start"
+        />
+      )}
+      {duplicateNames.length > 0 && (
+        <Notice
+          icon={CalendarCheck}
+          message={t('talks.hasUpcomingTalk', { names: formatList(duplicateNames) })}
         />
       )}
       <Section title={t('talks.questions')}>

@@ -2,7 +2,7 @@ import { hasBeenHeld, type DevelopmentTalkListItem } from '@kvist/contract/devel
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DevelopmentTalkDetail } from './DevelopmentTalkDetail';
@@ -91,9 +91,21 @@ function TalkListPane({
 export function DevelopmentTalksScreen({ route }: ScreenProps<'DevelopmentTalks'>): ReactElement {
   const { t } = useTranslation();
   const selectedId = route.params?.selectedId;
+  const [isPresenting, setIsPresenting] = useState(false);
   return (
     <SplitView
-      detail={selectedId && <DevelopmentTalkDetail key={selectedId} talkId={selectedId} />}
+      detail={
+        selectedId && (
+          <DevelopmentTalkDetail
+            key={selectedId}
+            talkId={selectedId}
+            isPresenting={isPresenting}
+            onPresentingChange={setIsPresenting}
+          />
+        )
+      }
+      // The list names other families.
+      isDetailExpanded={isPresenting}
       placeholder={{
         icon: CalendarHeart,
         tone: 'accent',

@@ -41,7 +41,7 @@ function TalkSummaryEditor({ recordId, talk }: TalkSummaryEditorProps): ReactEle
     schema: talkSummaryFormSchema,
     getSummary: values => values.summary,
     initial: {
-      version: talk?.version,
+      record: talk && { version: talk.version },
       values: { summary: talk?.summary ?? '', goals: talk?.goals ?? [] },
     },
   });

@@ -21,6 +21,7 @@ import { useShareTalkCalendarMutation } from '../../hooks/developmentTalks';
 import { useFormatters } from '../../hooks/format';
 import { useScope } from '../../hooks/scope';
 import { useCancelBooking } from '../../hooks/timeSlots';
+import { getNoTimeKey } from '../../utils/developmentTalks';
 
 interface AppointmentRowProps {
   appointment: TalkAppointment;
@@ -59,7 +60,7 @@ function AppointmentRow({ appointment, isLocked }: AppointmentRowProps): ReactEl
 /** The talk's times. Staff set one, and a guardian books one. */
 export function TalkTimeSection({ talk }: { talk: DevelopmentTalk }): ReactElement | null {
   const { t } = useTranslation();
-  const { isStaff } = useScope();
+  const { role, isStaff } = useScope();
   const calendarMutation = useShareTalkCalendarMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { appointments, canBook } = talk;
@@ -87,7 +88,7 @@ export function TalkTimeSection({ talk }: { talk: DevelopmentTalk }): ReactEleme
       ))}
       {!hasTime && (
         <ListRow
-          title={t('talks.noTime')}
+          title={t(getNoTimeKey(role))}
           subtitle={canBook ? t('timeSlots.bookHint') : undefined}
           leading={<IconTile icon={CalendarClock} tone="warning" />}
         />

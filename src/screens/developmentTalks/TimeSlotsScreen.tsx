@@ -18,7 +18,7 @@ import { CreateButton } from '../../components/ui/CreateButton';
 import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
 import { MenuButton } from '../../components/ui/MenuButton';
-import { useOpenScreen } from '../../hooks/navigation';
+import { useOpenLink } from '../../hooks/navigation';
 import { useScope } from '../../hooks/scope';
 import {
   useCancelBooking,
@@ -29,7 +29,7 @@ import {
 export function TimeSlotsScreen(): ReactElement {
   const { t } = useTranslation();
   const { group, listParams } = useScope();
-  const openScreen = useOpenScreen();
+  const openLink = useOpenLink();
   const query = useTimeSlotsQuery(listParams);
   const { mutate: deleteTimeSlot } = useDeleteTimeSlotMutation();
   const cancelBooking = useCancelBooking();
@@ -52,7 +52,7 @@ export function TimeSlotsScreen(): ReactElement {
         label: t('timeSlots.openTalk'),
         icon: CalendarHeart,
         tone: 'accent',
-        onPress: () => openScreen('DevelopmentTalks', { selectedId: booking.talkId }),
+        onPress: () => openLink('DevelopmentTalks', { selectedId: booking.talkId }),
       },
       {
         label: t('timeSlots.cancel'),

@@ -12,7 +12,7 @@ import { useUnsentCount } from '../../hooks/syncQueue';
 /** What needs the user's action. */
 export function HomeActions({ feed }: { feed: Feed | undefined }): ReactElement | null {
   const context = useHomeContext();
-  const { t, openScreen } = context;
+  const { t, openLink } = context;
   const unsentCount = useUnsentCount();
   const actions = feed
     ? HOME_SOURCES.flatMap(source => source.listActions?.(context, feed) ?? [])
@@ -37,7 +37,7 @@ export function HomeActions({ feed }: { feed: Feed | undefined }): ReactElement 
             title={title}
             subtitle={subtitle}
             leading={<IconTile icon={icon} tone={tone} />}
-            onPress={() => openScreen(route.name, route.params)}
+            onPress={() => openLink(route.name, route.params)}
           />
         ))}
       </RowGroup>

@@ -27,7 +27,7 @@ export function HomeShortcuts(): ReactElement | null {
         <Pressable
           key={title}
           role="button"
-          onPress={() => context.openScreen(route.name, route.params)}
+          onPress={() => context.openLink(route.name, route.params)}
           className="items-center gap-2 py-2 active:opacity-60"
           style={{ width: `${Math.floor(100 / columnCount)}%` }}
         >

@@ -29,7 +29,7 @@ export interface HomeContext {
   scope: Scope;
   t: TFunction;
   formatters: Formatters;
-  openScreen: OpenScreen;
+  openLink: OpenScreen;
 }
 
 /** What one feature adds to Home. */

@@ -16,7 +16,7 @@ import { privacyHomeSource } from './sources/privacy';
 import { searchHomeSource } from './sources/search';
 import { weeklyLetterHomeSource } from './sources/weeklyLetters';
 import { useFormatters } from '../../hooks/format';
-import { useOpenScreen } from '../../hooks/navigation';
+import { useOpenLink } from '../../hooks/navigation';
 import { useScope } from '../../hooks/scope';
 
 /** In display order. */
@@ -39,5 +39,5 @@ export const HOME_SOURCES: HomeSource[] = [
 
 export function useHomeContext(): HomeContext {
   const { t } = useTranslation();
-  return { t, scope: useScope(), formatters: useFormatters(), openScreen: useOpenScreen() };
+  return { t, scope: useScope(), formatters: useFormatters(), openLink: useOpenLink() };
 }

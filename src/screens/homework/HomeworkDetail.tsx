@@ -38,7 +38,7 @@ function HomeworkContent({ homework }: { homework: Homework }): ReactElement {
           <RichTextView document={body} />
         </Card>
       )}
-      <MediaGallery media={media} canPrintPhotos />
+      <MediaGallery media={media} isSchoolWork />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { homeworkSchema } from '@kvist/contract/homework';
 import { homeworkFormSchema, type Homework } from '@kvist/contract/homework';
 import { createRichText } from '@kvist/contract/richText';
 import { addDaysToDate, toSchoolDate } from '@kvist/contract/time';
@@ -45,7 +46,7 @@ function HomeworkEditor({ recordId, homework }: HomeworkEditorProps): ReactEleme
     schema: homeworkFormSchema,
     getSummary: values => values.title,
     initial: {
-      version: homework?.version,
+      record: homework,
       media: homework?.media,
       values: {
         groupId: homework?.groupId ?? group?.id ?? '',
@@ -118,9 +119,9 @@ function HomeworkEditor({ recordId, homework }: HomeworkEditorProps): ReactEleme
 
 export function HomeworkEditorScreen({ route }: ScreenProps<'HomeworkEditor'>): ReactElement {
   const { t } = useTranslation();
-  const { recordId, needsRemoteRecord } = useEditorRecord(route.params);
+  const { recordId, needsRemoteRecord, baseRecord } = useEditorRecord(route.params, homeworkSchema);
   const query = useHomeworkQuery(recordId, needsRemoteRecord);
   if (needsRemoteRecord && !query.data)
     return <EditorFallback title={t('homework.edit')} query={query} />;
-  return <HomeworkEditor recordId={recordId} homework={query.data} />;
+  return <HomeworkEditor recordId={recordId} homework={query.data ?? baseRecord} />;
 }

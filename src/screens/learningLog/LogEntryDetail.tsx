@@ -28,9 +28,11 @@ import { usePendingRecords } from '../../hooks/syncQueue';
 function LogEntryContent({
   entry,
   isPresented,
+  onDeleted,
 }: {
   entry: LogEntry;
   isPresented: boolean;
+  onDeleted: () => void;
 }): ReactElement {
   const { id, body, perChildNote } = entry;
   const pendingEdits = usePendingRecords('logEntry').filter(record => record.id === id);
@@ -39,7 +41,9 @@ function LogEntryContent({
     <>
       <PendingRecordList records={pendingEdits} />
       <LogEntryTags entry={entry} />
-      {entry.isAwaitingApproval && pendingEdits.length === 0 && <ApprovalNotice entry={entry} />}
+      {entry.isAwaitingApproval && pendingEdits.length === 0 && (
+        <ApprovalNotice entry={entry} onDeleted={onDeleted} />
+      )}
       {hasBody || perChildNote ? (
         <Card className="gap-2 p-4">
           {hasBody && <RichTextView document={body} />}
@@ -102,7 +106,7 @@ export function LogEntryDetail({
       </Header>
       <ScrollContent onRefresh={cache.invalidatePaths}>
         {entry ? (
-          <LogEntryContent entry={entry} isPresented={isPresented} />
+          <LogEntryContent entry={entry} isPresented={isPresented} onDeleted={onDeleted} />
         ) : (
           <QueryFallback query={query} skeletonShape="photoCards" />
         )}

@@ -1,3 +1,4 @@
+import { logEntrySchema } from '@kvist/contract/learningLog';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,10 +10,10 @@ import type { ScreenProps } from '../../types/navigation';
 
 export function LogEntryEditorScreen({ route }: ScreenProps<'LogEntryEditor'>): ReactElement {
   const { t } = useTranslation();
-  const { recordId, needsRemoteRecord } = useEditorRecord(route.params);
+  const { recordId, needsRemoteRecord, baseRecord } = useEditorRecord(route.params, logEntrySchema);
   const query = useLogEntryQuery(recordId, needsRemoteRecord);
   if (needsRemoteRecord && !query.data) {
     return <EditorFallback title={t('learningLog.editEntry')} query={query} />;
   }
-  return <LogEntryEditor {...route.params} recordId={recordId} entry={query.data} />;
+  return <LogEntryEditor {...route.params} recordId={recordId} entry={query.data ?? baseRecord} />;
 }

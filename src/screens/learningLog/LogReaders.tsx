@@ -10,12 +10,14 @@ import { getFirstName } from '../../utils/names';
 
 export function LogReaders({ ownerName }: { ownerName: string }): ReactElement {
   const { t } = useTranslation();
-  const { school } = useScope();
+  const { school, role } = useScope();
   return (
     <View className="flex-row gap-1.5">
       <Icon icon={Eye} size={16} />
       <AppText variant="caption" color="muted" className="flex-1">
-        {t(`learningLog.readers.${school.kind}`, { name: getFirstName(ownerName) })}
+        {t(`learningLog.readers.${role === 'student' ? role : school.kind}`, {
+          name: getFirstName(ownerName),
+        })}
       </AppText>
     </View>
   );

@@ -95,7 +95,7 @@ export function LogTimeline({
               size="small"
               icon={Undo2}
               label={t('common.restore')}
-              onPress={() => restoreMutation.mutate({ id })}
+              onPress={() => restoreMutation.mutate({ id, applyToCopies: true })}
             />
           )}
         </LogEntryCard>

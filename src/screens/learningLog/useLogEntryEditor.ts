@@ -78,7 +78,7 @@ export function useLogEntryEditor({
     schema: editorSchema,
     getSummary: summarizeLogEntry,
     initial: {
-      version: entry?.version,
+      record: entry,
       media: entry?.media,
       values: entry ? toLogEntryValues(entry) : { ...newValues, ...activityValues },
     },

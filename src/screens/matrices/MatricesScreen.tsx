@@ -37,7 +37,15 @@ export function MatricesScreen({ route }: ScreenProps<'Matrices'>): ReactElement
 
   return (
     <SplitView
-      detail={selectedId && <MatrixDetail key={selectedId} matrixId={selectedId} />}
+      detail={
+        selectedId && (
+          <MatrixDetail
+            key={selectedId}
+            matrixId={selectedId}
+            initialView={route.params?.initialView}
+          />
+        )
+      }
       placeholder={{
         icon: Table,
         title: t('matrices.select'),

@@ -17,6 +17,7 @@ import { useDeleteMatrixMutation, useMatrixQuery } from '../../hooks/matrices';
 import { useOpenScreen, useSelectId } from '../../hooks/navigation';
 import { useUserRuntime } from '../../hooks/runtime';
 import { useScope } from '../../hooks/scope';
+import type { MatrixDetailView } from '../../types/screenParams/assessments';
 
 function MatrixMenu({ matrix: { id, title, subject, canEdit } }: { matrix: Matrix }): ReactElement {
   const { t } = useTranslation();
@@ -62,11 +63,17 @@ function MatrixMenu({ matrix: { id, title, subject, canEdit } }: { matrix: Matri
   );
 }
 
-export function MatrixDetail({ matrixId }: { matrixId: string }): ReactElement {
+export function MatrixDetail({
+  matrixId,
+  initialView = 'matrix',
+}: {
+  matrixId: string;
+  initialView?: MatrixDetailView;
+}): ReactElement {
   const { t } = useTranslation();
   const { cache } = useUserRuntime();
   const { group } = useScope();
-  const [view, setView] = useState<'matrix' | 'class'>('matrix');
+  const [view, setView] = useState(initialView);
   const query = useMatrixQuery(matrixId);
   const matrix = query.data;
   if (!matrix) return <DetailFallback title={t('matrices.matrix')} query={query} />;

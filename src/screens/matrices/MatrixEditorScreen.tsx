@@ -1,3 +1,4 @@
+import { matrixSchema } from '@kvist/contract/matrices';
 import {
   matrixFormSchema,
   MAX_CRITERION_COUNT,
@@ -51,7 +52,7 @@ function MatrixEditor({ recordId, source }: MatrixEditorProps): ReactElement {
     schema: matrixFormSchema,
     getSummary: ({ title, subject }) => title || subject,
     initial: {
-      version: isEdit ? source.version : undefined,
+      record: isEdit ? source : undefined,
       values: {
         subject: source?.subject ?? '',
         title: source?.title ?? '',
@@ -130,10 +131,10 @@ export function MatrixEditorScreen({
   route: { params },
 }: ScreenProps<'MatrixEditor'>): ReactElement {
   const { t } = useTranslation();
-  const { recordId, needsRemoteRecord } = useEditorRecord(params);
+  const { recordId, needsRemoteRecord, baseRecord } = useEditorRecord(params, matrixSchema);
   const needsSource = needsRemoteRecord || params.copyFromId !== undefined;
   const query = useMatrixQuery(params.copyFromId ?? recordId, needsSource);
   if (needsSource && !query.data)
     return <EditorFallback title={t('matrices.matrix')} query={query} />;
-  return <MatrixEditor recordId={recordId} source={query.data} />;
+  return <MatrixEditor recordId={recordId} source={query.data ?? baseRecord} />;
 }

@@ -8,6 +8,7 @@ import { BroadcastRecipients } from './BroadcastRecipients';
 import { DetailHeader } from '../../components/layout/DetailHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { MediaGallery } from '../../components/media/MediaGallery';
+import { LinkifiedText } from '../../components/richText/LinkifiedText';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { MenuButton } from '../../components/ui/MenuButton';
@@ -80,7 +81,7 @@ export function BroadcastDetail({ id }: { id: string }): ReactElement {
               <AppText variant="small" color="muted">
                 {compact([broadcast.authorName, formatDayAndTime(broadcast.createdAt)]).join(' · ')}
               </AppText>
-              <AppText selectable>{broadcast.body}</AppText>
+              <LinkifiedText text={broadcast.body} />
               <MediaGallery media={broadcast.media} />
             </Card>
             <BroadcastRecipients broadcast={broadcast} />

@@ -17,11 +17,13 @@ import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useDraftEditor } from '../../hooks/draftEditor';
 import { useEditorRecord } from '../../hooks/editorRecord';
+import { useFeedback } from '../../hooks/feedback';
 import { BROADCASTS_PATH } from '../../hooks/messages';
 import { usePhotoPermissionCheck, type PhotoAudienceGroups } from '../../hooks/photoPermissions';
 import { useScope } from '../../hooks/scope';
 import type { ScreenProps } from '../../types/navigation';
 import { toggleItem } from '../../utils/arrays';
+import { AppError } from '../../utils/errors';
 
 function AudienceFields({ control }: { control: Control<BroadcastForm> }): ReactElement {
   const { t } = useTranslation();
@@ -68,6 +70,7 @@ function AudienceFields({ control }: { control: Control<BroadcastForm> }): React
 export function BroadcastEditorScreen({ route }: ScreenProps<'BroadcastEditor'>): ReactElement {
   const { t } = useTranslation();
   const { group, groups } = useScope();
+  const { showError } = useFeedback();
   const { recordId } = useEditorRecord(route.params);
   const { confirmUntaggedPhotos, getKnownRestrictedChildIds } = usePhotoPermissionCheck();
   const editor = useDraftEditor({
@@ -88,8 +91,14 @@ export function BroadcastEditorScreen({ route }: ScreenProps<'BroadcastEditor'>)
   function submitBroadcast(): Promise<boolean> {
     return editor.submit({
       isDequeuedForEdit: true,
-      confirmSubmit: ({ values, attachments }) =>
-        confirmUntaggedPhotos(attachments, getAudience(values)),
+      confirmSubmit({ values, attachments }) {
+        const audience = getAudience(values);
+        if (audience.groups.some(({ children }) => children?.length)) {
+          return confirmUntaggedPhotos(attachments, audience);
+        }
+        showError(new AppError('empty_group', `groupIds (${values.groupIds}) have no children`));
+        return false;
+      },
       buildRequest: draft =>
         buildSendRequest(BROADCASTS_PATH, draft, {
           knownRestrictedChildIds: getKnownRestrictedChildIds(getAudience(draft.values)),

@@ -15,14 +15,14 @@ import { Section } from '../../components/ui/Section';
 import { Tag } from '../../components/ui/Tag';
 import { useRemindRecipientsMutation } from '../../hooks/broadcasts';
 import { useFormatters } from '../../hooks/format';
-import { useOpenScreen } from '../../hooks/navigation';
+import { useOpenLink } from '../../hooks/navigation';
 
 const STATUSES = ['unread', 'unconfirmed', 'read'] as const;
 
 function RecipientRow({ recipient }: { recipient: BroadcastRecipient }): ReactElement {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
-  const openScreen = useOpenScreen();
+  const openLink = useOpenLink();
   const { displayName, childName, remindedAt, hasReply, threadId } = recipient;
   const reminder = remindedAt && t('broadcasts.remindedAt', { time: formatDayAndTime(remindedAt) });
   return (
@@ -31,7 +31,7 @@ function RecipientRow({ recipient }: { recipient: BroadcastRecipient }): ReactEl
       subtitle={compact([childName, reminder]).join(' · ')}
       leading={<Avatar name={displayName} />}
       trailing={hasReply ? <Tag tone="primary" label={t('broadcasts.hasReply')} /> : undefined}
-      onPress={() => openScreen('Messages', { selectedId: threadId })}
+      onPress={() => openLink('Messages', { selectedId: threadId })}
     />
   );
 }

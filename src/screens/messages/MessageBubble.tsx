@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/ui/AppText';
+import { LinkifiedText } from '../../components/richText/LinkifiedText';
 import { GradientFill } from '../../components/ui/GradientFill';
 
 interface MessageBubbleProps {
@@ -19,9 +19,7 @@ export function MessageBubble({ body, isOutgoing }: MessageBubbleProps): ReactEl
       )}
     >
       {isOutgoing && <GradientFill />}
-      <AppText selectable color={isOutgoing ? 'white' : 'text'}>
-        {body}
-      </AppText>
+      <LinkifiedText text={body} color={isOutgoing ? 'white' : 'text'} />
     </View>
   );
 }

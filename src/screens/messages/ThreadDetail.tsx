@@ -12,7 +12,6 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
-import { useThreadText } from './useThreadText';
 import { DetailHeader } from '../../components/layout/DetailHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Button } from '../../components/ui/Button';
@@ -26,6 +25,7 @@ import {
   useThreadQuery,
 } from '../../hooks/messages';
 import { useSelectId } from '../../hooks/navigation';
+import { useThreadText } from '../../hooks/threadText';
 
 function ThreadHeader({ thread }: { thread: Thread }): ReactElement {
   const { t } = useTranslation();

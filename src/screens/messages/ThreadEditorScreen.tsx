@@ -15,10 +15,10 @@ import type { ScreenProps } from '../../types/navigation';
 import type { Draft } from '../../types/sync';
 import { AppError } from '../../utils/errors';
 
-function getInitialValues({ role, user, child, group }: Scope): ThreadForm {
+function getInitialValues({ role, user, child, group, groups }: Scope): ThreadForm {
   return {
     childId: role === 'student' ? user.id : (child?.id ?? ''),
-    groupId: (child?.groups[0] ?? group)?.id ?? null,
+    groupId: (child?.groups[0] ?? group ?? groups.at(0))?.id ?? null,
     participantIds: null,
     opensSeparateThreads: true,
     subject: '',

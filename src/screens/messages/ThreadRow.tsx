@@ -1,13 +1,14 @@
 import type { Thread } from '@kvist/contract/messages';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 
 import { InboxRow } from './InboxRow';
-import { useThreadText } from './useThreadText';
 import { Avatar } from '../../components/ui/Avatar';
 import { IconTile } from '../../components/ui/IconTile';
 import { useOpenScreen } from '../../hooks/navigation';
 import { useScope } from '../../hooks/scope';
+import { useThreadText } from '../../hooks/threadText';
 
 interface ThreadRowProps {
   thread: Thread;
@@ -19,15 +20,16 @@ export function ThreadRow({ thread, isSelected }: ThreadRowProps): ReactElement 
   const { isStaff, groups } = useScope();
   const showsGroup = isStaff && groups.length > 1 && thread.groupName !== null;
   const { counterpartName, title, preview } = useThreadText(thread);
+
+  function renderAvatar(): ReactElement {
+    if (thread.broadcastId) return <IconTile icon={Megaphone} tone="warning" />;
+    if (!isStaff && thread.groupName !== null) return <IconTile icon={Users} tone="secondary" />;
+    return <Avatar name={counterpartName} />;
+  }
+
   return (
     <InboxRow
-      leading={
-        thread.broadcastId ? (
-          <IconTile icon={Megaphone} tone="warning" />
-        ) : (
-          <Avatar name={counterpartName} />
-        )
-      }
+      leading={renderAvatar()}
       title={title}
       subject={showsGroup ? `${thread.groupName} · ${thread.subject}` : thread.subject}
       preview={preview}

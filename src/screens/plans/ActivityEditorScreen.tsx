@@ -1,3 +1,4 @@
+import { planActivitySchema } from '@kvist/contract/planActivities';
 import { planActivityFormSchema, type PlanActivity } from '@kvist/contract/planActivities';
 import { isStaffRole } from '@kvist/contract/roles';
 import { toSchoolDate } from '@kvist/contract/time';
@@ -44,7 +45,7 @@ function ActivityEditor({ activity, ...params }: ActivityEditorProps): ReactElem
     schema: planActivityFormSchema,
     getSummary: values => values.title,
     initial: {
-      version: activity?.version,
+      record: activity,
       values: activity
         ? planActivityFormSchema.parse(activity)
         : { planId, title: '', date, responsibleUserId: null, isDone: false },
@@ -97,10 +98,15 @@ function ActivityEditor({ activity, ...params }: ActivityEditorProps): ReactElem
 
 export function ActivityEditorScreen({ route }: ScreenProps<'PlanActivityEditor'>): ReactElement {
   const { t } = useTranslation();
-  const { recordId, needsRemoteRecord } = useEditorRecord(route.params);
+  const { recordId, needsRemoteRecord, baseRecord } = useEditorRecord(
+    route.params,
+    planActivitySchema
+  );
   const query = useActivityQuery(recordId, needsRemoteRecord);
   if (needsRemoteRecord && !query.data) {
     return <EditorFallback title={t('draftKinds.planActivity')} query={query} />;
   }
-  return <ActivityEditor {...route.params} recordId={recordId} activity={query.data} />;
+  return (
+    <ActivityEditor {...route.params} recordId={recordId} activity={query.data ?? baseRecord} />
+  );
 }

@@ -11,7 +11,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { useFormatters } from '../../hooks/format';
-import { useOpenScreen } from '../../hooks/navigation';
+import { useOpenLink } from '../../hooks/navigation';
 import { useScope } from '../../hooks/scope';
 
 interface AssignmentSectionProps extends Pick<PlanOverview, 'assignments'> {
@@ -25,12 +25,12 @@ export function AssignmentSection({
   const { t } = useTranslation();
   const { isStaff, role } = useScope();
   const { formatDayAndTime } = useFormatters();
-  const openScreen = useOpenScreen();
+  const openLink = useOpenLink();
   const canCreate = role === 'teacher';
   const createAction = {
     label: t('assignments.new'),
     onPress: () =>
-      openScreen('AssignmentEditor', {
+      openLink('AssignmentEditor', {
         planValues: { planId: plan.id, ...pick(plan, ['groupId', 'matrixId']) },
       }),
   };
@@ -50,7 +50,7 @@ export function AssignmentSection({
               subtitle={formatDayAndTime(dueAt)}
               leading={<IconTile icon={ClipboardCheck} />}
               onPress={() =>
-                openScreen('Assignments', {
+                openLink('Assignments', {
                   selectedId: id,
                   assignmentId: isStaff ? id : undefined,
                 })

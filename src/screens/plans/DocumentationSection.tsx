@@ -9,7 +9,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Section } from '../../components/ui/Section';
-import { useOpenScreen } from '../../hooks/navigation';
+import { useOpenLink } from '../../hooks/navigation';
 import { useDocumentPlan } from '../../hooks/planDocumentation';
 import { usePlanDocumentationQuery } from '../../hooks/plans';
 
@@ -28,13 +28,13 @@ export function DocumentationSection({
   isWide,
 }: DocumentationSectionProps): ReactElement {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
+  const openLink = useOpenLink();
   const documentPlan = useDocumentPlan();
   const query = usePlanDocumentationQuery(plan.id);
   const records = query.data ?? [];
   const showAllAction = {
     label: t('plans.showAll', { recordCount: count ?? '' }),
-    onPress: () => openScreen('PlanDocumentation', { planId: plan.id, planTitle: plan.title }),
+    onPress: () => openLink('PlanDocumentation', { planId: plan.id, planTitle: plan.title }),
   };
 
   function renderContent(): ReactElement {
@@ -53,7 +53,7 @@ export function DocumentationSection({
             <DocumentationTile
               record={record}
               onPress={() =>
-                openScreen(record.type === 'blog' ? 'Blog' : 'LogEntry', { selectedId: record.id })
+                openLink(record.type === 'blog' ? 'Blog' : 'LogEntry', { selectedId: record.id })
               }
             />
           </View>

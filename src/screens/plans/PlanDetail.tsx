@@ -75,6 +75,7 @@ function PlanContent({ plan }: { plan: Plan }): ReactElement {
           </View>
         )}
       </View>
+      <MediaGallery media={plan.media} />
       <DocumentationSection
         plan={plan}
         count={overview?.documentationCount}
@@ -84,7 +85,6 @@ function PlanContent({ plan }: { plan: Plan }): ReactElement {
       <AssignmentSection plan={plan} assignments={overview?.assignments ?? []} />
       {plan.matrixId && <PlanMatrixSection matrixId={plan.matrixId} />}
       {plan.canEdit && <ReflectionSection plan={plan} />}
-      <MediaGallery media={plan.media} />
     </>
   );
 }

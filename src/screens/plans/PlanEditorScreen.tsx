@@ -1,3 +1,4 @@
+import { planSchema } from '@kvist/contract/plans';
 import Copy from 'lucide-react-native/icons/copy';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
@@ -46,9 +47,9 @@ function PlanEditor(props: PlanEditorProps): ReactElement {
 
 export function PlanEditorScreen({ route: { params } }: ScreenProps<'PlanEditor'>): ReactElement {
   const { t } = useTranslation();
-  const { recordId, needsRemoteRecord } = useEditorRecord(params);
+  const { recordId, needsRemoteRecord, baseRecord } = useEditorRecord(params, planSchema);
   const needsSource = needsRemoteRecord || params.copyFromId !== undefined;
   const query = usePlanQuery(params.copyFromId ?? recordId, needsSource);
   if (needsSource && !query.data) return <EditorFallback title={t('plans.edit')} query={query} />;
-  return <PlanEditor {...params} recordId={recordId} source={query.data} />;
+  return <PlanEditor {...params} recordId={recordId} source={query.data ?? baseRecord} />;
 }

@@ -1,3 +1,4 @@
+import { planReflectionSchema } from '@kvist/contract/planReflections';
 import { planReflectionFormSchema, type PlanReflection } from '@kvist/contract/planReflections';
 import { toSchoolDate } from '@kvist/contract/time';
 import type { ReactElement } from 'react';
@@ -34,7 +35,7 @@ function ReflectionEditor({ reflection, ...params }: ReflectionEditorProps): Rea
     schema: planReflectionFormSchema,
     getSummary: values => values.text,
     initial: {
-      version: reflection?.version,
+      record: reflection,
       values: {
         planId,
         kind,
@@ -83,10 +84,15 @@ export function ReflectionEditorScreen({
   route,
 }: ScreenProps<'PlanReflectionEditor'>): ReactElement {
   const { t } = useTranslation();
-  const { recordId, needsRemoteRecord } = useEditorRecord(route.params);
+  const { recordId, needsRemoteRecord, baseRecord } = useEditorRecord(
+    route.params,
+    planReflectionSchema
+  );
   const query = useReflectionQuery(recordId, needsRemoteRecord);
   if (needsRemoteRecord && !query.data) {
     return <EditorFallback title={t('draftKinds.planReflection')} query={query} />;
   }
-  return <ReflectionEditor {...route.params} recordId={recordId} reflection={query.data} />;
+  return (
+    <ReflectionEditor {...route.params} recordId={recordId} reflection={query.data ?? baseRecord} />
+  );
 }

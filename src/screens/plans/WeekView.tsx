@@ -8,6 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ActivityPlanSheet } from './ActivityPlanSheet';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ActivityRow } from '../../components/plans/ActivityRow';
 import { AppText } from '../../components/ui/AppText';
@@ -28,6 +29,7 @@ export function WeekView({ groupId }: { groupId: string }): ReactElement {
   const { formatWeek, formatWeekDates } = useWeekFormatters();
   const today = toSchoolDate(new Date());
   const [monday, setMonday] = useState(getMondayOfDate(today));
+  const [newActivityDate, setNewActivityDate] = useState<string>();
   const query = useActivitiesQuery({ groupId, from: monday, to: addDaysToDate(monday, 6) });
 
   function renderDay(dayIndex: number): ReactElement | null {
@@ -36,7 +38,11 @@ export function WeekView({ groupId }: { groupId: string }): ReactElement {
     if (dayIndex >= WORKDAY_COUNT && activities.length === 0) return null;
     const dayName = upperFirst(formatPattern(date, 'EEEE d MMM'));
     return (
-      <Section key={date} title={date === today ? `${dayName} · ${t('common.today')}` : dayName}>
+      <Section
+        key={date}
+        title={date === today ? `${dayName} · ${t('common.today')}` : dayName}
+        action={{ label: t('planActivities.addToDay'), onPress: () => setNewActivityDate(date) }}
+      >
         {activities.length === 0 ? (
           <AppText variant="small" color="muted">
             {t('planActivities.nothingPlanned')}
@@ -77,6 +83,11 @@ export function WeekView({ groupId }: { groupId: string }): ReactElement {
         />
       </View>
       {query.data ? range(7).map(renderDay) : <QueryFallback query={query} />}
+      <ActivityPlanSheet
+        groupId={groupId}
+        date={newActivityDate}
+        onClose={() => setNewActivityDate(undefined)}
+      />
     </ScrollContent>
   );
 }

@@ -14,7 +14,7 @@ import { PLANS_PATH } from '../../hooks/plans';
 import { useScope } from '../../hooks/scope';
 import { buildRecordRequest } from '../../services/sync/drafts';
 import type { ScreenParams } from '../../types/navigation';
-import { isImage, toAttachmentDetails } from '../../utils/attachments';
+import { isImage, omitPublishedUntagged, toAttachmentDetails } from '../../utils/attachments';
 
 const DEFAULT_DURATION_DAYS = 42;
 
@@ -40,7 +40,7 @@ function createPeriod(durationDays: number, previousEndDate?: string): Period {
 function useInitialContent({ source, copyFromId, previousPlan }: PlanEditorProps): {
   values: PlanForm;
   media?: Media[];
-  version?: number;
+  record?: Plan;
 } {
   const { group } = useScope();
   const { createBody } = usePlanTemplate();
@@ -56,9 +56,9 @@ function useInitialContent({ source, copyFromId, previousPlan }: PlanEditorProps
       },
     };
   }
-  const { groupId, title, body, goalIds, matrixId, startDate, endDate, media, version } = source;
+  const { groupId, title, body, goalIds, matrixId, startDate, endDate, media } = source;
   const values = { groupId, title, body, goalIds, matrixId, startDate, endDate };
-  if (!copyFromId) return { values, media, version };
+  if (!copyFromId) return { values, media, record: source };
 
   const period = createPeriod(
     differenceInCalendarDays(parseISO(endDate), parseISO(startDate)),
@@ -105,12 +105,16 @@ export function usePlanEditor(props: PlanEditorProps): PlanEditorActions {
         };
         return buildRecordRequest(PLANS_PATH, fields, baseVersion);
       },
-      confirmSubmit: ({ values, attachments }) =>
-        status === 'draft' || confirmUntaggedPhotos(attachments, getAudience(values)),
+      confirmSubmit({ values, attachments }) {
+        const plan = initial.record;
+        const keepsAudience = plan?.status === 'published';
+        const newAttachments = omitPublishedUntagged(attachments, keepsAudience ? plan.media : []);
+        return status === 'draft' || confirmUntaggedPhotos(newAttachments, getAudience(values));
+      },
     });
     if (!isQueued) return;
     const listRoute = { name: 'Planning', params: { selectedId: undefined } } as const;
-    exitEditor(t(`plans.queued.${status}`), initial.version ? undefined : listRoute);
+    exitEditor(t(`plans.queued.${status}`), initial.record ? undefined : listRoute);
   }
 
   return { editor, submitPlan };

@@ -1,7 +1,7 @@
 import type { SearchResult } from '@kvist/contract/search';
 import { Keyboard } from 'react-native';
 
-import { useOpenScreen, useSelectRecord } from '../../hooks/navigation';
+import { useOpenLink, useSelectRecord } from '../../hooks/navigation';
 import { useUserRuntime } from '../../hooks/runtime';
 import { useScope, type Scope } from '../../hooks/scope';
 import type { ScreenRoute } from '../../types/navigation';
@@ -25,7 +25,7 @@ function findStaffGroupId(
 export function useOpenSearchResult(): (result: SearchResult) => void {
   const { preferencesStore } = useUserRuntime();
   const scope = useScope();
-  const openScreen = useOpenScreen();
+  const openLink = useOpenLink();
   const selectRecord = useSelectRecord();
   return result => {
     Keyboard.dismiss();
@@ -36,7 +36,7 @@ export function useOpenSearchResult(): (result: SearchResult) => void {
     const { kind, id, threadId } = result;
     if (kind === 'person') {
       const { name, params } = getPersonRoute(result);
-      openScreen(name, params);
+      openLink(name, params);
     } else {
       selectRecord(kind === 'message' ? 'thread' : kind, threadId ?? id);
     }

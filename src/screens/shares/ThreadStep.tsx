@@ -1,5 +1,4 @@
 import type { Thread } from '@kvist/contract/messages';
-import { compact } from 'es-toolkit/array';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,23 +10,27 @@ import { Card } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
 import { QueryList } from '../../components/ui/QueryList';
-import { useFormatters } from '../../hooks/format';
 import { useThreadsQuery } from '../../hooks/messages';
-import { getFirstName } from '../../utils/names';
+import { useThreadText } from '../../hooks/threadText';
+
+function ThreadCard({ thread, onPress }: { thread: Thread; onPress: () => void }): ReactElement {
+  const { audience } = useThreadText(thread);
+  return (
+    <Card>
+      <ListRow
+        title={thread.subject}
+        subtitle={audience}
+        leading={<Avatar name={thread.childName} />}
+        onPress={onPress}
+      />
+    </Card>
+  );
+}
 
 export function ThreadStep(): ReactElement {
   const { t } = useTranslation();
-  const { formatList } = useFormatters();
   const { openNewRecord, openThread } = useShareTargets();
   const query = useThreadsQuery(undefined);
-
-  function describeAudience({ participants, groupName, childName }: Thread): string {
-    const teamName = groupName && t('messages.teamAsReader', { groupName });
-    const readers = formatList(
-      compact([...participants.map(person => person.displayName), teamName])
-    );
-    return t('messages.audience', { name: getFirstName(childName), readers });
-  }
 
   return (
     <>
@@ -44,16 +47,7 @@ export function ThreadStep(): ReactElement {
             />
           </Card>
         }
-        renderItem={thread => (
-          <Card>
-            <ListRow
-              title={thread.subject}
-              subtitle={describeAudience(thread)}
-              leading={<Avatar name={thread.childName} />}
-              onPress={() => openThread(thread.id)}
-            />
-          </Card>
-        )}
+        renderItem={thread => <ThreadCard thread={thread} onPress={() => openThread(thread.id)} />}
       />
     </>
   );

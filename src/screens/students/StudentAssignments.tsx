@@ -12,13 +12,13 @@ import { QueryFallback } from '../../components/ui/QueryFallback';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { useAssignmentsQuery } from '../../hooks/assignments';
 import { useFormatters } from '../../hooks/format';
-import { useOpenScreen } from '../../hooks/navigation';
+import { useOpenLink } from '../../hooks/navigation';
 import { getSubjectStyle } from '../../theme/subjects';
 
 export function StudentAssignments({ studentId }: { studentId: string }): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
-  const openScreen = useOpenScreen();
+  const openLink = useOpenLink();
   const query = useAssignmentsQuery(studentId);
   if (!query.data) return <QueryFallback query={query} />;
   if (query.data.length === 0)
@@ -34,7 +34,7 @@ export function StudentAssignments({ studentId }: { studentId: string }): ReactE
             subtitle={compact([subject, formatDay(status.dueAt)]).join(' · ')}
             leading={<IconTile {...getSubjectStyle(subject)} />}
             trailing={<SubmissionStatusTag status={status} />}
-            onPress={() => openScreen('Assignments', { assignmentId: id, selectedId: studentId })}
+            onPress={() => openLink('Assignments', { assignmentId: id, selectedId: studentId })}
           />
         ))}
       </RowGroup>

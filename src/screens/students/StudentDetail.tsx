@@ -14,7 +14,7 @@ import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import { useOpenScreen } from '../../hooks/navigation';
+import { useOpenLink } from '../../hooks/navigation';
 import { useUserRuntime } from '../../hooks/runtime';
 import { usePendingRecords } from '../../hooks/syncQueue';
 
@@ -27,7 +27,7 @@ export function StudentDetail({
 }): ReactElement {
   const { t } = useTranslation();
   const { cache } = useUserRuntime();
-  const openScreen = useOpenScreen();
+  const openLink = useOpenLink();
   const [view, setView] = useState<'progress' | 'assignments'>('progress');
   const studentId = student.id;
   const pendingAssessments = usePendingRecords('assessment').filter(
@@ -43,12 +43,12 @@ export function StudentDetail({
           <ListRow
             title={t('students.learningLog')}
             leading={<IconTile icon={Sprout} tone="success" />}
-            onPress={() => openScreen('LearningLog', { selectedId: studentId })}
+            onPress={() => openLink('LearningLog', { selectedId: studentId })}
           />
           <ListRow
             title={t('talks.title')}
             leading={<IconTile icon={CalendarHeart} />}
-            onPress={() => openScreen('DevelopmentTalks', { studentId })}
+            onPress={() => openLink('DevelopmentTalks', { studentId })}
           />
         </RowGroup>
         <PendingRecordList records={pendingAssessments} />

@@ -1,4 +1,5 @@
 import { isRichTextEmpty } from '@kvist/contract/richText';
+import { weeklyLetterSchema } from '@kvist/contract/weeklyLetters';
 import type { WeeklyLetter, WeeklyLetterTemplate } from '@kvist/contract/weeklyLetters';
 import { union } from 'es-toolkit/array';
 import Clock from 'lucide-react-native/icons/clock';
@@ -107,9 +108,12 @@ export function WeeklyLetterEditorScreen({
   route,
 }: ScreenProps<'WeeklyLetterEditor'>): ReactElement {
   const { t } = useTranslation();
-  const { recordId, needsRemoteRecord } = useEditorRecord(route.params);
+  const { recordId, needsRemoteRecord, baseRecord } = useEditorRecord(
+    route.params,
+    weeklyLetterSchema
+  );
   const query = useWeeklyLetterQuery(recordId, needsRemoteRecord);
   if (needsRemoteRecord && !query.data)
     return <EditorFallback title={t('weeklyLetters.edit')} query={query} />;
-  return <WeeklyLetterEditor recordId={recordId} letter={query.data} />;
+  return <WeeklyLetterEditor recordId={recordId} letter={query.data ?? baseRecord} />;
 }

@@ -19,7 +19,7 @@ import { usePhotoPermissionCheck, type PhotoAudienceGroups } from '../../hooks/p
 import { useScope } from '../../hooks/scope';
 import { WEEKLY_LETTERS_PATH } from '../../hooks/weeklyLetters';
 import { buildRecordRequest } from '../../services/sync/drafts';
-import { toAttachmentDetails } from '../../utils/attachments';
+import { omitPublishedUntagged, toAttachmentDetails } from '../../utils/attachments';
 import { AppError } from '../../utils/errors';
 
 interface WeeklyLetterEditorActions {
@@ -59,7 +59,7 @@ export function useWeeklyLetterEditor(
     schema: weeklyLetterFormSchema,
     getSummary: ({ title, week }) => title || t('weeklyLetters.name', { week }),
     initial: {
-      version: letter?.version,
+      record: letter,
       media: letter?.media,
       values: letter
         ? pick(letter, ['groupId', 'year', 'week', 'title', 'body', 'reminders', 'publishAt'])
@@ -91,7 +91,12 @@ export function useWeeklyLetterEditor(
           );
           return false;
         }
-        return status === 'draft' || confirmUntaggedPhotos(attachments, getAudience(values));
+        const keepsAudience = letter?.status === 'published' && letter.groupId === values.groupId;
+        const newAttachments = omitPublishedUntagged(
+          attachments,
+          keepsAudience ? letter.media : []
+        );
+        return status === 'draft' || confirmUntaggedPhotos(newAttachments, getAudience(values));
       },
     });
     if (!isQueued) return;

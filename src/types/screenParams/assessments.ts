@@ -1,10 +1,12 @@
 import type { EditorParams, ListParams } from './common';
 
+export type MatrixDetailView = 'matrix' | 'class';
+
 export type AssessmentScreenParams = {
   /** `selectedId` is a subject. */
   Progress: ListParams;
   Students: ListParams;
-  Matrices: ListParams;
+  Matrices: { selectedId?: string; initialView?: MatrixDetailView } | undefined;
   MatrixEditor: EditorParams & { copyFromId?: string };
   Assessment: { selectedId: string };
   AssessmentEditor: EditorParams & { groupId: string; studentId: string; matrixId: string };

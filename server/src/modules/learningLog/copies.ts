@@ -103,14 +103,17 @@ export function deleteDocumentation(
   access: EditableRecordAccess,
   { id, applyToCopies }: { id: string } & CopyScope
 ): Promise<void> {
-  return runInTransaction(context, async transaction => {
+  // Equal deletedAt values identify the records that were deleted together.
+  const deletedAt = context.clock.getCurrentTime();
+  const clock = { getCurrentTime: () => deletedAt };
+  return runInTransaction({ ...context, clock }, async transaction => {
     const { batchId = id } = await lockEditableRecord<SourceRow>(transaction, access, id);
     await softDeleteRecord(transaction, access, id);
     if (applyToCopies) await deleteCopies(transaction, await lockCopies(transaction, batchId));
   });
 }
 
-/** Reverses `deleteDocumentation`. A copy that was deleted before the record stays deleted. */
+/** Reverses `deleteDocumentation`. A copy that was deleted separately stays deleted. */
 export function restoreDocumentation(
   context: RequestContext,
   access: EditableRecordAccess,
@@ -121,7 +124,7 @@ export function restoreDocumentation(
     await restoreRecord(transaction, access, id);
     if (!applyToCopies || !source.deletedAt) return;
     for (const copy of await lockBatch(transaction, source.batchId ?? id)) {
-      if (copy.deletedAt && copy.deletedAt >= source.deletedAt) {
+      if (copy.deletedAt === source.deletedAt) {
         await restoreRecord(transaction, logEntryAccess, copy.id);
       }
     }

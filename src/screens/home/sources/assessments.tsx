@@ -12,7 +12,7 @@ export const assessmentHomeSource: HomeSource = {
       ? [{ title: t('matrices.title'), icon: Table, tone: 'success', route: { name: 'Matrices' } }]
       : [],
 
-  listNews: ({ t, formatters, openScreen }, feed) =>
+  listNews: ({ t, formatters, openLink }, feed) =>
     feed.recentAssessments.map(({ id, subject, title, createdAt }) => ({
       sortAt: createdAt,
       element: (
@@ -21,7 +21,7 @@ export const assessmentHomeSource: HomeSource = {
             title={title || subject}
             subtitle={`${t('assessments.title')} · ${formatters.formatDay(createdAt)}`}
             leading={<IconTile {...getSubjectStyle(subject)} />}
-            onPress={() => openScreen('Assessment', { selectedId: id })}
+            onPress={() => openLink('Assessment', { selectedId: id })}
           />
         </Card>
       ),

@@ -17,7 +17,7 @@ export const blogHomeSource: HomeSource = {
         ]
       : [],
 
-  listNews: ({ scope, openScreen }, feed) =>
+  listNews: ({ scope, openLink }, feed) =>
     feed.blogPosts.map((post, index) => {
       const Post = scope.role === 'parent' && index === 0 ? BlogPostCard : BlogPostRow;
       return {
@@ -26,7 +26,7 @@ export const blogHomeSource: HomeSource = {
           <Post
             key={post.id}
             post={post}
-            onPress={() => openScreen('Blog', { selectedId: post.id })}
+            onPress={() => openLink('Blog', { selectedId: post.id })}
           />
         ),
       };

@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit/array';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 
 import { DevelopmentTalkRow } from '../../../components/developmentTalks/DevelopmentTalkRow';
-import { countOwnAnswers } from '../../../utils/developmentTalks';
+import { getNoTimeKey, countOwnAnswers } from '../../../utils/developmentTalks';
 import { getFirstName } from '../../../utils/names';
 import type { HomeContext, HomeLink, HomeSource } from '../homeSource';
 
@@ -15,7 +15,7 @@ function describeAction(
   talk: DevelopmentTalkListItem
 ): Pick<HomeLink, 'title' | 'subtitle'> {
   const { studentName, scheduledAt, questionCount } = talk;
-  const time = scheduledAt ? formatters.formatDayAndTime(scheduledAt) : t('talks.noTime');
+  const time = scheduledAt ? formatters.formatDayAndTime(scheduledAt) : t(getNoTimeKey(scope.role));
   const name = getFirstName(studentName);
   const answerCount = countOwnAnswers(talk, scope.role);
   const isStudent = scope.role === 'student';
@@ -44,14 +44,14 @@ export const developmentTalkHomeSource: HomeSource = {
       }));
   },
 
-  listNews: ({ openScreen }, feed) =>
+  listNews: ({ openLink }, feed) =>
     feed.developmentTalks.filter(hasBeenHeld).map(talk => ({
       sortAt: talk.heldAt ?? talk.createdAt,
       element: (
         <DevelopmentTalkRow
           key={talk.id}
           talk={talk}
-          onPress={() => openScreen('DevelopmentTalks', { selectedId: talk.id })}
+          onPress={() => openLink('DevelopmentTalks', { selectedId: talk.id })}
         />
       ),
     })),

@@ -31,7 +31,7 @@ export const homeworkHomeSource: HomeSource = {
     }));
   },
 
-  listNews({ scope, openScreen }, feed) {
+  listNews({ scope, openLink }, feed) {
     if (!scope.isStaff) return [];
     return feed.homework.map(homework => ({
       sortAt: homework.createdAt,
@@ -39,7 +39,7 @@ export const homeworkHomeSource: HomeSource = {
         <HomeworkRow
           key={homework.id}
           homework={homework}
-          onPress={() => openScreen('HomeworkAndLetters', { selectedId: homework.id })}
+          onPress={() => openLink('HomeworkAndLetters', { selectedId: homework.id })}
         />
       ),
     }));

@@ -65,14 +65,14 @@ export const learningLogHomeSource: HomeSource = {
     ...listOverdueLinks(context, logReminders),
   ],
 
-  listNews: ({ openScreen }, feed) =>
+  listNews: ({ openLink }, feed) =>
     feed.logEntries.map(entry => ({
       sortAt: entry.publishedAt ?? entry.createdAt,
       element: (
         <LogEntryCard
           key={entry.id}
           entry={entry}
-          onPress={() => openScreen('LogEntry', { selectedId: entry.id })}
+          onPress={() => openLink('LogEntry', { selectedId: entry.id })}
         />
       ),
     })),

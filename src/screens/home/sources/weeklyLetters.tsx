@@ -3,9 +3,9 @@ import Mail from 'lucide-react-native/icons/mail';
 import { WeeklyLetterRow } from '../../../components/weeklyLetters/WeeklyLetterRow';
 import type { HomeContext, HomeSource } from '../homeSource';
 
-function openLetter({ scope, openScreen }: HomeContext, selectedId: string): void {
-  if (scope.school.kind === 'preschool') openScreen('WeeklyLetters', { selectedId });
-  else openScreen('HomeworkAndLetters', { section: 'letters', selectedId });
+function openLetter({ scope, openLink }: HomeContext, selectedId: string): void {
+  if (scope.school.kind === 'preschool') openLink('WeeklyLetters', { selectedId });
+  else openLink('HomeworkAndLetters', { section: 'letters', selectedId });
 }
 
 export const weeklyLetterHomeSource: HomeSource = {

@@ -3,9 +3,9 @@ import { isStaffRole } from '@kvist/contract/roles';
 import { compact } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/format';
-import { useScope } from '../../hooks/scope';
-import { getFirstName } from '../../utils/names';
+import { useFormatters } from './format';
+import { useScope } from './scope';
+import { getFirstName } from '../utils/names';
 
 interface ThreadText {
   /** The other side of the thread. */
