@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 
 import express from 'express';
 
@@ -10,6 +11,15 @@ import { runExpo } from '../scripts/runExpo';
 
 const WEB_DIRECTORY = '.output/preview/web';
 const MEDIA_DIRECTORY = '.output/preview/media';
+const EXPORT_ARGS = [
+  'export',
+  '--platform=web',
+  `--output-dir=${WEB_DIRECTORY}`,
+  '--no-minify',
+  // Metro's default on two cores is one worker.
+  `--max-workers=${availableParallelism()}`,
+  'dev',
+];
 
 /**
  * Serves an exported browser build and an API with fresh demo data, for screenshots, end-to-end
@@ -20,14 +30,13 @@ export async function startPreview(): Promise<() => Promise<void>> {
   await dropDatabase(databaseUrl);
   await rm(MEDIA_DIRECTORY, { recursive: true, force: true });
 
-  const exportArgs = ['export', '--platform', 'web', '--output-dir', WEB_DIRECTORY, 'dev'];
   const [apiServer] = await Promise.all([
     startDevServer({
       DATABASE_URL: databaseUrl,
       PORT: new URL(PREVIEW_API_URL).port,
       MEDIA_DIRECTORY,
     }),
-    process.env.REUSE_PREVIEW_BUILD ? undefined : runExpo(exportArgs, PREVIEW_API_URL),
+    process.env.REUSE_PREVIEW_BUILD ? undefined : runExpo(EXPORT_ARGS, PREVIEW_API_URL),
   ]);
   const webServer = express()
     .use(express.static(`dev/${WEB_DIRECTORY}`))

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -11,6 +11,7 @@ import type { Dependencies, RequestContext } from '@kvist/server/context';
 import { createSession } from '@kvist/server/modules/auth/sessions';
 import { createMedia } from '@kvist/server/modules/media/service';
 import { min } from 'date-fns/min';
+import { memoize } from 'es-toolkit';
 import sharp from 'sharp';
 
 export interface DemoActor {
@@ -55,14 +56,18 @@ export async function getDemoGroupId({ db }: Dependencies, name: string): Promis
   return (await db('groups').where({ name }).first('id')).id;
 }
 
-/** Rasterizes an illustration, uploads it as a photo, and returns its media id. */
+const rasterizeIllustration = memoize((name: string) =>
+  sharp(fileURLToPath(new URL(`../illustrations/${name}.svg`, import.meta.url)))
+    .jpeg({ quality: 92 })
+    .toBuffer()
+);
+
+/** Uploads an illustration as a photo, and returns its media id. */
 export async function uploadIllustration(context: RequestContext, name: string): Promise<string> {
   const directory = await mkdtemp(path.join(tmpdir(), 'kvist-demo-'));
   const fileName = `${name}.jpg`;
   const filePath = path.join(directory, fileName);
-  await sharp(fileURLToPath(new URL(`../illustrations/${name}.svg`, import.meta.url)))
-    .jpeg({ quality: 92 })
-    .toFile(filePath);
+  await writeFile(filePath, await rasterizeIllustration(name));
   const { record } = await createMedia(
     context,
     { id: randomUUID(), fileName, source: 'camera' },

@@ -102,11 +102,12 @@ describe('a guardian', () => {
 });
 
 describe('a teacher', () => {
-  test('creates talks for the whole group from edited default questions', async () => {
+  test('creates talks for everyone without one, from edited default questions', async () => {
+    await fixture.changeRoster({ departmentChild: { group: 'group' } });
     await renderSignedInApp(teacher);
     await pressControl('Talks');
     await pressControl('New development talk');
-    await pressControl('All of Ekorren');
+    await pressControl('Everyone without a talk');
     await pressControl('Remove: Question 1');
     await fillField('Question 4', 'Hur sover barnet?');
 
@@ -226,7 +227,7 @@ describe('a teacher', () => {
   test('says who already has an upcoming talk before creating another', async () => {
     await renderSignedInApp(teacher);
     await pressControl('Talks');
-    await pressControl(/^New/);
+    await pressControl('New development talk');
 
     await pressControl('Choose');
     await pressControl('Select all');

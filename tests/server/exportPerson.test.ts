@@ -30,6 +30,7 @@ const OMISSION_REASON_BY_TABLE = {
   photo_tags: 'Staff only',
   record_updates: 'Holds request hashes',
   records: 'Holds the ids of exported records',
+  school_people: 'Derived from the exported person, memberships and links',
   search_documents: 'A copy of exported text',
   thread_participants: 'Decides which threads are exported',
   thread_states: 'The state of the inbox',

@@ -2,6 +2,14 @@ import { getControl, signIn, tapControl } from '../../automation/actions';
 import type { Tour } from '../tour';
 
 export const TOURS: Record<string, Tour> = {
+  async presentTalk(page, capture) {
+    await signIn(page, 'johan.eriksson');
+    await tapControl(page, 'Samtal');
+    await tapControl(page, /^Alice/);
+    await tapControl(page, 'Visa skärmen för familjen', 'switch');
+    await capture('talk-presented');
+  },
+
   async planTalks(page, capture) {
     await signIn(page, 'sara.lind');
     await tapControl(page, 'Samtal');

@@ -2,6 +2,14 @@ import { fillField, openTab, signIn, tapControl } from '../../automation/actions
 import type { Tour } from '../tour';
 
 export const TOURS: Record<string, Tour> = {
+  async recordAbsenceAsStaff(page, capture) {
+    await signIn(page, 'sara.lind');
+    await tapControl(page, 'Frånvaro');
+    await tapControl(page, 'Ny frånvaro');
+    await tapControl(page, 'Barn');
+    await capture('attendance-child-picker');
+  },
+
   async answerGuardians(page, capture) {
     await signIn(page, 'sara.lind');
     await capture('home-today');

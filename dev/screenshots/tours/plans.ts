@@ -21,6 +21,9 @@ export const TOURS: Record<string, Tour> = {
     await capture('plans');
     await tapControl(page, 'Vecka', 'radio');
     await capture('plans-week');
+    await tapControl(page, 'Lägg till');
+    await capture('plans-week-add');
+    await tapControl(page, 'Stäng');
     await tapControl(page, /^Gjuta avtryck i gips/);
     await capture('plan-activity-editor');
     await tapControl(page, 'Stäng');

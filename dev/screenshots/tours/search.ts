@@ -16,5 +16,8 @@ export const TOURS: Record<string, Tour> = {
       await response;
       await capture(`search-${name}`);
     }
+    await fillField(page, 'Sök i Kvist', 'torn');
+    await tapControl(page, /som inte rasade/);
+    await capture('search-detail');
   },
 };
