@@ -15,7 +15,7 @@ export const TOURS: Record<string, Tour> = {
     await tapControl(page, 'Samtal');
     await capture('talks-staff');
     await tapControl(page, 'Nytt utvecklingssamtal');
-    await tapControl(page, 'Hela Ekorren');
+    await tapControl(page, 'Alla som saknar samtal');
     await capture('talk-editor');
     await tapControl(page, 'Stäng');
     await tapControl(page, /Bokningsbara tider/);
