@@ -44,6 +44,11 @@ export const childIdsSchema = createIdListSchema(MAX_CHILDREN_PER_RECORD);
 export const attachmentDetailsSchema = z.object({
   /** Media id → tagged child ids. A photo without a key keeps its stored tags. */
   photoTags: z.record(idSchema, childIdsSchema).optional(),
+  /**
+   * Media id → the tags that the author started from. With a key, `photoTags` removes only those,
+   * so that a tag that a colleague has added meanwhile stays.
+   */
+  basePhotoTags: z.record(idSchema, childIdsSchema).optional(),
   /** Media id → caption. A photo without a key keeps its stored caption. */
   captions: z.record(idSchema, z.string().trim().max(MAX_CAPTION_LENGTH)).optional(),
   /**

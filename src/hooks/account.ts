@@ -21,7 +21,7 @@ export function useChangePasswordMutation(): ApiMutation<PasswordChange> {
   return useApiMutation<PasswordChange>({
     buildRequest: body => ({ method: 'put', path: '/me/password', body }),
     onSuccess: (_, { newPassword }) => void updateSavedPassword(runtime, newPassword),
-    invalidatedPaths: [],
+    invalidatedPaths: ['/me/sessions'],
     showsErrorToast: false,
   });
 }

@@ -42,9 +42,12 @@ export function useOpenLink(): OpenScreen {
   const openScreen = useOpenScreen();
   const isTablet = useIsTablet();
   return (name, params) => {
-    if (isTablet || !params || !('selectedId' in params) || !params.selectedId)
-      openScreen(name, params);
-    else navigation.dispatch(StackActions.push(name, { ...params, isLinkTarget: true }));
+    const hasSelection = params && 'selectedId' in params && params.selectedId !== undefined;
+    if (isTablet || !hasSelection) openScreen(name, params);
+    // The second tap of a double tap finds this screen covered.
+    else if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.push(name, { ...params, isLinkTarget: true }));
+    }
   };
 }
 

@@ -11,11 +11,13 @@ import { ShareListener } from './ShareListener';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 import { RecordDetailContext } from '../components/layout/RecordSplitView';
+import { ExclusiveEditor } from '../components/sync/ExclusiveEditor';
 import { getTabNames } from '../config/tabs';
 import { useUserRuntime } from '../hooks/runtime';
 import { useScope, type Scope } from '../hooks/scope';
 import { findEditableDraft } from '../services/sync/drafts';
 import type { UserRuntime } from '../services/userRuntime';
+import type { EditorParams } from '../types/screenParams/common';
 
 const Stack = createNativeStackNavigator();
 const RECORD_DETAIL = { Detail: RecordDetail };
@@ -36,6 +38,17 @@ function getInitialState(
       ? [{ name: 'Tabs', state: { routes: [editorRoute] } }]
       : [{ name: 'Tabs' }, editorRoute],
   };
+}
+
+interface EditorLayoutProps {
+  route: { key: string; params?: EditorParams };
+  children: ReactElement;
+}
+
+function renderEditorLayout({ route, children }: EditorLayoutProps): ReactElement {
+  return (
+    <ExclusiveEditor draftKey={route.params?.recordId ?? route.key}>{children}</ExclusiveEditor>
+  );
 }
 
 export function MainNavigator(): ReactElement {
@@ -73,6 +86,7 @@ export function MainNavigator(): ReactElement {
               key={name}
               name={name}
               component={getScreenComponent(name)}
+              layout={SCREENS[name].isEditor ? renderEditorLayout : undefined}
               options={
                 SCREENS[name].isEditor
                   ? {

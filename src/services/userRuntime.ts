@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 
 import { createCollectionStore } from '../store/collectionStore';
+import { createEditorOwnerStore, type EditorOwners } from '../store/editorOwnerStore';
 import { createPreferencesStore, type PreferencesState } from '../store/preferencesStore';
 import { createSearchStore, type SearchState } from '../store/searchStore';
 import { getUserKeyPrefix } from '../store/storageKeys';
@@ -21,6 +22,7 @@ export interface UserRuntime {
   api: ApiClient;
   cache: UserQueryCache;
   preferencesStore: StoreApi<PreferencesState>;
+  editorOwnerStore: StoreApi<EditorOwners>;
   searchStore: StoreApi<SearchState>;
   sync: SyncContext;
   queueRunner: QueueRunner;
@@ -67,6 +69,15 @@ export async function createUserRuntime(app: AppRuntime, session: Session): Prom
     app.shareInbox.store.setState({ target: null });
   }
 
-  const searchStore = createSearchStore();
-  return { session, api, cache, preferencesStore, searchStore, sync, queueRunner, dispose };
+  return {
+    session,
+    api,
+    cache,
+    preferencesStore,
+    editorOwnerStore: createEditorOwnerStore(),
+    searchStore: createSearchStore(),
+    sync,
+    queueRunner,
+    dispose,
+  };
 }

@@ -47,6 +47,8 @@ export interface Draft<Values = Record<string, unknown>> {
    * another screen. Edit then takes the item out of the queue first.
    */
   isDequeuedForEdit?: boolean;
+  /** True for the version that the user did not choose in a conflict, until it is edited. */
+  isUnchosenVersion?: boolean;
   /** Identifies the draft on the Drafts screen. */
   summary: string;
   values: Values;

@@ -20,6 +20,9 @@ export function toAttachmentDetails(attachments: Attachment[]): AttachmentDetail
   );
   return {
     photoTags: Object.fromEntries(retagged.map(({ id, taggedChildIds }) => [id, taggedChildIds])),
+    basePhotoTags: Object.fromEntries(
+      retagged.flatMap(({ id, media }) => (media ? [[id, media.taggedChildIds ?? []]] : []))
+    ),
     captions: Object.fromEntries(attachments.map(({ id, caption }) => [id, caption])),
   };
 }

@@ -1,9 +1,7 @@
 import { MAX_ATTACHMENT_BYTES } from '@kvist/contract/limits';
-import { createRichText, extractPlainText } from '@kvist/contract/richText';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { getBody } from '../support/actors';
 import { createFixture } from '../support/app/appServer';
 import { waitForItems } from '../support/app/assignmentActions';
 import {
@@ -22,7 +20,7 @@ import {
   setWindowSize,
   submitSignInForm,
 } from '../support/app/renderApp';
-import { insertPhotoPost, insertBlogPost } from '../support/factories/blog';
+import { insertPhotoPost } from '../support/factories/blog';
 import { answerPhotoPermission, PDF_CONTENT } from '../support/factories/media';
 
 test('publishes three photos in six taps from Home', async () => {
@@ -260,49 +258,5 @@ describe('a new post', () => {
     await pressControl('Discard');
 
     await waitFor(() => expect(device.files.contents.size).toBe(0));
-  });
-});
-
-describe('an edit that conflicts with a colleague’s', () => {
-  let getServerText;
-
-  beforeEach(async () => {
-    const fixture = await createFixture();
-    const path = `/blog-posts/${(await insertBlogPost(fixture, { title: 'Utflykt' })).id}`;
-    getServerText = async () => extractPlainText((await getBody(fixture.teacher.get(path))).body);
-    await renderSignedInApp(fixture.teacher);
-    await openTab('Blog');
-    await pressControl('Actions for Utflykt');
-    await pressControl('Edit');
-    await fillField('Text', 'Saras text');
-    await getBody(
-      fixture.colleague.patch(path, { version: 1, body: createRichText('Omars text') })
-    );
-    await pressControl('Save changes');
-    await pressControl('Compare the versions');
-  });
-
-  test.each([
-    ['Use mine', 'Saras text', 'Omars text'],
-    ['Keep the saved one', 'Omars text', 'Saras text'],
-  ])(
-    'keeps the other text as a draft after "%s"',
-    async (choice, expectedServerText, expectedDraftText) => {
-      await pressControl(choice);
-      await waitFor(async () => expect(await getServerText()).toBe(expectedServerText));
-
-      await openTab('Home');
-      await pressControl(/1 draft has not been sent/);
-      await pressControl('Edit');
-
-      expect(await screen.findByLabelText('Text')).toHaveDisplayValue(expectedDraftText);
-    }
-  );
-
-  test('publishes both texts when they are combined', async () => {
-    await pressControl('Combine and edit');
-    await pressControl('Save changes');
-
-    await waitFor(async () => expect(await getServerText()).toBe('Omars text\nSaras text'));
   });
 });

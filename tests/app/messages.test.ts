@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFixture } from '../support/app/appServer';
+import { waitForItems } from '../support/app/assignmentActions';
 import { openThread, sendMessage, submitEditor } from '../support/app/messageActions';
 import {
   expectText,
@@ -200,4 +201,25 @@ test('refuses a broadcast to a group without children', async () => {
   await submitEditor('Utflykt', 'Ta med matsäck.');
 
   await expectText('The group is empty, so there is nobody to send to.');
+});
+
+test('sends a new message in a tab whose draft was sent from a search result', async () => {
+  const { guardian, thread } = await renderGuardianThread();
+  await fillField('Write a message', 'Ett');
+  await openTab('Home');
+  await pressControl('Search');
+  await fillField('Search Kvist', 'hej');
+  await pressControl(new RegExp(`^${thread.subject}`));
+  await sendMessage('Ett svar');
+  await pressControl('Back');
+  await pressControl('Back');
+  await openTab('Messages');
+
+  await sendMessage('Två');
+
+  await waitForItems(guardian, `/messages?threadId=${thread.id}`, [
+    { body: 'Två' },
+    { body: 'Ett svar' },
+    { body: 'Hej' },
+  ]);
 });

@@ -117,7 +117,7 @@ test("opens a colleague's push on a shared tablet after their PIN", async () => 
   await setSwitch('Shared tablet', true);
   await enterPin('12341234');
   await pressControl('Switch user');
-  await pressControl('Sign in as someone else');
+  await pressControl('Sign in with a password or e-ID');
   await submitSignInForm(fixture.colleague);
   await enterPin('56785678');
   await screen.findByText('1 unread message');

@@ -216,7 +216,7 @@ describe('shared tablet', () => {
     await queuePostOffline(device);
     await pressControl('Settings');
     await pressControl('Switch user');
-    await pressControl('Sign in as someone else');
+    await pressControl('Sign in with a password or e-ID');
     device.setOnline(true);
 
     await submitSignInForm(fixture.colleague);

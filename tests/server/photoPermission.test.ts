@@ -27,6 +27,23 @@ async function getVisibility(actor, photo) {
 }
 
 describe('a tagged photo', () => {
+  test("keeps a colleague's newer tag when an editor replaces the tags that it has seen", async () => {
+    const { otherChild } = fixture;
+    const { id } = await insertPhoto(teacher);
+    await insertBlogPost(fixture, {
+      mediaIds: [id],
+      photoTags: { [id]: [child.id, otherChild.id] },
+    });
+
+    const { media } = await insertBlogPost(fixture, {
+      mediaIds: [id],
+      basePhotoTags: { [id]: [child.id] },
+      photoTags: { [id]: [] },
+    });
+
+    expect(media).toMatchObject([{ taggedChildIds: [otherChild.id] }]);
+  });
+
   test.each([
     { answers: ['group', 'group'], ownFamily: VISIBLE, otherFamily: VISIBLE },
     { answers: ['group', 'ownLog'], ownFamily: VISIBLE, otherFamily: HIDDEN },

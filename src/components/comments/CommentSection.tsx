@@ -11,6 +11,7 @@ import { useUserRuntime } from '../../hooks/runtime';
 import { usePendingRecords } from '../../hooks/syncQueue';
 import type { ScreenRoute } from '../../types/navigation';
 import { mergePendingRecords } from '../../utils/pendingRecords';
+import { ExclusiveEditor } from '../sync/ExclusiveEditor';
 import { PendingRecordCard } from '../sync/PendingRecordCard';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -25,7 +26,7 @@ interface CommentSectionProps {
   parentRoute: ScreenRoute;
 }
 
-export function CommentSection({ parent, parentRoute }: CommentSectionProps): ReactElement {
+function CommentsWithComposer({ parent, parentRoute }: CommentSectionProps): ReactElement {
   const { t } = useTranslation();
   const { sync } = useUserRuntime();
   const query = useCommentsQuery(parent);
@@ -85,5 +86,13 @@ export function CommentSection({ parent, parentRoute }: CommentSectionProps): Re
         onFinish={resetComposer}
       />
     </Section>
+  );
+}
+
+export function CommentSection(props: CommentSectionProps): ReactElement {
+  return (
+    <ExclusiveEditor draftKey={`comment ${props.parent.parentId}`}>
+      <CommentsWithComposer {...props} />
+    </ExclusiveEditor>
   );
 }

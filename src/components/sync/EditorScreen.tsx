@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +14,7 @@ import { useUserRuntime } from '../../hooks/runtime';
 import { ScrollContent } from '../layout/ScrollContent';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
 
 interface EditorScreenProps {
   editor: DraftEditorBase;
@@ -36,11 +38,14 @@ export function EditorScreen({
 }: EditorScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { preferencesStore } = useUserRuntime();
+  const { preferencesStore, sync } = useUserRuntime();
   const { showSuccess, confirm } = useFeedback();
   const { bottom } = useSafeAreaInsets();
   const saveStatus = useStore(editor.store, state => state.saveStatus);
   const { recordId } = editor;
+  const isUnchosenVersion = useStore(sync.drafts.store, ({ items }) =>
+    items.some(draft => draft.id === recordId && draft.isUnchosenVersion)
+  );
 
   // Cleared on navigation only, so that the editor reopens after a crash, a lock or a sign-in.
   useEffect(() => {
@@ -65,6 +70,11 @@ export function EditorScreen({
     if (canClose) navigation.goBack();
   }
   useAndroidBack(closeEditor);
+
+  async function discardDraft(): Promise<void> {
+    await editor.discard();
+    navigation.goBack();
+  }
 
   return (
     <View className="flex-1">
@@ -93,7 +103,19 @@ export function EditorScreen({
         </View>
         <View className="min-w-16 items-end">{headerAction}</View>
       </View>
-      <ScrollContent>{children}</ScrollContent>
+      <ScrollContent>
+        {isUnchosenVersion && (
+          <Notice icon={Info} message={t('conflict.unchosenVersion')}>
+            <Button
+              variant="outline"
+              size="small"
+              label={t('drafts.discard')}
+              onPress={discardDraft}
+            />
+          </Notice>
+        )}
+        {children}
+      </ScrollContent>
       <KeyboardStickyView offset={{ opened: bottom }}>
         <View className="border-t border-border bg-surface" style={{ paddingBottom: bottom }}>
           <View className="w-full max-w-[820px] flex-row flex-wrap gap-3 self-center px-4 py-3">

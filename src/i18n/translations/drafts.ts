@@ -43,6 +43,8 @@ export const drafts = defineTranslations({
       keepRemote: 'Behåll den sparade',
       keepLocal: 'Använd min',
       merge: 'Slå ihop och redigera',
+      unchosenVersion:
+        'Det här är versionen som du valde bort. Släng den för att redigera den sparade.',
       resolved: 'Klart. Den andra texten finns under Utkast.',
     },
     errors: {
@@ -92,6 +94,8 @@ export const drafts = defineTranslations({
       keepRemote: 'Keep the saved one',
       keepLocal: 'Use mine',
       merge: 'Combine and edit',
+      unchosenVersion:
+        'This is the version that you did not choose. Discard it to edit the saved one.',
       resolved: 'Done. The other text is under Drafts.',
     },
     errors: {

@@ -13,6 +13,7 @@ import { SubmittedVersions } from './SubmittedVersions';
 import { CommentSection } from '../../components/comments/CommentSection';
 import { DetailHeader } from '../../components/layout/DetailHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { ExclusiveEditor } from '../../components/sync/ExclusiveEditor';
 import { IconButton } from '../../components/ui/IconButton';
 import { Notice } from '../../components/ui/Notice';
 import { QueryFallback } from '../../components/ui/QueryFallback';
@@ -71,12 +72,14 @@ export function ReviewDetail({ assignment, student, students }: ReviewDetailProp
         {submission && <SubmittedVersions submission={submission} />}
         {submission && <SubmissionFeedback submission={submission} />}
         {submission?.state === 'submitted' && (
-          <ReviewForm
-            assignment={assignment}
-            student={student}
-            submissionId={submission.id}
-            nextStudentId={nextSubmittedId}
-          />
+          <ExclusiveEditor draftKey={submission.id}>
+            <ReviewForm
+              assignment={assignment}
+              student={student}
+              submissionId={submission.id}
+              nextStudentId={nextSubmittedId}
+            />
+          </ExclusiveEditor>
         )}
         {!isSubmitted(student) && <StudentOverrideRows assignment={assignment} student={student} />}
         {submissionId && (

@@ -17,7 +17,12 @@ import { QueryList } from '../../components/ui/QueryList';
 import { useAssignmentQuery } from '../../hooks/assignments';
 import { useFormatters } from '../../hooks/format';
 import { useIsTablet } from '../../hooks/layout';
-import { useAndroidBack, useOpenScreen, useSelectId } from '../../hooks/navigation';
+import {
+  useAndroidBack,
+  useIsLinkTarget,
+  useOpenScreen,
+  useSelectId,
+} from '../../hooks/navigation';
 import { useSubmissionTableQuery } from '../../hooks/submissions';
 import {
   DISPLAY_STATUSES,
@@ -50,7 +55,9 @@ export function SubmissionTableView({
   ]);
   const filteredStudents = students.filter(row => matchesFilter(row, filter));
   const firstSubmitted = students.find(({ state }) => state === 'submitted');
-  const closeTable = (): void => openScreen('Assignments', {});
+  const isLinkTarget = useIsLinkTarget();
+  const closeTable = (): void =>
+    isLinkTarget ? selectId(undefined) : openScreen('Assignments', {});
   useAndroidBack(selectedId && !isTablet ? undefined : closeTable);
 
   function renderDetail(): ReactNode {

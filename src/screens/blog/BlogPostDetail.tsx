@@ -13,6 +13,7 @@ import { MediaGallery } from '../../components/media/MediaGallery';
 import { ReadReceiptsRow } from '../../components/people/ReadReceiptsRow';
 import { PlanLinkCard } from '../../components/plans/PlanLinkCard';
 import { RichTextView } from '../../components/richText/RichTextView';
+import { PendingRecordList } from '../../components/sync/PendingRecordList';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
@@ -22,6 +23,7 @@ import { useBlogPostText } from '../../hooks/blogPostText';
 import { useOpenScreen, useSelectId } from '../../hooks/navigation';
 import { useMarkRead } from '../../hooks/readReceipts';
 import { useUserRuntime } from '../../hooks/runtime';
+import { usePendingRecords } from '../../hooks/syncQueue';
 
 function LoadedBlogPost({ post }: { post: BlogPost }): ReactElement {
   const { t } = useTranslation();
@@ -30,6 +32,7 @@ function LoadedBlogPost({ post }: { post: BlogPost }): ReactElement {
   const selectId = useSelectId();
   const openScreen = useOpenScreen();
   const { id, isUnread } = post;
+  const pendingEdits = usePendingRecords('blogPost').filter(record => record.id === id);
   useMarkRead(`${BLOG_POSTS_PATH}/${id}`, isUnread);
 
   return (
@@ -40,6 +43,7 @@ function LoadedBlogPost({ post }: { post: BlogPost }): ReactElement {
         )}
       </DetailHeader>
       <ScrollContent onRefresh={cache.invalidatePaths}>
+        <PendingRecordList records={pendingEdits} />
         {post.status === 'draft' && (
           <Notice tone="primary" icon={Lock} message={t('blog.draftNotice')}>
             {post.canEdit && (

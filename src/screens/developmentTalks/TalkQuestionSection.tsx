@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AnswerText } from './AnswerText';
 import { OwnAnswer } from './OwnAnswer';
+import { ExclusiveEditor } from '../../components/sync/ExclusiveEditor';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
@@ -47,7 +48,11 @@ function QuestionCard({ talk, question }: QuestionCardProps): ReactElement {
           {t('talks.noAnswer')}
         </AppText>
       )}
-      {!isStaff && <OwnAnswer talk={talk} question={question} savedText={ownAnswer?.text ?? ''} />}
+      {!isStaff && (
+        <ExclusiveEditor draftKey={`${talk.id} ${question.id}`}>
+          <OwnAnswer talk={talk} question={question} savedText={ownAnswer?.text ?? ''} />
+        </ExclusiveEditor>
+      )}
     </Card>
   );
 }

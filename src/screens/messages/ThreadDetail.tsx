@@ -14,6 +14,7 @@ import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
 import { DetailHeader } from '../../components/layout/DetailHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { ExclusiveEditor } from '../../components/sync/ExclusiveEditor';
 import { Button } from '../../components/ui/Button';
 import { MenuButton } from '../../components/ui/MenuButton';
 import { Notice } from '../../components/ui/Notice';
@@ -106,7 +107,9 @@ export function ThreadDetail({ id }: { id: string }): ReactElement {
         </View>
         <View className="px-4 py-3">
           {thread.canReply ? (
-            <MessageComposer threadId={id} />
+            <ExclusiveEditor draftKey={`reply ${id}`}>
+              <MessageComposer threadId={id} />
+            </ExclusiveEditor>
           ) : (
             <Notice icon={Lock} message={t('errors.thread_closed')} />
           )}

@@ -25,6 +25,7 @@ import { PendingRecordCard } from '../../components/sync/PendingRecordCard';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
+import { Section } from '../../components/ui/Section';
 import { useOpenScreen } from '../../hooks/navigation';
 import { usePlanOverviewQuery, usePlanQuery } from '../../hooks/plans';
 import { useUserRuntime } from '../../hooks/runtime';
@@ -52,6 +53,7 @@ function PlanNotice({ plan }: { plan: Plan }): ReactElement | null {
 }
 
 function PlanContent({ plan }: { plan: Plan }): ReactElement {
+  const { t } = useTranslation();
   const { questions } = usePlanTemplate();
   const overview = usePlanOverviewQuery(plan.id).data;
   const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WINDOW_WIDTH;
@@ -75,12 +77,16 @@ function PlanContent({ plan }: { plan: Plan }): ReactElement {
           </View>
         )}
       </View>
-      <MediaGallery media={plan.media} />
       <DocumentationSection
         plan={plan}
         count={overview?.documentationCount}
         isWide={hasTwoColumns}
       />
+      {plan.media.length > 0 && (
+        <Section title={t('plans.attachments')}>
+          <MediaGallery media={plan.media} />
+        </Section>
+      )}
       {plan.canEdit && <ActivitySection plan={plan} />}
       <AssignmentSection plan={plan} assignments={overview?.assignments ?? []} />
       {plan.matrixId && <PlanMatrixSection matrixId={plan.matrixId} />}

@@ -85,7 +85,7 @@ export async function saveAttachments(
       return { recordId, mediaId, position, caption: caption || null };
     })
   );
-  await replacePhotoTags(transaction, update.photoTags ?? {});
+  await replacePhotoTags(transaction, update);
   await recordPhotoPublication(transaction, {
     mediaIds,
     groupIds: update.audienceGroupIds,

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Broadcast, BroadcastCreate, ReminderResult } from '@kvist/contract/messages';
 import { STAFF_ROLES } from '@kvist/contract/roles';
 import { subMinutes } from 'date-fns/subMinutes';
 import { groupBy, uniq } from 'es-toolkit';
+import { v7 as createUuidV7 } from 'uuid';
 
 import { getBroadcast } from './broadcastQueries';
 import { withdrawMessages } from './messageService';
@@ -37,8 +36,9 @@ async function insertBroadcastCopies(
     ([recipient, ...others]) => ({
       ...recipient,
       siblingIds: uniq(others.map(other => other.childId)),
-      threadId: randomUUID(),
-      messageId: randomUUID(),
+      // Time-ordered ids put all the copies in the same few index pages.
+      threadId: createUuidV7(),
+      messageId: createUuidV7(),
     })
   );
   await queryRows(

@@ -103,6 +103,7 @@ export async function withdrawMessages(
 ): Promise<string[]> {
   const readers = await queryRows<{ userId: string }>(
     transaction.db,
+    // "is true" rules out the index of unread threads, which would read all of a user's.
     `with withdrawn as (
        update messages set body = '', withdrawn_at = :now
        where withdrawn_at is null and :filter returning *
@@ -116,7 +117,7 @@ export async function withdrawMessages(
      ), recounted as (
        update thread_states state set unread_count = unread_count - 1 from readers
        where state.thread_id = readers.thread_id and state.user_id = readers.user_id
-         and is_recipient and unread_count > 0 and (read_through >= sent_at) is not true
+         and is_recipient and (unread_count > 0) is true and (read_through >= sent_at) is not true
      )
      select distinct user_id from readers`,
     { filter, readers: buildReadersQuery(transaction), now: transaction.clock.getCurrentTime() }

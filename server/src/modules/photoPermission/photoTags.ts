@@ -1,5 +1,6 @@
+import type { AttachmentDetails } from '@kvist/contract/media';
 import { isStaffRole } from '@kvist/contract/roles';
-import { difference } from 'es-toolkit';
+import { difference, intersection } from 'es-toolkit';
 import type { Knex } from 'knex';
 
 import { listTaggableChildIds } from '../../access/media';
@@ -19,7 +20,7 @@ export async function insertPhotoTags(db: Knex, tags: PhotoTag[]): Promise<void>
 /** Replaces the tags of the principal's present children. Tags that they cannot see are kept. */
 export async function replacePhotoTags(
   transaction: RequestContext,
-  photoTags: Record<string, string[]>
+  { photoTags = {}, basePhotoTags = {} }: AttachmentDetails
 ): Promise<void> {
   const { db, principal } = transaction;
   const mediaIds = Object.keys(photoTags);
@@ -30,10 +31,21 @@ export async function replacePhotoTags(
   if (unknownId) throw new NotFoundError('childId', unknownId);
   if (!isStaffRole(principal.role)) return;
 
-  await db('photoTags')
-    .whereIn('mediaId', mediaIds)
-    .whereIn('childId', principal.childIds)
-    .delete();
+  const replacedTags = mediaIds.flatMap(mediaId =>
+    intersection(basePhotoTags[mediaId] ?? principal.childIds, principal.childIds).map(childId => [
+      mediaId,
+      childId,
+    ])
+  );
+  await queryRows(
+    db,
+    `delete from photo_tags
+     where (media_id, child_id) in (select * from unnest(:mediaIds::uuid[], :childIds::uuid[]))`,
+    {
+      mediaIds: replacedTags.map(([mediaId]) => mediaId),
+      childIds: replacedTags.map(([, childId]) => childId),
+    }
+  );
   await insertPhotoTags(
     db,
     mediaIds.flatMap(mediaId => photoTags[mediaId].map(childId => ({ mediaId, childId })))

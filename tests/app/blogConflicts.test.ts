@@ -1,0 +1,117 @@
+import { createRichText, extractPlainText } from '@kvist/contract/richText';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { getBody } from '../support/actors';
+import { createFixture } from '../support/app/appServer';
+import { waitForItems } from '../support/app/assignmentActions';
+import {
+  expectText,
+  fillField,
+  openTab,
+  pressControl,
+  renderSignedInApp,
+} from '../support/app/renderApp';
+import { insertBlogPost } from '../support/factories/blog';
+import { insertLogEntry } from '../support/factories/learningLog';
+import { insertPhoto } from '../support/factories/media';
+
+describe('an edit that conflicts with a colleague’s', () => {
+  let getServerText;
+
+  beforeEach(async () => {
+    const fixture = await createFixture();
+    const path = `/blog-posts/${(await insertBlogPost(fixture, { title: 'Utflykt' })).id}`;
+    getServerText = async () => extractPlainText((await getBody(fixture.teacher.get(path))).body);
+    await renderSignedInApp(fixture.teacher);
+    await openTab('Blog');
+    await pressControl('Actions for Utflykt');
+    await pressControl('Edit');
+    await fillField('Text', 'Saras text');
+    await getBody(
+      fixture.colleague.patch(path, { version: 1, body: createRichText('Omars text') })
+    );
+    await pressControl('Save changes');
+    await pressControl('Compare the versions');
+  });
+
+  test.each([
+    ['Use mine', 'Saras text', 'Omars text'],
+    ['Keep the saved one', 'Omars text', 'Saras text'],
+  ])(
+    'keeps the other text as a draft after "%s"',
+    async (choice, expectedServerText, expectedDraftText) => {
+      await pressControl(choice);
+      await waitFor(async () => expect(await getServerText()).toBe(expectedServerText));
+
+      await openTab('Home');
+      await pressControl(/1 draft has not been sent/);
+      await pressControl('Edit');
+
+      expect(await screen.findByLabelText('Text')).toHaveDisplayValue(expectedDraftText);
+    }
+  );
+
+  test('says that Edit has opened the version that was not chosen', async () => {
+    await pressControl('Keep the saved one');
+
+    await pressControl('Actions for Utflykt');
+    await pressControl('Edit');
+
+    await expectText(/^This is the version that you did not choose/);
+  });
+
+  test('publishes both texts when they are combined', async () => {
+    await pressControl('Combine and edit');
+    await pressControl('Save changes');
+
+    await waitFor(async () => expect(await getServerText()).toBe('Omars text\nSaras text'));
+  });
+});
+
+describe('a photo post that a colleague changes during an edit', () => {
+  let fixture, path, photo;
+
+  beforeEach(async () => {
+    fixture = await createFixture();
+    photo = await insertPhoto(fixture.teacher);
+    const { id } = await insertBlogPost(fixture, { title: 'Utflykt', mediaIds: [photo.id] });
+    path = `/blog-posts/${id}`;
+    await renderSignedInApp(fixture.teacher);
+    await openTab('Blog');
+    await pressControl('Actions for Utflykt');
+    await pressControl('Edit');
+    await fillField('Text', 'Saras text');
+  });
+
+  test.each([
+    ['title', { title: 'Sjön' }],
+    ['removal of the photo', { mediaIds: [] }],
+  ])("keeps the colleague's %s when the versions are combined", async (_, changes) => {
+    await getBody(fixture.colleague.patch(path, { version: 1, ...changes }));
+    await pressControl('Save changes');
+    await pressControl('Compare the versions');
+
+    await pressControl('Combine and edit');
+    await pressControl('Save changes');
+
+    await waitForItems(fixture.teacher, '/blog-posts', [
+      { ...changes, body: createRichText('Saras text') },
+    ]);
+  });
+
+  test('keeps the tag that the colleague set through a log entry', async () => {
+    const { colleague, child, otherChild } = fixture;
+    await insertLogEntry(colleague, child, {
+      mediaIds: [photo.id],
+      photoTags: { [photo.id]: [otherChild.id] },
+    });
+
+    await pressControl('Edit photo 1');
+    await pressControl(/Elsa Berg/, 'checkbox');
+    await pressControl('Done');
+    await pressControl('Save changes');
+
+    const [{ media }] = await waitForItems(colleague, '/blog-posts', [{ version: 2 }]);
+    expect(new Set(media[0].taggedChildIds)).toEqual(new Set([child.id, otherChild.id]));
+  });
+});
