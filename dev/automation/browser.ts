@@ -10,12 +10,14 @@ export const VIEWPORTS = {
   portraitTablet: { width: 768, height: 1024 },
 };
 
+// In order of preference: the headless shell opens a page fastest.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 function findChromiumPath(): string {
-  const candidates = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory: string) =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map(name => path.join(directory, name))
-    );
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = CHROMIUM_NAMES.flatMap(name =>
+    directories.map((directory: string) => path.join(directory, name))
+  );
   const chromiumPath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!chromiumPath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   return chromiumPath;

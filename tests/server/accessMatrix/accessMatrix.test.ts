@@ -1,5 +1,5 @@
 import supertest from 'supertest';
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
 import { countQueries } from '../../support/server/countQueries';
 import { createFixture } from '../../support/server/fixture';
@@ -42,9 +42,14 @@ test('covers every route', async () => {
   );
 });
 
-describe.each(CASES)('$route', ({ allowed, prepare }) => {
+describe.each(CASES)('$route', ({ route, allowed, prepare }) => {
+  let fixture;
+
+  beforeAll(async () => {
+    fixture = await createFixture();
+  });
+
   test(`allows only ${allowed.join(', ')}`, async () => {
-    const fixture = await createFixture();
     const deniedRequest = await prepare(fixture);
 
     const outcomes = {};
@@ -58,18 +63,16 @@ describe.each(CASES)('$route', ({ allowed, prepare }) => {
       Object.fromEntries(ACTOR_KEYS.map(key => [key, allowed.includes(key) ? 'allowed' : 'denied']))
     );
   });
-});
 
-test.each(CASES.filter(({ route }) => route.startsWith('GET')))(
-  '$route stays within its query budget',
-  async ({ route, allowed, prepare }) => {
-    const fixture = await createFixture();
-    const { send } = await prepare(fixture);
+  if (route.startsWith('GET')) {
+    test('stays within its query budget', async () => {
+      const { send } = await prepare(fixture);
 
-    const queryCounts = [];
-    for (const key of allowed)
-      queryCounts.push((await countQueries(() => send(fixture[key]))).queryCount);
+      const queryCounts = [];
+      for (const key of allowed)
+        queryCounts.push((await countQueries(() => send(fixture[key]))).queryCount);
 
-    expect(Math.max(...queryCounts)).toBeLessThanOrEqual(route === 'GET /feed' ? 10 : 6);
+      expect(Math.max(...queryCounts)).toBeLessThanOrEqual(route === 'GET /feed' ? 10 : 6);
+    });
   }
-);
+});
