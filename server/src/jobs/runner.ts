@@ -11,7 +11,9 @@ import {
   type WorkerEvents,
 } from 'graphile-worker';
 import type { Knex } from 'knex';
+import type { Pool } from 'pg';
 
+import { createJobPool } from './jobPool';
 import type { Dependencies } from '../context';
 import { queryRows } from '../db/query';
 import { SERVER_MODULES } from '../modules/registry';
@@ -26,7 +28,6 @@ export interface JobRunner {
 
 export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
   return {
-    connectionString: dependencies.config.DATABASE_URL,
     noHandleSignals: true,
     // graphile-worker's messages quote payloads and error messages, so only metadata is logged.
     logger: new Logger(scope => (level, _message, meta) => {
@@ -41,14 +42,18 @@ export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
   };
 }
 
-function startWorkers(dependencies: Dependencies, events: WorkerEvents): Promise<Runner> {
+function startWorkers(
+  dependencies: Dependencies,
+  pgPool: Pool,
+  events: WorkerEvents
+): Promise<Runner> {
   const cronItems = JOBS.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule }] : []
   );
   return run({
     ...createRunnerOptions(dependencies),
     concurrency: 4,
-    maxPoolSize: 5,
+    pgPool,
     parsedCronItems: parseCronItems(cronItems),
     events,
   });
@@ -66,10 +71,11 @@ async function unlockJobs(db: Knex, poolId: string): Promise<void> {
  * first query failed, caches that failure and never fetches a job again.
  */
 export async function startJobRunner(dependencies: Dependencies): Promise<JobRunner> {
+  const pgPool = createJobPool(dependencies);
   const events: WorkerEvents = new EventEmitter();
   let poolId = '';
   events.on('pool:create', ({ workerPool }) => (poolId = workerPool.id));
-  let runner = await startWorkers(dependencies, events);
+  let runner = await startWorkers(dependencies, pgPool, events);
   let isStopping = false;
 
   async function stopWorkers(): Promise<void> {
@@ -83,7 +89,7 @@ export async function startJobRunner(dependencies: Dependencies): Promise<JobRun
       await setTimeout(RESTART_DELAY_MS);
       try {
         await unlockJobs(dependencies.db, poolId);
-        runner = await startWorkers(dependencies, events);
+        runner = await startWorkers(dependencies, pgPool, events);
         await (isStopping ? stopWorkers() : runner.promise);
       } catch (error) {
         dependencies.logger.error({ error }, 'Job runner could not restart');
@@ -97,6 +103,7 @@ export async function startJobRunner(dependencies: Dependencies): Promise<JobRun
     async stop() {
       isStopping = true;
       await Promise.all([stopWorkers(), restartLoop]);
+      await pgPool.end();
     },
   };
 }

@@ -69,7 +69,7 @@ export async function createTestServer(templateName, dependencyOverrides = {}) {
          run_at => now())`,
       [dependencies.clock.getCurrentTime()]
     );
-    await runOnce(createRunnerOptions(dependencies));
+    await runOnce({ ...createRunnerOptions(dependencies), connectionString: config.DATABASE_URL });
   }
 
   async function stop() {
