@@ -25,7 +25,10 @@ export const ROLE_ROUTES: RoleRoutes[] = [
       { name: 'LogEntry', params: selection },
       { name: 'LogEntryEditor', params: { recordId: id } },
       { name: 'LogApprovals' },
-      { name: 'CoverageRecords', params: { groupId: id, area: 'Språk', areaName: 'Språk', month: '2026-11' } },
+      {
+        name: 'CoverageRecords',
+        params: { groupId: id, area: 'Språk', areaName: 'Språk', month: '2026-11' },
+      },
       { name: 'Portfolio', params: { ownerUserId: id, ownerName: 'Elsa Berg' } },
       { name: 'Planning' },
       { name: 'Planning', params: selection },
@@ -50,7 +53,10 @@ export const ROLE_ROUTES: RoleRoutes[] = [
       { name: 'GroupMembers' },
       { name: 'Settings' },
       { name: 'NotificationSettings' },
-      { name: 'DocumentViewer', params: { id, fileName: 'Schema.pdf', mime: 'application/pdf', bytes: 1000 } },
+      {
+        name: 'DocumentViewer',
+        params: { id, fileName: 'Schema.pdf', mime: 'application/pdf', bytes: 1000 },
+      },
     ],
   },
   {

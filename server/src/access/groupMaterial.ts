@@ -1,6 +1,6 @@
-import { uniq } from 'es-toolkit';
 import { isStaffRole } from '@kvist/contract/roles';
 import { toSchoolDate } from '@kvist/contract/time';
+import { uniq } from 'es-toolkit';
 import type { Knex } from 'knex';
 
 import type { RequestContext } from '../context';

@@ -49,7 +49,11 @@ export async function listChildRecipients(
     context.db,
     `select group_id from active_child_memberships(:now)
      where user_id = :anyChildId and school_id = :schoolId`,
-    { schoolId, anyChildId: buildAnyOperand(context.db, childIds), now: context.clock.getCurrentTime() }
+    {
+      schoolId,
+      anyChildId: buildAnyOperand(context.db, childIds),
+      now: context.clock.getCurrentTime(),
+    }
   );
   const recipients = await listGroupRecipients(context, {
     groupIds: groups.map(group => group.groupId),

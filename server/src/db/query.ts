@@ -16,7 +16,9 @@ export function buildSql(db: Knex, sql: string, bindings: Bindings = {}): Knex.R
  * assumes ten elements in an array parameter, and then plans every call anew or skips the index.
  */
 export function buildAnyOperand(db: Knex, ids: readonly string[]): Knex.Raw {
-  return ids.length === 1 ? buildSql(db, ':id', { id: ids[0] }) : buildSql(db, 'any(:ids)', { ids });
+  return ids.length === 1
+    ? buildSql(db, ':id', { id: ids[0] })
+    : buildSql(db, 'any(:ids)', { ids });
 }
 
 /** Joins the filters with `and`, skipping the falsy ones. */

@@ -58,7 +58,8 @@ export function PhotoPermissionsScreen({ route }: ScreenProps<'PhotoPermissions'
             { value: 'all', label: t('common.all') },
             {
               value: 'unanswered',
-              label: t('photoPermission.unanswered') + (query.data ? ` (${unansweredRows.length})` : ''),
+              label:
+                t('photoPermission.unanswered') + (query.data ? ` (${unansweredRows.length})` : ''),
             },
           ]}
         />

@@ -87,7 +87,11 @@ export async function getTermReport(
       db,
       `:groupFilter and :readFilter and status = 'published'
        and end_date >= :startDate and start_date <= :endDate`,
-      { ...period, groupFilter: planAccess.buildEditFilter(scope), readFilter: planAccess.buildReadFilter(scope) }
+      {
+        ...period,
+        groupFilter: planAccess.buildEditFilter(scope),
+        readFilter: planAccess.buildReadFilter(scope),
+      }
     ),
     rowLimit: null,
     photoFilter: buildGuardianPhotoFilter(db, []),

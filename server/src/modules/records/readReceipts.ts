@@ -34,7 +34,13 @@ export function buildAudienceQuery(
      union
      select user_id from active_child_memberships(:now)
      where :isCurrent and group_id = :anyGroupId and (user_id = any(:childIds)) is true`,
-    { anyGroupId, publishedAt, isCurrent, childIds: principal.childIds, now: clock.getCurrentTime() }
+    {
+      anyGroupId,
+      publishedAt,
+      isCurrent,
+      childIds: principal.childIds,
+      now: clock.getCurrentTime(),
+    }
   );
 }
 
