@@ -27,6 +27,8 @@ export interface Attachment {
   bytes: number;
   caption: string;
   taggedChildIds: string[];
+  /** True once the tags have been edited. `media` can be older than an edit that was already sent. */
+  isRetagged?: boolean;
   localFile?: LocalFile;
   media?: Media;
 }

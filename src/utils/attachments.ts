@@ -1,5 +1,4 @@
 import type { AttachmentDetails, Media } from '@kvist/contract/media';
-import { xor } from 'es-toolkit/array';
 
 import type { Attachment } from '../types/sync';
 
@@ -14,10 +13,7 @@ export function toAttachment(media: Media): Attachment {
 
 /** Sends only the tags that were edited, so that a colleague's newer tags are not overwritten. */
 export function toAttachmentDetails(attachments: Attachment[]): AttachmentDetails {
-  const retagged = attachments.filter(
-    ({ taggedChildIds, media }) =>
-      !media || xor(taggedChildIds, media.taggedChildIds ?? []).length > 0
-  );
+  const retagged = attachments.filter(({ media, isRetagged }) => !media || isRetagged);
   return {
     photoTags: Object.fromEntries(retagged.map(({ id, taggedChildIds }) => [id, taggedChildIds])),
     basePhotoTags: Object.fromEntries(

@@ -115,3 +115,28 @@ describe('a photo post that a colleague changes during an edit', () => {
     expect(new Set(media[0].taggedChildIds)).toEqual(new Set([child.id, otherChild.id]));
   });
 });
+
+test('saves a tag that is set again after another write has removed it', async () => {
+  const fixture = await createFixture();
+  const { teacher, child, otherChild } = fixture;
+  const { id } = await insertPhoto(teacher);
+  await insertBlogPost(fixture, {
+    title: 'Utflykt',
+    mediaIds: [id],
+    photoTags: { [id]: [otherChild.id] },
+  });
+  await renderSignedInApp(teacher);
+  await openTab('Blog');
+  await pressControl('Actions for Utflykt');
+  await pressControl('Edit');
+  await pressControl('Edit photo 1');
+  await insertLogEntry(teacher, child, { mediaIds: [id], photoTags: { [id]: [] } });
+
+  await pressControl(/Nora Ek/, 'checkbox');
+  await pressControl(/Nora Ek/, 'checkbox');
+  await pressControl('Done');
+  await pressControl('Save changes');
+
+  const [{ media }] = await waitForItems(teacher, '/blog-posts', [{ version: 2 }]);
+  expect(media[0].taggedChildIds).toEqual([otherChild.id]);
+});

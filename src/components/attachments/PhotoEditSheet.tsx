@@ -128,7 +128,7 @@ export function PhotoEditSheet({
           <ChildChecklist
             options={staffChildren}
             selectedIds={photo.taggedChildIds}
-            onChange={taggedChildIds => updatePhoto({ taggedChildIds })}
+            onChange={taggedChildIds => updatePhoto({ taggedChildIds, isRetagged: true })}
             getSubtitle={({ photoPermission }) =>
               photoPermission === 'group'
                 ? undefined
