@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { s3ConfigSchema } from '@kvist/server/integrations/storage/config';
 import { createS3Client } from '@kvist/server/integrations/storage/s3MediaStorage';
-import { inject, vi } from 'vitest';
+import { inject } from 'vitest';
 
 import { toFixture } from '../actors';
 import { startApiProcess } from './apiProcess';
@@ -16,20 +16,12 @@ export function readS3Settings() {
   throw new Error(`The cluster tests need an S3 server. Set ${names.join(', ')}`);
 }
 
-/** SeaweedFS allocates a bucket's volumes at its first write, and can refuse writes until then. */
-async function waitUntilWritable(s3, bucket) {
-  const probeObject = { ...bucket, Key: 'probe' };
-  await vi.waitFor(() => s3.putObject({ ...probeObject, Body: 'probe' }), { timeout: 60_000 });
-  await s3.deleteObject(probeObject);
-}
-
 /** Starts API processes on a new database and a new bucket. Each replica has the fixture's actors. */
 export async function startCluster({ replicaCount = 2, environment = {} } = {}) {
   const s3Config = { ...readS3Settings(), S3_BUCKET: `kvist-test-${randomUUID()}` };
   const s3 = createS3Client(s3Config);
   const bucket = { Bucket: s3Config.S3_BUCKET };
   await s3.createBucket(bucket);
-  await waitUntilWritable(s3, bucket);
 
   const server = await createTestServer(inject('templateName'));
   const fixtureData = await importFixture(server);

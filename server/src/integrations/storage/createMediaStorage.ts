@@ -1,5 +1,3 @@
-import { Readable } from 'node:stream';
-
 import { s3ConfigSchema } from './config';
 import { createLocalMediaStorage } from './localMediaStorage';
 import { MediaStorageError, type MediaStorage } from './mediaStorage';
@@ -24,12 +22,7 @@ function throwStorageError(cause: Error): never {
 export function createMediaStorage(config: CliConfig): MediaStorage {
   const storage = selectStorage(config);
   return {
-    putObject: (key, content, byteLength) =>
-      storage.putObject(key, content, byteLength).catch(error => {
-        // An unread stream would keep its file descriptor open.
-        if (content instanceof Readable) content.destroy();
-        throwStorageError(error);
-      }),
+    putObject: (key, content) => storage.putObject(key, content).catch(throwStorageError),
     getObject: key => storage.getObject(key).catch(throwStorageError),
     deleteObject: key => storage.deleteObject(key).catch(throwStorageError),
   };

@@ -1,13 +1,19 @@
-import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
+import type { Readable } from 'node:stream';
 
 import { S3 } from '@aws-sdk/client-s3';
+import { random, retry } from 'es-toolkit';
 
 import type { S3Config } from './config';
-import type { MediaStorage } from './mediaStorage';
+import { streamFile, type MediaStorage } from './mediaStorage';
 
 // A download holds its socket for as long as the phone reads. The SDK's default is 50.
 const AGENT_OPTIONS = { maxSockets: 500 };
+
+// S3 expects clients to repeat a failed request. The SDK does, unless the body is a stream.
+const STREAM_RETRY_OPTIONS = {
+  retries: 2,
+  delay: (attemptIndex: number): number => random(50, 100) * 2 ** attemptIndex,
+};
 
 /** Every option that the SDK would look up in the environment or a metadata service is explicit. */
 export function createS3Client(config: S3Config): S3 {
@@ -37,10 +43,16 @@ export function createS3MediaStorage(config: S3Config): MediaStorage {
   const bucket = config.S3_BUCKET;
 
   return {
-    async putObject(key, content, byteLength) {
-      const hasUnknownLength = content instanceof Readable && byteLength === undefined;
-      const body = hasUnknownLength ? await buffer(content) : content;
-      await client.putObject({ Bucket: bucket, Key: key, Body: body, ContentLength: byteLength });
+    async putObject(key, content) {
+      const sendBody = (body: Buffer | Readable): Promise<unknown> =>
+        client.putObject({
+          Bucket: bucket,
+          Key: key,
+          Body: body,
+          ContentLength: content.byteLength,
+        });
+      if (Buffer.isBuffer(content)) await sendBody(content);
+      else await retry(() => streamFile(content, sendBody), STREAM_RETRY_OPTIONS);
     },
     async getObject(key) {
       const response = await client.getObject({ Bucket: bucket, Key: key });

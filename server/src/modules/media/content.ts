@@ -1,12 +1,11 @@
-import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import type { Readable } from 'node:stream';
 
 import { fileTypeFromFile } from 'file-type';
 
 import { processHeicImage, processImage, type ProcessedImage } from './images';
 import type { UnsignedMedia } from './signedUrls';
 import { HttpError } from '../../http/errors';
+import type { FileContent } from '../../integrations/storage/mediaStorage';
 
 const DECODABLE_IMAGE_MIME = /^image\/(jpeg|a?png|gif|webp|avif|tiff)$/;
 const HEIC_MIME = /^image\/hei[cf]/;
@@ -15,7 +14,7 @@ const IMAGE_FILE_EXTENSION = /\.(jpe?g|a?png|gif|webp|avif|tiff?|hei[cf])$/i;
 
 export interface MediaContent {
   metadata: Pick<UnsignedMedia, 'kind' | 'mime' | 'bytes' | 'fileName' | 'width' | 'height'>;
-  openFull(): Buffer | Readable;
+  full: Buffer | FileContent;
   thumbnail?: Buffer;
 }
 
@@ -23,7 +22,7 @@ export function createImageContent(image: ProcessedImage, fileName: string): Med
   const { full, thumbnail, width, height } = image;
   return {
     metadata: { kind: 'image', mime: 'image/jpeg', bytes: full.length, fileName, width, height },
-    openFull: () => full,
+    full,
     thumbnail,
   };
 }
@@ -49,6 +48,6 @@ export async function readMediaContent(filePath: string, fileName: string): Prom
   }
   return {
     metadata: { kind: 'document', mime, bytes: size, fileName },
-    openFull: () => createReadStream(filePath, { highWaterMark: 1024 * 1024 }),
+    full: { filePath, byteLength: size },
   };
 }

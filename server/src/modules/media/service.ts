@@ -36,7 +36,7 @@ export async function getMedia(context: RequestContext, id: string): Promise<Med
 async function storeMedia(
   context: RequestContext,
   { id, source }: Pick<MediaUpload, 'id' | 'source'>,
-  { metadata, openFull, thumbnail }: MediaContent
+  { metadata, full, thumbnail }: MediaContent
 ): Promise<CreateResult<Media>> {
   const { db, clock, principal, mediaStorage } = context;
   // Not derived from id: a repeated or foreign id must not overwrite a stored object.
@@ -44,7 +44,7 @@ async function storeMedia(
   const fullKey = getStorageKey(storageRef, 'full');
   const thumbnailKey = getStorageKey(storageRef, 'thumbnail');
   await Promise.all([
-    mediaStorage.putObject(fullKey, openFull(), metadata.bytes),
+    mediaStorage.putObject(fullKey, full),
     thumbnail && mediaStorage.putObject(thumbnailKey, thumbnail),
   ]);
 
