@@ -196,3 +196,44 @@ describe('mapping', () => {
     expect((await importRoster(server, await readRoster())).schools.added).toBe(2);
   });
 });
+
+describe('a placement that changes group and keeps its start date', () => {
+  let newGroup;
+
+  beforeEach(async () => {
+    await importRoster(server, await readRoster());
+    newGroup = { ...fixture.department, ...createRecord({ displayName: 'Ugglan' }) };
+    fixture.collections.groups.push(newGroup);
+    fixture.placement.group = toReference(newGroup);
+  });
+
+  test.each([1, 2])('starts at the move after %i imports', async importCount => {
+    const movedAt = server.clock.getCurrentTime().getTime();
+
+    for (let index = 0; index < importCount; index += 1) {
+      await importRoster(server, await readRoster(), { allowRemovals: true });
+    }
+
+    const { startsAt } = await server
+      .db('memberships')
+      .whereIn('groupId', server.db('groups').where({ rosterId: newGroup.id }).select('id'))
+      .first();
+    expect(Date.parse(startsAt)).toBeGreaterThanOrEqual(movedAt);
+  });
+});
+
+test.each([
+  ['none for an open enrolment', undefined, []],
+  ["the enrolment's end", '2098-06-10', [{ leavingDate: '2098-06-10' }]],
+])('gives a student whose class ends a leaving date of %s', async (_, endDate, expectedRows) => {
+  fixture.schoolClass.endDate = '2097-06-10';
+  fixture.student.enrolments[0].endDate = endDate;
+
+  await importRoster(server, await readRoster());
+
+  const rows = await server.db
+    .fromRaw('leaving_dates(now())')
+    .whereIn('childId', server.db('users').where({ rosterId: fixture.student.id }).select('id'))
+    .select('leavingDate');
+  expect(rows).toEqual(expectedRows);
+});

@@ -50,6 +50,8 @@ export async function up(db: Knex): Promise<void> {
       starts_at timestamptz(3) not null,
       ends_at timestamptz(3) check (ends_at >= starts_at),
       is_in_roster boolean not null,
+      -- The last day at the school, which can be later than the last day in the group.
+      leaving_date date,
       foreign key (school_id, group_id) references groups (school_id, id)
     );
     create index on memberships (user_id, school_id);

@@ -5,10 +5,10 @@ export async function up(db: Knex): Promise<void> {
     -- A child's last day in a school. Future periods count, so a move to another group is no row.
     create function leaving_dates(instant timestamptz)
     returns table (child_id uuid, school_id uuid, leaving_date date) language sql stable as $$
-      select user_id, school_id, max(end_date) from memberships
+      select user_id, school_id, max(memberships.leaving_date) from memberships
       where role in ('child', 'student') and is_in_roster and (ends_at is null or ends_at > instant)
       group by user_id, school_id
-      having every(end_date is not null) and min(starts_at) <= instant
+      having every(memberships.leaving_date is not null) and min(starts_at) <= instant
     $$;
 
     -- A row means that the child's guardians have been notified of this date.

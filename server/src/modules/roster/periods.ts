@@ -17,12 +17,17 @@ export interface PeriodColumns {
 const getStartInstant = memoize((date: string) => getStartOfSchoolDate(date).toISOString());
 const getEndInstant = memoize((date: string) => getStartInstant(addDaysToDate(date, 1)));
 
-/** `endDate` is inclusive. Without `startDate`, the period starts at `defaultStartsAt`. */
+/**
+ * `endDate` is inclusive. Without `startDate`, the period starts at `defaultStartsAt`. Unless
+ * `canBackdate`, it never starts before that.
+ */
 export function createPeriod(
   { startDate, endDate }: RosterDates,
-  defaultStartsAt: string
+  defaultStartsAt: string,
+  { canBackdate = true } = {}
 ): PeriodColumns {
-  const startsAt = startDate ? getStartInstant(startDate) : defaultStartsAt;
+  const datedStartsAt = startDate ? getStartInstant(startDate) : defaultStartsAt;
+  const startsAt = canBackdate || datedStartsAt > defaultStartsAt ? datedStartsAt : defaultStartsAt;
   const endsAt = endDate ? getEndInstant(endDate) : null;
   return {
     startDate: startDate ?? null,

@@ -41,8 +41,9 @@ export async function planImport(context: CliContext, roster: Roster): Promise<I
   // planPeople covers every personId, and validateEntries has checked every childId.
   const getUserId = (rosterId: string): string => people.peopleByRosterId.get(rosterId)!.row.id;
   const rosterMemberships = units.placements.map(({ entry, schoolId, groupId }) => {
-    const { personId, role, startDate, endDate } = entry;
-    return { userId: getUserId(personId), schoolId, groupId, role, startDate, endDate };
+    const { personId, role, startDate, endDate, leavingDate = endDate ?? null } = entry;
+    const userId = getUserId(personId);
+    return { userId, schoolId, groupId, role, startDate, endDate, leavingDate };
   });
   const rosterGuardianLinks = entries
     .filter(entry => entry.role === 'parent')

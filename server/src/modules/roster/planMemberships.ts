@@ -14,8 +14,10 @@ interface MembershipKey {
   role: Role;
 }
 
-export type RosterMembership = MembershipKey & RosterDates;
-export type MembershipRow = MembershipKey & PeriodColumns & { id: string };
+type MembershipFields = MembershipKey & { leavingDate: string | null };
+
+export type RosterMembership = MembershipFields & RosterDates;
+export type MembershipRow = MembershipFields & PeriodColumns & { id: string };
 
 export interface MembershipPlan {
   storedRows: MembershipRow[];
@@ -31,23 +33,29 @@ function isCorrectionOf(stored: MembershipRow, membership: RosterMembership, now
   return stored.endsAt === null || stored.endsAt > createPeriod(membership, now).startsAt;
 }
 
-/** Pairs the periods of one person, role and group with the stored ones. */
+/**
+ * Pairs the periods of one person, role and group with the stored ones. `droppedRows` are the
+ * person's rows in groups that the roster no longer has them in.
+ */
 function matchPeriods(
   memberships: RosterMembership[],
-  storedRows: MembershipRow[],
+  { storedRows = [], droppedRows = [] }: Record<'storedRows' | 'droppedRows', MembershipRow[]>,
   now: string
 ): MembershipRow[] {
   const startDates = memberships.map(membership => membership.startDate ?? null);
   const unmatchedRows = storedRows.filter(row => !startDates.includes(row.startDate));
 
   return uniqBy(memberships, membership => membership.startDate).map(membership => {
-    const { userId, schoolId, groupId, role, startDate = null } = membership;
+    const { userId, schoolId, groupId, role, leavingDate, startDate = null } = membership;
     const stored =
       storedRows.find(row => row.startDate === startDate) ??
       unmatchedRows.find(row => isCorrectionOf(row, membership, now));
     pull(unmatchedRows, [stored]);
-    const period = createPeriod(membership, stored?.startsAt ?? now);
-    return { id: stored?.id ?? randomUUID(), userId, schoolId, groupId, role, ...period };
+    // A move that keeps its old start date starts now, or it would open the group's earlier photos.
+    const canBackdate = (stored ? [stored] : droppedRows).every(row => row.startDate !== startDate);
+    const period = createPeriod(membership, stored?.startsAt ?? now, { canBackdate });
+    const id = stored?.id ?? randomUUID();
+    return { id, userId, schoolId, groupId, role, leavingDate, ...period };
   });
 }
 
@@ -61,8 +69,17 @@ export async function planMemberships(
     .whereIn('schoolId', schoolIds)
     .where({ isInRoster: true });
   const storedRowsByKey = groupBy(storedRows, getMembershipKey);
-  const importedRows = Object.entries(groupBy(memberships, getMembershipKey)).flatMap(
-    ([key, periods]) => matchPeriods(periods, storedRowsByKey[key] ?? [], now)
+  const membershipsByKey = groupBy(memberships, getMembershipKey);
+  const droppedRowsByUserId = groupBy(
+    storedRows.filter(row => !(getMembershipKey(row) in membershipsByKey)),
+    row => row.userId
+  );
+  const importedRows = Object.entries(membershipsByKey).flatMap(([key, periods]) =>
+    matchPeriods(
+      periods,
+      { storedRows: storedRowsByKey[key], droppedRows: droppedRowsByUserId[periods[0].userId] },
+      now
+    )
   );
   return { storedRows, changes: diffPeriods(storedRows, importedRows, now) };
 }

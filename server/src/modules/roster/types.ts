@@ -31,6 +31,8 @@ export interface MembershipEntry extends BaseEntry {
   school: UnitReference & { kind: SchoolKind };
   /** An undefined department keeps its stored value. */
   group?: UnitReference & { department?: string | null };
+  /** A child's last day at the school, or null if it is unknown. Defaults to `endDate`. */
+  leavingDate?: string | null;
 }
 
 export interface GuardianEntry extends BaseEntry {

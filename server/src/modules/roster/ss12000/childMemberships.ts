@@ -5,13 +5,16 @@ import type { Person, Placement, ProviderData } from './schemas';
 import type { ImportedGroup, Membership } from './units';
 import type { RosterDates } from '../types';
 
+/** A class ends every summer, so only `attendanceRange` tells when the child leaves. */
 function createMembership(
   { source, school, group }: ImportedGroup,
   personId: string,
-  range: RosterDates
+  range: RosterDates,
+  attendanceRange: RosterDates | null
 ): Membership {
   const role = school.kind === 'preschool' ? 'child' : 'student';
-  return { location: `groups/${source.id}`, personId, role, school, group, ...range };
+  const leavingDate = attendanceRange?.endDate ?? null;
+  return { location: `groups/${source.id}`, personId, role, school, group, leavingDate, ...range };
 }
 
 /** Returns until when the child attends the organisation, or null if they have left on no date. */
@@ -43,7 +46,10 @@ export function listChildMemberships(
     const group = placement.group && groupsById.get(placement.group.id);
     if (!group) continue;
     const range = intersectRanges(placement, { endDate: group.source.endDate });
-    memberships.push(createMembership(group, placement.child.id, range));
+    const child = personsById[placement.child.id];
+    const placements = placementsByChildId[child.id];
+    const attendanceRange = findAttendanceRange(child, placements, placement.placedAt.id);
+    memberships.push(createMembership(group, child.id, range, attendanceRange));
   }
 
   for (const group of groupsById.values()) {
@@ -57,7 +63,7 @@ export function listChildMemberships(
       const attendanceRange = findAttendanceRange(child, placements, organisation.id);
       if (!attendanceRange) continue;
       const range = intersectRanges(member, groupRange, attendanceRange);
-      memberships.push(createMembership(group, child.id, range));
+      memberships.push(createMembership(group, child.id, range, attendanceRange));
     }
   }
   return memberships;
