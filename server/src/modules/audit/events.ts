@@ -1,4 +1,5 @@
 import { subMinutes } from 'date-fns/subMinutes';
+import { uniq } from 'es-toolkit';
 
 import type {
   AuthenticatedSession,
@@ -49,27 +50,30 @@ export async function recordAuditEvent(
   );
 }
 
-/** Like `recordAuditEvent`, but skips a read that the same actor has recently made. */
+/** Like `recordAuditEvent` for each target, but skips a read that the same actor has recently made. */
 export async function recordReadEvent(
   { db, clock, session, principal }: RequestContext,
   action: string,
-  targetId: string
+  ...targetIds: string[]
 ): Promise<void> {
+  if (targetIds.length === 0) return;
   const now = clock.getCurrentTime();
   await queryRows(
     db,
     `insert into audit_events (school_id, actor_user_id, actor_role, action, target_id, created_at)
-     select :schoolId, :actorUserId, :actorRole, :action, :targetId, :now
-     where not exists (
-       select from audit_events
-       where target_id = :targetId and created_at > :since and action = :action
-         and actor_user_id = :actorUserId and actor_role = :actorRole and school_id = :schoolId)`,
+     select :schoolId, :actorUserId, :actorRole, :action, target.id, :now
+     from unnest(:targetIds::uuid[]) target (id)
+     where (
+       select true from audit_events
+       where target_id = target.id and created_at > :since and action = :action
+         and actor_user_id = :actorUserId and actor_role = :actorRole and school_id = :schoolId
+       limit 1) is null`,
     {
       schoolId: principal.schoolId,
       actorUserId: session.userId,
       actorRole: principal.role,
       action,
-      targetId,
+      targetIds: uniq(targetIds),
       now,
       since: subMinutes(now, READ_EVENT_INTERVAL_MINUTES),
     }

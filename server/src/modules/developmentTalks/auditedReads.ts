@@ -1,4 +1,5 @@
 import type { DevelopmentTalk, DevelopmentTalkExport } from '@kvist/contract/developmentTalks';
+import type { LogEntry } from '@kvist/contract/learningLog';
 
 import { listTalkLogEntries } from './logEntries';
 import { getDevelopmentTalk } from './queries';
@@ -6,6 +7,7 @@ import { toTalkExportContext } from '../../access/developmentTalks';
 import { toPortfolioContext } from '../../access/learningLog';
 import type { RequestContext } from '../../context';
 import { recordAuditEvent, recordReadEvent } from '../audit/events';
+import { recordLogRead } from '../learningLog/auditedReads';
 
 export async function readDevelopmentTalk(
   context: RequestContext,
@@ -14,6 +16,12 @@ export async function readDevelopmentTalk(
   const talk = await getDevelopmentTalk(context, id);
   await recordReadEvent(context, 'developmentTalk.read', talk.studentId);
   return talk;
+}
+
+export async function readTalkLogEntries(context: RequestContext, id: string): Promise<LogEntry[]> {
+  const entries = await listTalkLogEntries(context, id);
+  await recordLogRead(context, ...entries.map(entry => entry.ownerUserId));
+  return entries;
 }
 
 export async function exportDevelopmentTalk(

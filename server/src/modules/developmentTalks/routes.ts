@@ -14,10 +14,9 @@ import {
 import { logEntryPageSchema } from '@kvist/contract/learningLog';
 
 import { saveTalkAnswer } from './answers';
-import { exportDevelopmentTalk, readDevelopmentTalk } from './auditedReads';
+import { exportDevelopmentTalk, readDevelopmentTalk, readTalkLogEntries } from './auditedReads';
 import { createTalkCalendar } from './calendar';
 import { createDevelopmentTalk, createDevelopmentTalkBatch } from './creation';
-import { listTalkLogEntries } from './logEntries';
 import { listDevelopmentTalks } from './queries';
 import { registerTimeSlotRoutes } from './timeSlotRoutes';
 import { deleteDevelopmentTalk, updateDevelopmentTalk } from './updates';
@@ -133,7 +132,7 @@ export function registerDevelopmentTalkRoutes(router: ApiRouter): void {
       permission: DEVELOPMENT_TALK_PERMISSIONS.read,
       schemas: { params: idParamsSchema, response: logEntryPageSchema },
     },
-    async (context, { params }) => toSinglePage(await listTalkLogEntries(context, params.id))
+    async (context, { params }) => toSinglePage(await readTalkLogEntries(context, params.id))
   );
 
   registerRoute(

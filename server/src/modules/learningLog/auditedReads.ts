@@ -7,19 +7,18 @@ import { toPortfolioContext } from '../../access/learningLog';
 import type { RequestContext } from '../../context';
 import { recordAuditEvent, recordReadEvent } from '../audit/events';
 
-export function recordLogRead(context: RequestContext, targetId: string): Promise<void> {
-  return recordReadEvent(context, 'log.read', targetId);
+export function recordLogRead(context: RequestContext, ...ownerUserIds: string[]): Promise<void> {
+  return recordReadEvent(context, 'log.read', ...ownerUserIds);
 }
 
-/** A list that spans several logs is audited once, with its group or school as the target. */
 export async function readLog(context: RequestContext, query: LogEntryQuery): Promise<LogPage> {
-  const { role, schoolId } = context.principal;
-  const { ownerUserId, childId, groupId, cursor } = query;
+  const { ownerUserId, cursor } = query;
   const page = await listLogEntries(context, query);
-  const isCounted = ownerUserId && !cursor && isStaffRole(role);
+  const isCounted = ownerUserId && !cursor && isStaffRole(context.principal.role);
+  const ownerUserIds = ownerUserId ? [ownerUserId] : page.items.map(entry => entry.ownerUserId);
   const [entryCount] = await Promise.all([
     isCounted ? countPublishedEntries(context, ownerUserId) : undefined,
-    recordLogRead(context, ownerUserId ?? childId ?? groupId ?? schoolId),
+    recordLogRead(context, ...ownerUserIds),
   ]);
   return { ...page, entryCount };
 }

@@ -4,6 +4,7 @@ import { isEntryOverdue, type LogEntry, type LogSummary } from '@kvist/contract/
 import { isStaffRole } from '@kvist/contract/roles';
 import { subDays } from 'date-fns/subDays';
 
+import { recordLogRead } from './auditedReads';
 import { listLogSummaries } from './overview';
 import { selectLogEntries } from './queries';
 import { buildOwnEntryFilter, logEntryAccess } from '../../access/learningLog';
@@ -27,7 +28,9 @@ async function listNewEntries(context: RequestContext, query: ScopeQuery): Promi
       ownEntryFilter: buildOwnEntryFilter(context),
     }
   );
-  return (await selectLogEntries(context, filter, { limit: FEED_ENTRY_COUNT })).items;
+  const { items } = await selectLogEntries(context, filter, { limit: FEED_ENTRY_COUNT });
+  await recordLogRead(context, ...items.map(entry => entry.ownerUserId));
+  return items;
 }
 
 async function listReminders(context: RequestContext, query: ScopeQuery): Promise<LogSummary[]> {

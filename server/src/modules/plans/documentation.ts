@@ -2,6 +2,7 @@ import type { Page, PageQuery } from '@kvist/contract/common';
 import type { PlanDocumentation, PlanOverview } from '@kvist/contract/planReports';
 import { isStaffRole } from '@kvist/contract/roles';
 import { SCHOOL_TIME_ZONE } from '@kvist/contract/time';
+import { compact, omit } from 'es-toolkit';
 import type { Knex } from 'knex';
 
 import { assignmentAccess } from '../../access/assignments';
@@ -13,6 +14,7 @@ import type { RequestContext } from '../../context';
 import { buildKeysetFilter, toPage } from '../../db/pagination';
 import { buildSql, queryRows } from '../../db/query';
 import { NotFoundError } from '../../http/errors';
+import { recordLogRead } from '../learningLog/auditedReads';
 import { buildAttachmentsColumn } from '../media/queries';
 import { signRecordMedia, type WithUnsignedMedia } from '../media/signedUrls';
 
@@ -109,9 +111,11 @@ export async function listPlanDocumentation(
 ): Promise<Page<PlanDocumentation>> {
   const { db } = context;
   if (!(await isRecordReadable(context, planAccess, id))) throw new NotFoundError('planId', id);
-  const rows = await queryRows<WithUnsignedMedia<PlanDocumentation>>(
+  const rows = await queryRows<
+    WithUnsignedMedia<PlanDocumentation> & { ownerUserId: string | null }
+  >(
     db,
-    `select page.id, type, sort_at, title, body, :attachmentsColumn as media
+    `select page.id, type, sort_at, title, body, owner_user_id, :attachmentsColumn as media
      from (
        select * from (
          select distinct on (batch_id) id, type, sort_at from (:documentationQuery) documentation
@@ -120,9 +124,9 @@ export async function listPlanDocumentation(
        where :keysetFilter order by sort_at desc, id desc limit :rowLimit
      ) page,
      lateral (
-       select title, body from blog_posts where id = page.id
+       select title, body, null::uuid as owner_user_id from blog_posts where id = page.id
        union all
-       select title, body from log_entries where id = page.id
+       select title, body, owner_user_id from log_entries where id = page.id
        limit 1
      ) content
      order by sort_at desc, page.id desc`,
@@ -133,6 +137,7 @@ export async function listPlanDocumentation(
       rowLimit: limit + 1,
     }
   );
-  const records = rows.map(row => signRecordMedia(context, row));
+  await recordLogRead(context, ...compact(rows.slice(0, limit).map(row => row.ownerUserId)));
+  const records = rows.map(row => signRecordMedia(context, omit(row, ['ownerUserId'])));
   return toPage(records, limit, record => record.sortAt);
 }

@@ -1,7 +1,7 @@
 import type { Page } from '@kvist/contract/common';
 import type { SearchKind, SearchQuery, SearchResult } from '@kvist/contract/search';
 import { isBefore } from 'date-fns/isBefore';
-import { keyBy } from 'es-toolkit';
+import { compact, keyBy } from 'es-toolkit';
 
 import {
   listMatchingDocuments,
@@ -14,7 +14,7 @@ import { narrowContext } from '../../access/scope';
 import { canSearchPeople, listSearchSources } from '../../access/search';
 import type { Principal, RequestContext } from '../../context';
 import { toPage, toSinglePage } from '../../db/pagination';
-import { recordReadEvent } from '../audit/events';
+import { recordLogRead } from '../learningLog/auditedReads';
 import { listGroupMembers } from '../people/queries';
 
 const MAX_LEADING_PEOPLE_COUNT = 5;
@@ -72,9 +72,8 @@ async function searchRecords(
     ...toSearchResult(document, sourceByType[document.type].kind, stems),
     ...findResultScope(principal, document),
   }));
-  if (items.some(item => item.kind === 'log')) {
-    await recordReadEvent(context, 'log.read', principal.schoolId);
-  }
+  const logResults = items.filter(item => item.kind === 'log');
+  await recordLogRead(context, ...compact(logResults.map(result => result.childId)));
   return { ...page, items };
 }
 
