@@ -177,3 +177,33 @@ describe('with one booked and one free time slot', () => {
     expect(await countPushesFrom(sendRequest, [guardian, coGuardian])).toEqual([1, 0]);
   });
 });
+
+describe('talks that a colleague created', () => {
+  const scheduledAt = getFutureTime();
+  let fixture, talk, otherTalk;
+
+  beforeEach(async () => {
+    fixture = await createFixture();
+    talk = await insertTalk(fixture.colleague, fixture.child);
+    otherTalk = await insertTalk(fixture.colleague, fixture.otherChild);
+  });
+
+  test('refuse a time at which the teacher who sets it is booked', async () => {
+    const [timeSlot] = await insertTimeSlots(fixture);
+    await getBody(putBooking(fixture.guardian, talk, timeSlot));
+
+    const response = await patchTalk(fixture.teacher, otherTalk, {
+      scheduledAt: timeSlot.startsAt,
+    });
+
+    expect(response.body.code).toBe('talk_time_taken');
+  });
+
+  test('can be held by two teachers at the same time', async () => {
+    await updateTalk(fixture.colleague, talk, { scheduledAt });
+
+    const scheduledTalk = await updateTalk(fixture.teacher, otherTalk, { scheduledAt });
+
+    expect(scheduledTalk.teacherId).toBe(fixture.teacher.id);
+  });
+});

@@ -65,11 +65,13 @@ async function applyTalkUpdate(
   row: DevelopmentTalkRow,
   update: DevelopmentTalkUpdate
 ): Promise<void> {
-  const { db, clock } = transaction;
+  const { db, clock, principal } = transaction;
   const { id } = row;
   if (row.status === 'closed') throw new ConflictError('talk_closed', `id (${id}) is closed`);
   const { questions, logEntryIds, ...columns } = update;
-  const talk = { ...row, ...columns, status: resolveStatus(row, update) };
+  // One colleague often creates the whole group's talks. Whoever sets the first time holds the talk.
+  const teacherId = update.scheduledAt && !row.scheduledAt ? principal.userId : row.teacherId;
+  const talk = { ...row, ...columns, teacherId, status: resolveStatus(row, update) };
   if (questions) await requireReplaceableQuestions(transaction, row, questions);
   if (!hasBeenHeld(talk) && (update.scheduledAt || update.durationMinutes)) {
     await requireNoOverlappingTalk(transaction, talk);
@@ -80,6 +82,7 @@ async function applyTalkUpdate(
     .where({ id })
     .update({
       ...columns,
+      teacherId,
       status: talk.status,
       questions: questions && JSON.stringify(questions),
       heldAt: hasBeenHeld(talk) && !hasBeenHeld(row) ? clock.getCurrentTime() : undefined,
