@@ -225,3 +225,11 @@ describe('templates', () => {
     expect(await listTemplates()).toMatchObject([{ media: [{ id: photo.id }] }]);
   });
 });
+
+test('keeps a published letter readable when an edit carries a future publishAt', async () => {
+  const letter = await insertWeeklyLetter(fixture);
+
+  await getBody(patchLetter(letter, { publishAt: getInstantInDays(2) }));
+
+  expect((await getLetter(guardian, letter)).publishedAt).toBe(letter.publishedAt);
+});

@@ -42,8 +42,8 @@ function resolvePublishedAt(
   visibleSince: string | null = null
 ): Date | null {
   if (status === 'draft') return null;
-  if (publishAt && isAfter(publishAt, now)) return new Date(publishAt);
-  return new Date(visibleSince ?? now);
+  if (visibleSince) return new Date(visibleSince);
+  return publishAt && isAfter(publishAt, now) ? new Date(publishAt) : now;
 }
 
 /** Reads the saved letter back. An empty one throws, which rolls the transaction back. */
@@ -122,7 +122,7 @@ async function applyWeeklyLetterUpdate(
       title,
       body,
       reminders,
-      publishAt,
+      publishAt: visibleSince ? row.publishAt : publishAt,
       publishedAt: resolvePublishedAt(letter, now, visibleSince),
       editedAt: visibleSince ? now : null,
       version: row.version + 1,
