@@ -118,6 +118,8 @@ const broadcastRecipientSchema = z.object({
   displayName: z.string(),
   childName: z.string(),
   threadId: idSchema,
+  /** False when the thread belongs to the team of a sibling's group. */
+  canReadThread: z.boolean(),
   status: z.enum(['unread', 'unconfirmed', 'read']),
   hasReply: z.boolean(),
   remindedAt: instantSchema.nullable(),

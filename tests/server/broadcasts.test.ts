@@ -154,3 +154,21 @@ test.each([
   const { items } = await getBody(fixture.teacher.get('/broadcasts'));
   expect(items).toMatchObject([{ recipientCount: 3, readCount }]);
 });
+
+test('lists a guardian of siblings in two groups for both teams', async () => {
+  const fixture = await createFixture({ guardian: { guardianOf: ['child', 'departmentChild'] } });
+  const { group, departmentGroup } = fixture.groupIds;
+  await fixture.changeRoster({ teacher: { group: ['group', 'departmentGroup'] } });
+
+  const { id } = await insertBroadcast(fixture, { groupIds: [group, departmentGroup] });
+
+  for (const [staff, childName] of [
+    [fixture.colleague, 'Elsa Berg'],
+    [fixture.departmentTeacher, 'Alva Lund'],
+  ]) {
+    const { recipients } = await getBody(staff.get(`/broadcasts/${id}`));
+    const recipient = recipients.find(person => person.id === fixture.guardian.id);
+    const canReadThread = (await staff.get(`/threads/${recipient.threadId}`)).ok;
+    expect(recipient).toMatchObject({ childName, canReadThread });
+  }
+});

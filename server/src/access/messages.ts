@@ -71,6 +71,17 @@ function buildBroadcastGroupFilter({ db, principal }: RequestContext): Knex.Raw 
   });
 }
 
+/**
+ * Matches the threads of a broadcast's recipients that staff may list. A guardian of siblings has one
+ * thread, which can belong to another group's team.
+ */
+export function buildRecipientFilter(context: RequestContext): Knex.Raw {
+  return buildSql(context.db, '(:threadFilter or threads.sibling_ids && :childIds)', {
+    threadFilter: buildThreadFilter(context),
+    childIds: context.principal.childIds,
+  });
+}
+
 /** Selects the id of the thread that holds a guardian's copy of a broadcast, or null. */
 export function buildCopyThreadColumn(
   context: RequestContext,

@@ -23,7 +23,7 @@ function RecipientRow({ recipient }: { recipient: BroadcastRecipient }): ReactEl
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
   const openLink = useOpenLink();
-  const { displayName, childName, remindedAt, hasReply, threadId } = recipient;
+  const { displayName, childName, remindedAt, hasReply, threadId, canReadThread } = recipient;
   const reminder = remindedAt && t('broadcasts.remindedAt', { time: formatDayAndTime(remindedAt) });
   return (
     <ListRow
@@ -31,7 +31,7 @@ function RecipientRow({ recipient }: { recipient: BroadcastRecipient }): ReactEl
       subtitle={compact([childName, reminder]).join(' · ')}
       leading={<Avatar name={displayName} />}
       trailing={hasReply ? <Tag tone="primary" label={t('broadcasts.hasReply')} /> : undefined}
-      onPress={() => openLink('Messages', { selectedId: threadId })}
+      onPress={canReadThread ? () => openLink('Messages', { selectedId: threadId }) : undefined}
     />
   );
 }

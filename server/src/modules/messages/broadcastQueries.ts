@@ -7,7 +7,7 @@ import type {
 } from '@kvist/contract/messages';
 import type { Knex } from 'knex';
 
-import { broadcastAccess, threadAccess } from '../../access/messages';
+import { broadcastAccess, buildRecipientFilter, threadAccess } from '../../access/messages';
 import { narrowContext } from '../../access/scope';
 import { buildFamilyReadersQuery } from '../../access/threadReaders';
 import type { RequestContext } from '../../context';
@@ -40,13 +40,13 @@ export function buildBroadcastSummariesQuery(
      ) broadcasts,
      lateral (
        select count(*) as recipient_count, count(*) filter (where is_read_by_family) as read_count
-       from threads where threads.broadcast_id = broadcasts.id and :threadFilter
+       from threads where threads.broadcast_id = broadcasts.id and :recipientFilter
      ) counts`,
     {
       filter,
       rowLimit,
       readFilter: broadcastAccess.buildReadFilter(context),
-      threadFilter: threadAccess.buildReadFilter(context),
+      recipientFilter: buildRecipientFilter(context),
     }
   );
 }
@@ -68,17 +68,21 @@ function listRecipients(context: RequestContext, id: string): Promise<BroadcastR
   return queryRows<BroadcastRecipient>(
     context.db,
     `select guardian.id, guardian.display_name, child.display_name as child_name,
-       threads.id as thread_id, threads.is_listed_for_staff as has_reply, state.reminded_at,
+       threads.id as thread_id, (:threadFilter) is true as can_read_thread, state.reminded_at,
+       (threads.is_listed_for_staff and :threadFilter) is true as has_reply,
        case when state.read_through is null then 'unread'
          when state.needs_confirmation then 'unconfirmed' else 'read' end as status
      from threads cross join lateral (:familyReaders) reader
      join thread_states state on state.thread_id = threads.id and state.user_id = reader.user_id
      join users guardian on guardian.id = reader.user_id
-     join users child on child.id = threads.child_id
-     where threads.broadcast_id = :id and :threadFilter
+     join users child on child.id = case when :threadFilter then threads.child_id
+       else (select id from unnest(threads.sibling_ids) id where id = any(:childIds) limit 1) end
+     where threads.broadcast_id = :id and :recipientFilter
      order by child.display_name, guardian.display_name`,
     {
       id,
+      childIds: context.principal.childIds,
+      recipientFilter: buildRecipientFilter(context),
       familyReaders: buildFamilyReadersQuery(context),
       threadFilter: threadAccess.buildReadFilter(context),
     }
