@@ -40,7 +40,11 @@ export const assessmentSchema = z
 
 export const feedbackFormSchema = z.object({ marks: marksSchema, comment: feedbackCommentSchema });
 
+/** The version of the matrix that the marks were set in. Any other version gives 409. */
+const matrixVersionSchema = versionSchema.optional();
+
 export const feedbackInputSchema = z.object({
+  matrixVersion: matrixVersionSchema,
   marks: marksSchema.default({}),
   comment: feedbackCommentSchema.default(''),
 });
@@ -64,6 +68,7 @@ export const assessmentBatchFormSchema = z.object({
 export const assessmentBatchCreateSchema = assessmentBatchFormSchema.extend({
   id: idSchema,
   matrixId: idSchema,
+  matrixVersion: matrixVersionSchema,
   criterionId: idSchema,
 });
 
@@ -116,6 +121,7 @@ export const assessmentFeedSchema = z.object({
 
 export type Marks = z.infer<typeof marksSchema>;
 export type FeedbackForm = z.infer<typeof feedbackFormSchema>;
+export type FeedbackInput = z.infer<typeof feedbackInputSchema>;
 export type Assessment = z.infer<typeof assessmentSchema>;
 export type AssessmentCreate = z.infer<typeof assessmentCreateSchema>;
 export type AssessmentUpdate = z.infer<typeof assessmentUpdateSchema>;

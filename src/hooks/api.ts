@@ -18,7 +18,7 @@ import { useFeedback } from './feedback';
 import { useUserRuntime } from './runtime';
 import { RequestScopeContext } from './scope';
 import type { ApiRequest } from '../services/api/client';
-import { isAccessError } from '../utils/errors';
+import { getErrorStatus, isAccessError } from '../utils/errors';
 
 interface ApiQueryOptions<Data> {
   path: string;
@@ -165,6 +165,8 @@ export function useApiMutation<Variables = void, Response = void>({
     },
     onError(error) {
       if (showsErrorToast) showError(error);
+      // A conflict means that the screen shows stale data.
+      if (getErrorStatus(error) === 409) void cache.invalidatePaths(invalidatedPaths);
     },
   });
 }

@@ -1,4 +1,4 @@
-import type { FeedbackForm } from '@kvist/contract/assessments';
+import type { FeedbackInput } from '@kvist/contract/assessments';
 import {
   submissionDetailSchema,
   submissionSchema,
@@ -83,7 +83,7 @@ export function useSubmitMutation(assignmentId: string): ApiMutation<void, Submi
   });
 }
 
-export function useApproveMutation(id: string, onSuccess: () => void): ApiMutation<FeedbackForm> {
+export function useApproveMutation(id: string, onSuccess: () => void): ApiMutation<FeedbackInput> {
   return useApiMutation({
     buildRequest: body => ({ method: 'post', path: `${SUBMISSIONS_PATH}/${id}/approve`, body }),
     onSuccess,

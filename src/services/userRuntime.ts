@@ -52,8 +52,11 @@ export async function createUserRuntime(app: AppRuntime, session: Session): Prom
   const queueRunner = createQueueRunner(sync, {
     isOnline: () => onlineManager.isOnline(),
     onAcknowledged: () => cache.invalidatePaths(),
-    onRejected: () =>
-      toastStore.setState({ toast: { kind: 'error', message: i18n.t('drafts.rejectedToast') } }),
+    onRejected() {
+      toastStore.setState({ toast: { kind: 'error', message: i18n.t('drafts.rejectedToast') } });
+      // A refusal usually means that the item was built from stale data.
+      void cache.invalidatePaths();
+    },
   });
   const unsubscribeFromNetwork = onlineManager.subscribe(queueRunner.flushSyncQueue);
   const unsubscribeFromFocus = focusManager.subscribe(queueRunner.flushSyncQueue);

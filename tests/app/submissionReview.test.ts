@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { getBody } from '../support/actors';
 import { createFixture, runServerCommand } from '../support/app/appServer';
 import { openAssignment, waitForItems } from '../support/app/assignmentActions';
 import {
@@ -125,4 +126,26 @@ test('excuses a student', async () => {
   await setSwitch('Excuse from the assignment', true);
 
   await waitForStatus(fixture.missingStudent, { isExcused: true });
+});
+
+test('asks for a new deadline when dueAt passes during the review', async () => {
+  await openReview('Hugo Dahl');
+  await fillField('Feedback to the student', 'Utveckla.');
+  await runServerCommand('setTime', getInstantInDays(2));
+
+  await pressControl('Return');
+
+  await expectText('New deadline for Hugo');
+});
+
+test('approves only after a second look when the matrix changed during the review', async () => {
+  await openReview('Hugo Dahl');
+  await pressControl(/^Begrepp, Level 1/, 'checkbox');
+  const criteria = [{ ...matrix.criteria[0], text: 'Termer' }];
+  await getBody(fixture.schoolTeacher.patch(`/matrices/${matrix.id}`, { version: 1, criteria }));
+
+  await pressControl('Approve and go to next');
+
+  await expectText(/The matrix has changed/);
+  expect(await screen.findByRole('checkbox', { name: /^Termer, Level 1/ })).toBeChecked();
 });

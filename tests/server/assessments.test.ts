@@ -190,3 +190,30 @@ describe('one criterion across the class', () => {
     expect(await listIds(student.get('/assessments'))).toEqual([]);
   });
 });
+
+describe('after an edit of the matrix', () => {
+  test('refuses marks that were set in the earlier version', async () => {
+    await replaceCriteria(matrix.criteria.slice(0, 2));
+
+    const input = buildAssessment(fixture, matrix, { matrixVersion: matrix.version });
+    const response = await schoolTeacher.post('/assessments', input);
+
+    expect([response.status, response.body.code]).toEqual([409, 'matrix_changed']);
+  });
+
+  test.each([
+    ['keeps a mark whose level was reworded', ([first, , third]) => [first, 'Ny', third], [1]],
+    ['omits a mark whose level has moved', ([, second, third]) => [second, third, 'Ny'], []],
+  ])('the class overview %s', async (_, changeLevels, expectedLevelIndexes) => {
+    await assessLevels([1]);
+    const [criterion] = matrix.criteria;
+
+    await replaceCriteria([{ ...criterion, levels: changeLevels(criterion.levels) }]);
+
+    const query = { groupId: fixture.groupIds.class };
+    const { items } = await getBody(
+      schoolTeacher.get(`/matrices/${matrix.id}/class-overview`, query)
+    );
+    expect(items[0].marks).toEqual(buildMarks(matrix, expectedLevelIndexes));
+  });
+});

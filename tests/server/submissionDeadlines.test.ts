@@ -114,3 +114,12 @@ describe('a deadline at 16:00 in Stockholm on the day of a daylight saving chang
     expect((await getBody(postSubmit(draft))).late).toBe(expectedLate);
   });
 });
+
+test('refuses a return without a new dueAt that the student could not submit again', async () => {
+  const { id } = await getBody(postSubmit(await insertDraft({ allowLate: false })));
+  server.clock.advanceDays(2);
+
+  const response = await schoolTeacher.post(`/submissions/${id}/return`, { comment: 'Utveckla.' });
+
+  expect([response.status, response.body.code]).toEqual([409, 'deadline_required']);
+});

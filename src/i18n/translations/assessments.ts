@@ -93,6 +93,7 @@ export const assessments = defineTranslations({
     },
     errors: {
       mark_outside_matrix: 'En markerad nivå finns inte längre i matrisen. Markera på nytt.',
+      matrix_changed: 'Matrisen har ändrats. Kontrollera markeringarna och spara igen.',
       empty_assessment: 'Markera en nivå eller skriv en kommentar först.',
       preschool_assessment: 'Barn i förskolan bedöms inte.',
       assessment_has_submission: 'Bedömningen av en inlämning kan rättas men inte tas bort.',
@@ -191,6 +192,7 @@ export const assessments = defineTranslations({
     },
     errors: {
       mark_outside_matrix: 'A marked level is no longer in the matrix. Mark it again.',
+      matrix_changed: 'The matrix has changed. Check the marks and save again.',
       empty_assessment: 'Mark a level or write a comment first.',
       preschool_assessment: 'Preschool children are not assessed.',
       assessment_has_submission: 'The assessment of a submission can be corrected but not deleted.',

@@ -134,6 +134,7 @@ export const assignments = defineTranslations({
     errors: {
       due_at_in_past: 'Välj en tid som inte har passerat.',
       extension_too_early: 'Välj en tid efter uppgiftens sista inlämning.',
+      deadline_required: 'Tiden har gått ut. Välj en ny tid för eleven.',
       past_due: 'Tiden för att lämna in har gått ut. Be din lärare om mer tid.',
       assignment_closed: 'Uppgiften är stängd och tar inte emot inlämningar.',
       empty_submission: 'Skriv ett svar eller lägg till en bilaga först.',
@@ -277,6 +278,7 @@ export const assignments = defineTranslations({
     errors: {
       due_at_in_past: 'Choose a time in the future.',
       extension_too_early: "Choose a time after the assignment's deadline.",
+      deadline_required: 'The deadline has passed. Choose a new one for the student.',
       past_due: 'The deadline has passed. Ask your teacher for more time.',
       assignment_closed: 'The assignment is closed and accepts no hand-ins.',
       empty_submission: 'Write an answer or add an attachment first.',

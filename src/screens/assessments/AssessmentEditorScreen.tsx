@@ -54,6 +54,7 @@ function AssessmentEditor({ params, matrix }: AssessmentEditorProps): ReactEleme
           id,
           studentId,
           matrixId,
+          matrixVersion: matrix.version,
           comment,
           marks: pickValidMarks(marks, matrix.criteria),
           isFormative: true,

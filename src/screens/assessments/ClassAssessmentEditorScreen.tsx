@@ -27,9 +27,14 @@ import { toggleMark } from '../../utils/marks';
 interface ClassAssessmentEditorProps {
   params: ScreenParams['ClassAssessmentEditor'];
   criterion: Criterion;
+  matrixVersion: number;
 }
 
-function ClassAssessmentEditor({ params, criterion }: ClassAssessmentEditorProps): ReactElement {
+function ClassAssessmentEditor({
+  params,
+  criterion,
+  matrixVersion,
+}: ClassAssessmentEditorProps): ReactElement {
   const { t } = useTranslation();
   const { groupId, matrixId, criterionId } = params;
   const { recordId } = useEditorRecord(params);
@@ -50,7 +55,13 @@ function ClassAssessmentEditor({ params, criterion }: ClassAssessmentEditorProps
 
   async function submitBatch(): Promise<void> {
     const entries = markedStudents.map(({ id }) => [id, levelIndexes[id]]);
-    const body = { id: recordId, matrixId, criterionId, levelIndexes: Object.fromEntries(entries) };
+    const body = {
+      id: recordId,
+      matrixId,
+      matrixVersion,
+      criterionId,
+      levelIndexes: Object.fromEntries(entries),
+    };
     const isQueued = await editor.submit({
       isDequeuedForEdit: true,
       buildRequest: () => ({ method: 'post', path: `${ASSESSMENTS_PATH}/batch`, body }),
@@ -116,7 +127,15 @@ export function ClassAssessmentEditorScreen({
   const { t } = useTranslation();
   const query = useMatrixQuery(params.matrixId);
   const criterion = query.data?.criteria.find(({ id }) => id === params.criterionId);
-  if (criterion) return <ClassAssessmentEditor params={params} criterion={criterion} />;
+  if (query.data && criterion) {
+    return (
+      <ClassAssessmentEditor
+        params={params}
+        criterion={criterion}
+        matrixVersion={query.data.version}
+      />
+    );
+  }
   const error = query.data
     ? new AppError(
         'not_found',

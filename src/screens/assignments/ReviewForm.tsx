@@ -16,6 +16,7 @@ import { useFeedback } from '../../hooks/feedback';
 import { useLatestMarks, useMatrixQuery } from '../../hooks/matrices';
 import { useSelectId } from '../../hooks/navigation';
 import { useApproveMutation, useReturnMutation } from '../../hooks/submissions';
+import { getErrorCode } from '../../utils/errors';
 import { pickValidMarks } from '../../utils/marks';
 import { getFirstName } from '../../utils/names';
 
@@ -78,13 +79,21 @@ export function ReviewForm({
       });
       if (!isConfirmed) return;
     }
-    approveMutation.mutate({ marks: validMarks, comment }, { onSuccess: openNextStudent });
+    approveMutation.mutate(
+      { marks: validMarks, comment, matrixVersion: matrixQuery.data?.version },
+      { onSuccess: openNextStudent }
+    );
   }
 
   function sendReturn(dueAt?: string): void {
     returnMutation.mutate(
       { comment: form.getValues('comment'), dueAt },
-      { onSuccess: openNextStudent }
+      {
+        onSuccess: openNextStudent,
+        onError(error) {
+          if (getErrorCode(error) === 'deadline_required') setIsDeadlineOpen(true);
+        },
+      }
     );
   }
 

@@ -14,7 +14,17 @@ type HistoryRow = Pick<Assessment, 'id' | 'criteria' | 'marks'> & MarkHistory;
 interface LatestMark {
   history: MarkHistory;
   levelIndex: number;
-  levelCount: number;
+  levels: string[];
+}
+
+/** True when levels were at most reworded, so that each level index keeps its meaning. */
+export function hasSameScale(assessedLevels: string[], currentLevels: string[]): boolean {
+  return (
+    assessedLevels.length === currentLevels.length &&
+    assessedLevels.every(
+      (text, index) => text === currentLevels[index] || !currentLevels.includes(text)
+    )
+  );
 }
 
 /** Returns one history per row. `rows` must be sorted oldest first. */
@@ -24,9 +34,10 @@ function deriveMarkHistories(rows: HistoryRow[]): MarkHistory[] {
     const history: MarkHistory = { previousMarks: {}, latestMarks: {} };
     for (const { id, levels } of criteria.filter(criterion => criterion.id in marks)) {
       const previous = latestByCriterionId.get(id);
-      // Level indexes are comparable only while the criterion keeps its level count.
-      if (previous?.levelCount === levels.length) history.previousMarks[id] = previous.levelIndex;
-      latestByCriterionId.set(id, { history, levelIndex: marks[id], levelCount: levels.length });
+      if (previous && hasSameScale(previous.levels, levels)) {
+        history.previousMarks[id] = previous.levelIndex;
+      }
+      latestByCriterionId.set(id, { history, levelIndex: marks[id], levels });
     }
     return history;
   });

@@ -2,6 +2,7 @@ import type { ClassOverviewRow, MatrixProgress, Progress } from '@kvist/contract
 import type { Criterion } from '@kvist/contract/matrices';
 import { pick, sortBy, uniqBy } from 'es-toolkit';
 
+import { hasSameScale } from './markHistory';
 import { listAssessments } from './queries';
 import { assessmentAccess } from '../../access/assessments';
 import { requireChildAccess, requireGroupAccess } from '../../access/scope';
@@ -68,7 +69,7 @@ interface StudentRow extends Omit<ClassOverviewRow, 'marks'> {
 function listComparableCriterionIds(assessed: Criterion[], current: Criterion[]): string[] {
   return assessed
     .filter(({ id, levels }) =>
-      current.some(other => other.id === id && other.levels.length === levels.length)
+      current.some(other => other.id === id && hasSameScale(levels, other.levels))
     )
     .map(({ id }) => id);
 }

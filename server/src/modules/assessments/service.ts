@@ -8,6 +8,7 @@ import {
   type AssessmentCreate,
   type AssessmentUpdate,
 } from '@kvist/contract/assessments';
+import type { Matrix } from '@kvist/contract/matrices';
 
 import { refreshMarkHistory } from './markHistory';
 import { assessmentCreated } from './notifications';
@@ -46,6 +47,20 @@ function requireValidContent(content: AssessmentContent): void {
   }
 }
 
+/** A mark is a level index, so it could name another level in a later version of the matrix. */
+export async function getMarkedMatrix(
+  context: RequestContext,
+  matrixId: string,
+  matrixVersion: number | undefined
+): Promise<Matrix> {
+  const matrix = await getMatrix(context, matrixId);
+  if (matrixVersion === undefined || matrixVersion === matrix.version) return matrix;
+  throw new ConflictError(
+    'matrix_changed',
+    `matrixVersion (${matrixVersion}) differs from the stored version (${matrix.version})`
+  );
+}
+
 /** The caller has claimed `assessment.id` and checked access to the student. */
 export async function insertAssessment(
   transaction: RequestContext,
@@ -68,14 +83,18 @@ export async function insertAssessment(
 
 export function createAssessment(
   context: RequestContext,
-  input: AssessmentCreate
+  { matrixVersion, ...input }: AssessmentCreate
 ): Promise<CreateResult<Assessment>> {
   requireAssessableSchool(context.principal);
   requireChildAccess(context.principal, input.studentId);
   return runInTransaction(context, async transaction => {
     const isNew = await claimRecordId(transaction, assessmentAccess.type, input.id);
     if (isNew) {
-      const { subject, title, criteria } = await getMatrix(transaction, input.matrixId);
+      const { subject, title, criteria } = await getMarkedMatrix(
+        transaction,
+        input.matrixId,
+        matrixVersion
+      );
       await insertAssessment(transaction, {
         ...input,
         subject,
@@ -92,7 +111,7 @@ async function insertAssessmentBatch(
   transaction: RequestContext,
   input: AssessmentBatchCreate
 ): Promise<void> {
-  const { id: batchId, matrixId, criterionId, levelIndexes } = input;
+  const { id: batchId, matrixId, matrixVersion, criterionId, levelIndexes } = input;
   // Sorted, so that concurrent batches lock their students in the same order.
   const studentIds = Object.keys(levelIndexes).sort();
   if (studentIds.length === 0) {
@@ -101,7 +120,7 @@ async function insertAssessmentBatch(
       'empty_assessment'
     );
   }
-  const { subject, title, criteria } = await getMatrix(transaction, matrixId);
+  const { subject, title, criteria } = await getMarkedMatrix(transaction, matrixId, matrixVersion);
   const sharedFields = {
     batchId,
     matrixId,

@@ -23,7 +23,7 @@ interface Deadline {
   isClosed: boolean;
 }
 
-async function getDeadline(
+export async function getDeadline(
   { db }: RequestContext,
   { assignmentId, studentId }: SubmissionRow
 ): Promise<Deadline> {
