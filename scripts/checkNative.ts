@@ -18,6 +18,12 @@ const EXPECTED_SHARED_MIME_TYPES = [
   'application/pdf',
   'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
 ];
+const EXPECTED_IOS_SHARE_RULES = [
+  'supportsText',
+  'supportsWebUrlWithMaxCount',
+  'supportsImageWithMaxCount',
+  'supportsFileWithMaxCount',
+];
 // The Hermes compiler has no Linux build for Arm. There the JavaScript bundle is checked instead.
 const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 
@@ -122,6 +128,11 @@ async function checkNativeConfig(): Promise<void> {
 
   checkAndroidIntentFilters(manifest.application[0].activity[0]['intent-filter']);
   checkIosShareExtension(ios, config.extra.eas?.build.experimental.ios.appExtensions);
+  // The extension's Info.plist is written only by prebuild, from these plugin options.
+  const [, sharing] = config.plugins.find(([name]: [string]) => name === 'expo-sharing');
+  for (const rule of EXPECTED_IOS_SHARE_RULES) {
+    assert(sharing.ios.activationRule[rule], `The iOS share extension lacks the rule (${rule})`);
+  }
   console.log('The native config has the expected permissions, URL scheme and share targets.');
 }
 
