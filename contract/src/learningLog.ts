@@ -206,3 +206,9 @@ export type CoverageRecordQuery = z.infer<typeof coverageRecordQuerySchema>;
 export function isEntryOverdue({ daysWithoutEntry }: LogSummary): boolean {
   return daysWithoutEntry >= LOG_REMINDER_DAYS;
 }
+
+/** A quote is one child's words, so it cannot be written to several logs. */
+export function hasSharedQuote(entry: { childQuote?: string; ownerUserIds?: string[] }): boolean {
+  const { childQuote = '', ownerUserIds = [] } = entry;
+  return childQuote !== '' && ownerUserIds.length > 1;
+}

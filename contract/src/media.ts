@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { createIdListSchema, createPageSchema, idSchema, pageQuerySchema } from './common';
+import {
+  createIdListSchema,
+  createPageSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+} from './common';
 import {
   MAX_ATTACHMENT_COUNT,
   MAX_CAPTION_LENGTH,
@@ -56,6 +62,11 @@ export const attachmentDetailsSchema = z.object({
    * in the audience lacks it when the write arrives, the untagged photos are held for review.
    */
   knownRestrictedChildIds: createIdListSchema(2000).optional(),
+  /**
+   * The same for the department's other groups, whose children the author does not know: the
+   * group's `latestDepartmentRestrictionAt` when the author was asked.
+   */
+  knownDepartmentRestrictionAt: instantSchema.nullish(),
 });
 
 export const unassignedMediaCreateSchema = attachmentDetailsSchema.extend({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createPageSchema, dateSchema, idSchema } from './common';
+import { createPageSchema, dateSchema, idSchema, instantSchema } from './common';
 import { photoPermissionLevelSchema } from './photoPermission';
 import { roleSchema, schoolKindSchema } from './roles';
 
@@ -21,8 +21,11 @@ const groupSchema = z.object({
   department: z.string().nullable(),
   /** Staff only. Embedded so that editors can tag and select children offline. */
   children: z.array(groupChildSchema).optional(),
-  /** Staff only. True when a child in another group of the department lacks `group`. */
-  hasRestrictedChildInDepartment: z.boolean().optional(),
+  /**
+   * Staff only. The latest permission change among the children without `group` in the
+   * department's other groups; null when there is no such child.
+   */
+  latestDepartmentRestrictionAt: instantSchema.nullish(),
 });
 
 const groupMemberSchema = z.object({

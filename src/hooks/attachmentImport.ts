@@ -8,7 +8,7 @@ import { useImportDriveFile } from './drives';
 import { useServices } from './runtime';
 import type { PickedFile } from '../services/device/files';
 import { createLocalAttachment } from '../services/sync/localFiles';
-import type { Attachment } from '../types/sync';
+import type { Attachment } from '../types/attachments';
 import { toAttachment } from '../utils/attachments';
 import { AppError, getErrorCode } from '../utils/errors';
 
@@ -58,6 +58,7 @@ export function useAttachmentImport(editor: DraftEditorBase): AttachmentImport {
       editor.updateAttachments(attachments => [...attachments, attachment]);
     } catch (error) {
       setFailures(previous => [...previous, { ...task, errorCode: getErrorCode(error) }]);
+      store.setState({ importError: error });
     }
     store.setState({ preparingCount: waitingTasks.current.length });
   }

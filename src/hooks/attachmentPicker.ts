@@ -1,6 +1,5 @@
 import type { DriveProviderName } from '@kvist/contract/drives';
 import { MAX_ATTACHMENT_COUNT } from '@kvist/contract/limits';
-import type { Media } from '@kvist/contract/media';
 import { uniqBy } from 'es-toolkit/array';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
@@ -10,7 +9,7 @@ import type { DraftEditorBase } from './draftEditor';
 import { useFeedback } from './feedback';
 import { useServices, useUserRuntime } from './runtime';
 import type { PickedFile } from '../services/device/files';
-import { toAttachment } from '../utils/attachments';
+import type { Attachment } from '../types/attachments';
 import { AppError } from '../utils/errors';
 
 type PickerOverlay = 'sources' | 'camera' | 'unassignedMedia' | DriveProviderName | null;
@@ -26,7 +25,7 @@ export interface AttachmentPicker extends AttachmentImport {
   openCamera(): Promise<void>;
   pickPhotos(): Promise<void>;
   pickDocuments(): Promise<void>;
-  addMedia(media: Media[]): void;
+  addAttachments(attachments: Attachment[]): void;
 }
 
 /** The state behind `AttachmentSheet`: every source of attachments, for every editor. */
@@ -92,9 +91,7 @@ export function useAttachmentPicker(editor: DraftEditorBase): AttachmentPicker {
       setOverlay('sources');
     },
     pickDocuments: () => importFromPicker(pickers.pickDocuments, 'file'),
-    addMedia: media =>
-      editor.updateAttachments(attachments =>
-        uniqBy([...attachments, ...media.map(toAttachment)], ({ id }) => id)
-      ),
+    addAttachments: added =>
+      editor.updateAttachments(attachments => uniqBy([...attachments, ...added], ({ id }) => id)),
   };
 }

@@ -11,8 +11,9 @@ import { useUserRuntime } from './runtime';
 import { RequestScopeContext } from './scope';
 import { useShareDelivery } from './shares';
 import { deleteDraft, findEditableDraft, saveDraft, submitDraft } from '../services/sync/drafts';
+import type { Attachment } from '../types/attachments';
 import type { ScreenRoute } from '../types/navigation';
-import type { Attachment, Draft, DraftKind, SyncRequest } from '../types/sync';
+import type { Draft, DraftKind, SyncRequest } from '../types/sync';
 import { toAttachment } from '../utils/attachments';
 import { appendSharedTexts } from '../utils/shares';
 
@@ -30,6 +31,8 @@ interface DraftEditorState {
   attachments: Attachment[];
   /** The number of picked files that are still being resized or copied. */
   preparingCount: number;
+  /** The error of the latest picked file that could not be added. */
+  importError?: unknown;
   saveStatus: 'unchanged' | 'saved' | 'failed';
   /** False once the draft has been submitted or discarded. */
   isOpen: boolean;
@@ -48,7 +51,8 @@ export interface DraftEditorBase {
   store: StoreApi<DraftEditorState>;
   /** Awaited before submitting, by fields whose value arrives asynchronously. */
   fieldFlushers: Set<() => Promise<void>>;
-  flushFields(): Promise<void>;
+  /** Resolves to false, with the reason shown, when a file failed to be added during the wait. */
+  flushFields(): Promise<boolean>;
   updateAttachments(update: (attachments: Attachment[]) => Attachment[]): void;
   /** Stores the draft even if it is unchanged. */
   persistDraft(): Promise<void>;
@@ -77,7 +81,8 @@ export function useDraftEditor<Values extends FieldValues>({
   const scope = use(RequestScopeContext)!;
   const { showError } = useFeedback();
 
-  const [{ content, hadStoredDraft, store, fieldFlushers }] = useState(() => {
+  const [storedDraft] = useState(() => sync.drafts.findItem(recordId));
+  const [{ content, store, fieldFlushers }] = useState(() => {
     const localDraft = findEditableDraft(sync, recordId) as Draft<Values> | undefined;
     const media = initial.media ?? [];
     const initialContent = localDraft ?? {
@@ -87,15 +92,13 @@ export function useDraftEditor<Values extends FieldValues>({
       baseRecord: initial.record,
       baseMediaIds: media.map(({ id }) => id),
     };
-    const isStored = sync.drafts.findItem(recordId) !== undefined;
     return {
       content: initialContent,
-      hadStoredDraft: isStored,
       fieldFlushers: new Set<() => Promise<void>>(),
       store: createStore<DraftEditorState>(() => ({
         attachments: initialContent.attachments,
         preparingCount: 0,
-        saveStatus: isStored ? 'saved' : 'unchanged',
+        saveStatus: storedDraft ? 'saved' : 'unchanged',
         isOpen: true,
       })),
     };
@@ -119,19 +122,20 @@ export function useDraftEditor<Values extends FieldValues>({
     };
   }
 
-  function isUnchanged(): boolean {
+  function hasInitialContent(): boolean {
     const { attachments } = store.getState();
-    return (
-      !hadStoredDraft &&
-      isEqual(form.getValues(), content.values) &&
-      isEqual(attachments, content.attachments)
-    );
+    return isEqual(form.getValues(), content.values) && isEqual(attachments, content.attachments);
+  }
+
+  function isUnchanged(): boolean {
+    return !storedDraft && hasInitialContent();
   }
 
   async function persistDraft(): Promise<void> {
     if (!store.getState().isOpen) return;
     try {
-      await saveDraft(sync, createDraft(form.getValues()));
+      const isUnchosenVersion = storedDraft?.isUnchosenVersion && hasInitialContent();
+      await saveDraft(sync, { ...createDraft(form.getValues()), isUnchosenVersion });
       store.setState({ saveStatus: isUnchanged() ? 'unchanged' : 'saved' });
     } catch {
       store.setState({ saveStatus: 'failed' });
@@ -173,8 +177,12 @@ export function useDraftEditor<Values extends FieldValues>({
     return new Promise(resolve => void form.handleSubmit(resolve, () => resolve(undefined))());
   }
 
-  async function flushFields(): Promise<void> {
+  async function flushFields(): Promise<boolean> {
+    const previousError = store.getState().importError;
     await Promise.all([...fieldFlushers].map(flushField => flushField()));
+    const { importError } = store.getState();
+    if (importError !== previousError) showError(importError);
+    return importError === previousError;
   }
 
   async function submit({
@@ -183,7 +191,7 @@ export function useDraftEditor<Values extends FieldValues>({
     confirmSubmit,
     ...draftOverrides
   }: EditorSubmitOptions<Values>): Promise<boolean> {
-    await flushFields();
+    if (!(await flushFields())) return false;
     const values = await validateValues();
     if (!values) return false;
     const draft = { ...createDraft(values), ...draftOverrides };

@@ -11,16 +11,17 @@ import {
 } from './api';
 import { useServices } from './runtime';
 import { createLocalAttachment } from '../services/sync/localFiles';
-import type { Attachment } from '../types/sync';
+import type { Attachment } from '../types/attachments';
 import { toAttachment } from '../utils/attachments';
 
 export const UNASSIGNED_MEDIA_PATH = '/unassigned-media';
 
-export function useUnassignedMediaQuery(groupId: string): ListQueryResult<Media> {
+export function useUnassignedMediaQuery(groupId: string | undefined): ListQueryResult<Media> {
   return useApiListQuery({
     path: UNASSIGNED_MEDIA_PATH,
     params: { groupId, limit: 60 },
     schema: mediaPageSchema,
+    enabled: groupId !== undefined,
   });
 }
 

@@ -2,7 +2,7 @@ import { getPhotoAudience, type PhotoAudience } from '@kvist/contract/photoPermi
 
 import { useEditorAttachments, type DraftEditorBase } from './draftEditor';
 import { useStaffChildren } from './people';
-import type { Attachment } from '../types/sync';
+import type { Attachment } from '../types/attachments';
 import { isImage } from '../utils/attachments';
 import { getFirstName } from '../utils/names';
 

@@ -1,4 +1,4 @@
-import { mediaPageSchema, type Media } from '@kvist/contract/media';
+import { mediaPageSchema, type AttachmentDetails, type Media } from '@kvist/contract/media';
 import type { Group, GroupChild } from '@kvist/contract/people';
 import {
   childPhotoPermissionPageSchema,
@@ -6,7 +6,7 @@ import {
   type PhotoPermissionUpdate,
   type PhotoReviewResult,
 } from '@kvist/contract/photoPermission';
-import { uniqBy } from 'es-toolkit/array';
+import { compact, uniqBy } from 'es-toolkit/array';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,7 +21,7 @@ import {
 import { useFeedback } from './feedback';
 import { useFormatters } from './format';
 import { useScope } from './scope';
-import type { Attachment } from '../types/sync';
+import type { Attachment } from '../types/attachments';
 import { isImage } from '../utils/attachments';
 import { getFirstName } from '../utils/names';
 
@@ -66,7 +66,7 @@ export function useCompletePhotoReviewMutation(childId: string): ApiMutation<Pho
 
 interface PhotoPermissionCheck {
   /** Send this with the record; see `attachmentDetailsSchema`. */
-  getKnownRestrictedChildIds(audience: PhotoAudienceGroups): string[];
+  getKnownRestrictions(audience: PhotoAudienceGroups): AttachmentDetails;
   /** Asks once whether restricted children appear in the untagged photos. False means they do. */
   confirmUntaggedPhotos(attachments: Attachment[], audience: PhotoAudienceGroups): Promise<boolean>;
 }
@@ -75,6 +75,13 @@ export interface PhotoAudienceGroups {
   /** The author's own groups in the audience. */
   groups: Group[];
   includesDepartment?: boolean;
+}
+
+/** Undefined for an audience without other groups, and null when they have no restricted child. */
+function getDepartmentRestrictionTime(audience: PhotoAudienceGroups): string | null | undefined {
+  if (!audience.includesDepartment) return undefined;
+  const times = compact(audience.groups.map(group => group.latestDepartmentRestrictionAt));
+  return times.sort().at(-1) ?? null;
 }
 
 export function usePhotoPermissionCheck(): PhotoPermissionCheck {
@@ -96,10 +103,7 @@ export function usePhotoPermissionCheck(): PhotoPermissionCheck {
   ): Promise<boolean> {
     const restrictedChildren = listRestrictedChildren(audience);
     const names = restrictedChildren.map(child => getFirstName(child.displayName));
-    if (
-      audience.includesDepartment &&
-      audience.groups.some(group => group.hasRestrictedChildInDepartment)
-    ) {
+    if (getDepartmentRestrictionTime(audience)) {
       names.push(t('photoPermission.question.otherGroups'));
     }
     const untaggedIds = attachments
@@ -124,6 +128,9 @@ export function usePhotoPermissionCheck(): PhotoPermissionCheck {
 
   return {
     confirmUntaggedPhotos,
-    getKnownRestrictedChildIds: audience => listRestrictedChildren(audience).map(child => child.id),
+    getKnownRestrictions: audience => ({
+      knownRestrictedChildIds: listRestrictedChildren(audience).map(child => child.id),
+      knownDepartmentRestrictionAt: getDepartmentRestrictionTime(audience),
+    }),
   };
 }

@@ -13,9 +13,7 @@ import {
 
 import {
   useApiListQuery,
-  useApiMutation,
   useListedRecordQuery,
-  type ApiMutation,
   type ListQueryResult,
   type RecordQueryResult,
 } from './api';
@@ -39,18 +37,6 @@ export function useActivityQuery(id: string, enabled: boolean): RecordQueryResul
     schema: planActivitySchema,
     enabled,
     otherItems,
-  });
-}
-
-export function useToggleActivityMutation(): ApiMutation<PlanActivity, PlanActivity> {
-  return useApiMutation({
-    buildRequest: ({ id, version, isDone }) => ({
-      method: 'patch',
-      path: `${ACTIVITIES_PATH}/${id}`,
-      body: { version, isDone: !isDone },
-      schema: planActivitySchema,
-    }),
-    invalidatedPaths: [ACTIVITIES_PATH, '/feed'],
   });
 }
 

@@ -7,9 +7,9 @@ import { useStore } from 'zustand';
 import { useFeedback } from './feedback';
 import { useAppRuntime, useUserRuntime } from './runtime';
 import { sortBySequence } from '../services/sync/syncContext';
+import type { Attachment } from '../types/attachments';
 import type { ScreenRoute } from '../types/navigation';
 import type { SharedItem, ShareTarget } from '../types/shares';
-import type { Attachment } from '../types/sync';
 import { AppError } from '../utils/errors';
 
 /** Imports a share at once, whoever is signed in, because its files are temporary. */

@@ -1,5 +1,5 @@
+import type { Attachment } from './attachments';
 import type { ScreenRoute } from './navigation';
-import type { Attachment } from './sync';
 
 /** Exactly one of the fields is set. */
 export interface SharedContent {

@@ -1,6 +1,6 @@
-import type { Media, MediaSource } from '@kvist/contract/media';
 import type { Role } from '@kvist/contract/roles';
 
+import type { Attachment } from './attachments';
 import type { ScreenRoute } from './navigation';
 import type { Resources } from '../i18n/resources';
 
@@ -10,27 +10,6 @@ export interface RequestScope {
   role: Role;
   /** Set in child mode only. */
   childId?: string;
-}
-
-export interface LocalFile {
-  /** Relative to the document directory, whose path changes with every iOS app update. */
-  relativePath: string;
-  mime: string;
-  source: MediaSource;
-}
-
-/** An editor's attachment: a file on the device, or media that the server already has. */
-export interface Attachment {
-  id: string;
-  kind: Media['kind'];
-  fileName: string;
-  bytes: number;
-  caption: string;
-  taggedChildIds: string[];
-  /** True once the tags have been edited. `media` can be older than an edit that was already sent. */
-  isRetagged?: boolean;
-  localFile?: LocalFile;
-  media?: Media;
 }
 
 /** Each feature declares its kinds by translating them under `draftKinds`. */

@@ -1,6 +1,7 @@
 import type { AttachmentDetails, Media } from '@kvist/contract/media';
 
-import type { Attachment } from '../types/sync';
+import type { Attachment } from '../types/attachments';
+import type { DocumentReference } from '../types/screenParams/documents';
 
 export function isImage(item: { kind: Media['kind'] }): boolean {
   return item.kind === 'image';
@@ -13,11 +14,11 @@ export function toAttachment(media: Media): Attachment {
 
 /** Sends only the tags that were edited, so that a colleague's newer tags are not overwritten. */
 export function toAttachmentDetails(attachments: Attachment[]): AttachmentDetails {
-  const retagged = attachments.filter(({ media, isRetagged }) => !media || isRetagged);
+  const retagged = attachments.filter(({ media, seenChildIds }) => !media || seenChildIds);
   return {
     photoTags: Object.fromEntries(retagged.map(({ id, taggedChildIds }) => [id, taggedChildIds])),
     basePhotoTags: Object.fromEntries(
-      retagged.flatMap(({ id, media }) => (media ? [[id, media.taggedChildIds ?? []]] : []))
+      retagged.map(({ id, seenChildIds = [] }) => [id, seenChildIds])
     ),
     captions: Object.fromEntries(attachments.map(({ id, caption }) => [id, caption])),
   };
@@ -34,4 +35,10 @@ export function omitPublishedUntagged(
   return attachments.filter(
     item => item.taggedChildIds.length > 0 || !untaggedIds.includes(item.id)
   );
+}
+
+export function toDocumentReference(attachment: Attachment): DocumentReference {
+  const { id, fileName, bytes, localFile, media } = attachment;
+  const mime = (localFile ?? media)?.mime ?? 'application/octet-stream';
+  return { id, fileName, bytes, mime, relativePath: localFile?.relativePath };
 }

@@ -9,6 +9,14 @@ import { mergePlainText } from './conflictTexts';
 /** The lists and choices that a conflict must not lose, for the records that have them. */
 const settingsSchema = z
   .object({
+    groupId: z.string(),
+    audience: z.enum(['group', 'department']),
+    childIds: z.array(z.string()),
+    copyToLogs: z.boolean(),
+    publishAt: z.string().nullable(),
+    year: z.number(),
+    week: z.number(),
+    allowLate: z.boolean(),
     startDate: z.string(),
     endDate: z.string(),
     date: z.string(),
@@ -27,6 +35,18 @@ const settingsSchema = z
     perChildNotes: z.record(z.string(), z.string()),
   })
   .partial();
+
+/** The settings that decide who reads a record, and when. The comparison does not show them. */
+export const DISTRIBUTION_SETTING_NAMES = [
+  'groupId',
+  'audience',
+  'childIds',
+  'copyToLogs',
+  'publishAt',
+  'year',
+  'week',
+  'allowLate',
+];
 
 const logEntryNoteSchema = z
   .object({ ownerUserId: z.string(), perChildNote: z.string() })
@@ -60,12 +80,16 @@ function mergeCriteria(remote: Criteria, local: Criteria): Criteria {
   return [...remote, ...localOnly.map(criterion => ({ ...criterion, id: randomUUID() }))];
 }
 
-/** Keeps the list items of both versions, and each remote choice that the local one leaves unset. */
+/**
+ * Keeps the list items of both versions, the narrower audience, and each remote choice that the
+ * local one leaves unset.
+ */
 export function mergeSettings(remote: RecordSettings, local: RecordSettings): RecordSettings {
   const merged: RecordSettings = { ...remote, ...pickBy(local, Boolean) };
-  for (const name of ['goalIds', 'goals', 'reminders'] as const) {
+  for (const name of ['childIds', 'goalIds', 'goals', 'reminders'] as const) {
     if (local[name]) merged[name] = union(remote[name] ?? [], local[name]);
   }
+  if (remote.audience === 'group') merged.audience = 'group';
   if (local.criteria) merged.criteria = mergeCriteria(remote.criteria ?? [], local.criteria);
   if (local.marks) merged.marks = { ...remote.marks, ...local.marks };
   for (const [childId, note] of Object.entries(remote.perChildNotes ?? {})) {

@@ -4,6 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getBody } from '../support/actors';
 import { createFixture } from '../support/app/appServer';
 import { waitForItems } from '../support/app/assignmentActions';
+import { addGalleryPhotos, startPost, waitForPosts } from '../support/app/blogActions';
 import {
   expectText,
   fillField,
@@ -15,6 +16,11 @@ import { insertBlogPost } from '../support/factories/blog';
 import { insertLogEntry } from '../support/factories/learningLog';
 import { insertPhoto } from '../support/factories/media';
 
+async function editPost() {
+  await pressControl('Actions for Utflykt');
+  await pressControl('Edit');
+}
+
 describe('an edit that conflicts with a colleague’s', () => {
   let getServerText;
 
@@ -24,8 +30,7 @@ describe('an edit that conflicts with a colleague’s', () => {
     getServerText = async () => extractPlainText((await getBody(fixture.teacher.get(path))).body);
     await renderSignedInApp(fixture.teacher);
     await openTab('Blog');
-    await pressControl('Actions for Utflykt');
-    await pressControl('Edit');
+    await editPost();
     await fillField('Text', 'Saras text');
     await getBody(
       fixture.colleague.patch(path, { version: 1, body: createRichText('Omars text') })
@@ -54,8 +59,7 @@ describe('an edit that conflicts with a colleague’s', () => {
   test('says that Edit has opened the version that was not chosen', async () => {
     await pressControl('Keep the saved one');
 
-    await pressControl('Actions for Utflykt');
-    await pressControl('Edit');
+    await editPost();
 
     await expectText(/^This is the version that you did not choose/);
   });
@@ -78,8 +82,7 @@ describe('a photo post that a colleague changes during an edit', () => {
     path = `/blog-posts/${id}`;
     await renderSignedInApp(fixture.teacher);
     await openTab('Blog');
-    await pressControl('Actions for Utflykt');
-    await pressControl('Edit');
+    await editPost();
     await fillField('Text', 'Saras text');
   });
 
@@ -98,6 +101,23 @@ describe('a photo post that a colleague changes during an edit', () => {
       { ...changes, body: createRichText('Saras text') },
     ]);
   });
+
+  test.each([[['Use mine']], [['Combine and edit', 'Save changes']]])(
+    "keeps the colleague's caption and log copies after %j",
+    async controlNames => {
+      const copyFields = { copyToLogs: true, childIds: [fixture.child.id] };
+      const captions = { [photo.id]: 'Vid sjön' };
+      await getBody(fixture.colleague.patch(path, { version: 1, captions, ...copyFields }));
+      await pressControl('Save changes');
+      await pressControl('Compare the versions');
+
+      for (const name of controlNames) await pressControl(name);
+
+      await waitForItems(fixture.teacher, '/blog-posts', [
+        { version: 3, media: [{ caption: 'Vid sjön' }], ...copyFields },
+      ]);
+    }
+  );
 
   test('keeps the tag that the colleague set through a log entry', async () => {
     const { colleague, child, otherChild } = fixture;
@@ -127,8 +147,7 @@ test('saves a tag that is set again after another write has removed it', async (
   });
   await renderSignedInApp(teacher);
   await openTab('Blog');
-  await pressControl('Actions for Utflykt');
-  await pressControl('Edit');
+  await editPost();
   await pressControl('Edit photo 1');
   await insertLogEntry(teacher, child, { mediaIds: [id], photoTags: { [id]: [] } });
 
@@ -138,5 +157,68 @@ test('saves a tag that is set again after another write has removed it', async (
   await pressControl('Save changes');
 
   const [{ media }] = await waitForItems(teacher, '/blog-posts', [{ version: 2 }]);
+  expect(media[0].taggedChildIds).toEqual([otherChild.id]);
+});
+
+describe('a post that was edited offline', () => {
+  let fixture, device, path;
+
+  beforeEach(async () => {
+    fixture = await createFixture();
+    const { id } = await insertBlogPost(fixture, { title: 'Utflykt', audience: 'department' });
+    path = `/blog-posts/${id}`;
+    device = await renderSignedInApp(fixture.teacher);
+    await openTab('Blog');
+    await editPost();
+    device.setOnline(false);
+    await fillField('Text', 'Saras text');
+    await pressControl('Save changes');
+  });
+
+  test('keeps the narrower audience that a colleague chose', async () => {
+    await getBody(fixture.colleague.patch(path, { version: 1, audience: 'group' }));
+    device.setOnline(true);
+    await pressControl('Compare the versions');
+
+    await pressControl('Use mine');
+
+    await waitForItems(fixture.teacher, '/blog-posts', [{ version: 3, audience: 'group' }]);
+  });
+
+  test('compares the text that was typed after the edit was queued', async () => {
+    await editPost();
+    await fillField('Text', 'Saras nyare text');
+    await pressControl('Close');
+    await getBody(fixture.colleague.patch(path, { version: 1, title: 'Sjön' }));
+    device.setOnline(true);
+
+    await pressControl('Compare the versions');
+    await pressControl('Open my changes');
+    await pressControl('Save changes');
+    await pressControl('Compare the versions');
+
+    await expectText('Saras nyare text');
+  });
+});
+
+test("keeps a colleague's tag when an edit of a queued post is sent later", async () => {
+  const { teacher, colleague, child, otherChild } = await createFixture();
+  const device = await renderSignedInApp(teacher);
+  await startPost('Utflykt');
+  device.setOnline(false);
+  await addGalleryPhotos();
+  await pressControl('Publish');
+  await editPost();
+  await fillField('Text', 'Saras text');
+  device.setOnline(true);
+  const [{ mediaIds }] = await waitForPosts(colleague, 1);
+  await insertLogEntry(colleague, child, {
+    mediaIds,
+    photoTags: { [mediaIds[0]]: [otherChild.id] },
+  });
+
+  await pressControl('Save changes');
+
+  const [{ media }] = await waitForItems(colleague, '/blog-posts', [{ version: 2 }]);
   expect(media[0].taggedChildIds).toEqual([otherChild.id]);
 });

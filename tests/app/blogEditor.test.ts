@@ -54,10 +54,14 @@ test('does not ask again about the photos of a published post', async () => {
   expect(device.dialogs.confirm).not.toHaveBeenCalled();
 });
 
-test('offers photos saved for later as a source in the editor', async () => {
+test.each([
+  ['online', true],
+  ['offline', false],
+])('offers photos saved for later as a source in the editor, %s', async (_, isOnline) => {
   const { teacher } = await createFixture();
-  await renderSignedInApp(teacher);
+  const device = await renderSignedInApp(teacher);
   await pressControl(/Document now/);
+  device.setOnline(isOnline);
   await capturePhotos(2);
   await pressControl('Save and write later');
 
@@ -67,6 +71,7 @@ test('offers photos saved for later as a source in the editor', async () => {
   await pressControl('Photo 2', 'checkbox');
   await pressControl('Add (1)');
   await pressControl('Publish');
+  device.setOnline(true);
 
   expect((await waitForPosts(teacher, 1))[0].media).toHaveLength(1);
 });
@@ -259,4 +264,24 @@ describe('a new post', () => {
 
     await waitFor(() => expect(device.files.contents.size).toBe(0));
   });
+});
+
+test('stays in the editor when a photo fails to be added after Publish was pressed', async () => {
+  const { teacher } = await createFixture();
+  const device = await renderSignedInApp(teacher);
+  let failConversion;
+  const conversion = new Promise((_, reject) => (failConversion = reject));
+  device.images.convertImage.mockReturnValueOnce(conversion);
+  await startPost('Utflykt');
+  await pressControl('Add');
+  await pressControl('Choose from the gallery');
+  await waitFor(() => expect(device.images.convertImage).toHaveBeenCalled());
+  await pressControl('Publish');
+
+  failConversion(new Error('Out of memory'));
+
+  await pressControl('Retry');
+  await screen.findByLabelText('Edit photo 1');
+  await pressControl('Publish');
+  expect((await waitForPosts(teacher, 1))[0].media).toHaveLength(1);
 });

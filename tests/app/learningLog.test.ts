@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
 
 import { createFixture } from '../support/app/appServer';
 import { startPost } from '../support/app/blogActions';
+import { failFirstRequest } from '../support/app/interceptResponses';
 import { openChildLog, waitForLogEntries } from '../support/app/logActions';
 import {
   expectText,
@@ -51,7 +53,11 @@ describe('writing', () => {
     ]);
   });
 
-  test('links a goal that was pasted while offline', async () => {
+  test.each([
+    ['at once', noop],
+    ['on the second attempt', () => failFirstRequest('/goals/batch')],
+  ])('links a goal that was pasted while offline and is sent %s', async (_, injectFault) => {
+    injectFault();
     const { teacher, child } = await createFixture();
     const device = await renderSignedInApp(teacher);
     await startGroupEntry('Lunch');
@@ -67,6 +73,7 @@ describe('writing', () => {
     await pressControl(/Diska/, 'checkbox');
     await pressControl('Done');
     await pressControl('Publish');
+    await waitUntilTextIsGone('Publish');
 
     device.setOnline(true);
 
@@ -87,6 +94,22 @@ describe('writing', () => {
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
     expect(screen.getByText('Bak')).toBeOnTheScreen();
     expect(await listLogEntries(teacher, child)).toEqual([]);
+  });
+
+  test('asks about untagged photos when one copy of a draft is published', async () => {
+    const fixture = await createFixture();
+    const { id } = await insertPhoto(fixture.teacher);
+    await insertLogBatch(fixture, { title: 'Bak', status: 'draft', mediaIds: [id] });
+    const device = await renderSignedInApp(fixture.teacher);
+    await openChildLog(fixture.child);
+    await pressControl(/Bak/);
+    await pressControl('Actions for Bak');
+    await pressControl('Edit');
+
+    await pressControl('Publish');
+
+    await waitForLogEntries(fixture.guardian, fixture.child, 1);
+    expect(device.dialogs.confirm).toHaveBeenCalledTimes(1);
   });
 
   test('says why an empty entry is not sent', async () => {

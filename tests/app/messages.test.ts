@@ -223,3 +223,15 @@ test('sends a new message in a tab whose draft was sent from a search result', a
     { body: 'Hej' },
   ]);
 });
+
+test('shows all of a reply that is refused because the child has changed group', async () => {
+  const { changeRoster } = await renderGuardianThread();
+  const longText = 'Elsa var förkyld. '.repeat(20).trim();
+  await fillField('Write a message', longText);
+  await changeRoster({ child: { group: 'departmentGroup' } });
+
+  await pressControl('Send');
+
+  await expectText('This has not been sent');
+  expect(screen.getByText(longText)).toBeOnTheScreen();
+});

@@ -267,3 +267,38 @@ describe('markup in a title and body', () => {
     expect(output).not.toContain(markup);
   });
 });
+
+describe('the week view while offline', () => {
+  let plan, device;
+
+  beforeEach(async () => {
+    plan = await insertPlan(fixture);
+    await insertActivity(fixture, plan);
+    device = await renderSignedInApp(teacher);
+    await openTab('Planning');
+    await screen.findByRole('button', { name: /Vinterns spår/ });
+    await pressControl('Week', 'radio');
+    await screen.findByRole('checkbox', { name: 'Completed: Spårjakt' });
+  });
+
+  test('sends a done mark on reconnect', async () => {
+    device.setOnline(false);
+    await pressControl('Completed: Spårjakt', 'checkbox');
+    await screen.findByRole('checkbox', { checked: true });
+
+    device.setOnline(true);
+
+    await waitForItems(teacher, `/plan-activities?planId=${plan.id}`, [{ isDone: true }]);
+  });
+
+  test('shows a new activity', async () => {
+    fireEvent.press(screen.getAllByRole('button', { name: 'Add' })[0]);
+    await pressControl(/Vinterns spår/, 'radio');
+    device.setOnline(false);
+    await fillField('What will you do?', 'Pulka');
+
+    await pressControl('Save');
+
+    await expectText('Pulka');
+  });
+});

@@ -1,19 +1,26 @@
 import { screen } from '@testing-library/react-native';
 
+import { getBody } from '../support/actors';
 import { createFixture, runServerCommand } from '../support/app/appServer';
 import { openAssignment, waitForItems } from '../support/app/assignmentActions';
-import { expectText, fillField, pressControl, renderSignedInApp } from '../support/app/renderApp';
+import {
+  expectText,
+  fillField,
+  openTab,
+  pressControl,
+  renderSignedInApp,
+} from '../support/app/renderApp';
 import {
   getInstantInDays,
   insertAssignment,
   insertDraftSubmission,
 } from '../support/factories/assignments';
 
-let student, assignment, device;
+let student, schoolTeacher, assignment, device;
 
 beforeEach(async () => {
   const fixture = await createFixture();
-  student = fixture.student;
+  ({ student, schoolTeacher } = fixture);
   assignment = await insertAssignment(fixture);
   device = await renderSignedInApp(student);
   await openAssignment();
@@ -73,5 +80,30 @@ test('offers both versions when another device has saved first', async () => {
   await pressControl('Compare the versions');
 
   await expectText('Från plattan');
+  expect(screen.getByText('Mitt svar')).toBeOnTheScreen();
+});
+
+test('keeps the chosen version when the other one is opened and closed', async () => {
+  await insertDraftSubmission(student, assignment, { text: 'Från plattan' });
+  await pressControl('Save draft');
+  await pressControl('Compare the versions');
+  await pressControl('Keep the saved one');
+  await pressControl('Continue your answer');
+
+  await pressControl('Close');
+
+  await expectText('Saved under Drafts');
+  await waitForItems(student, '/submissions', [{ text: 'Från plattan' }]);
+});
+
+test('shows the unsent answer after the assignment has been deleted', async () => {
+  await getBody(schoolTeacher.delete(`/assignments/${assignment.id}`));
+  await pressControl('Save draft');
+  await openTab('Home');
+  await pressControl(/1 draft has not been sent/);
+
+  await pressControl('Edit');
+
+  await expectText('This has not been sent');
   expect(screen.getByText('Mitt svar')).toBeOnTheScreen();
 });

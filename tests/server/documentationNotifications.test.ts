@@ -128,3 +128,12 @@ test('sends nothing for an entry that is deleted before delivery', async () => {
 
   expect(await deliverPushes(server, fixture.guardian)).toEqual([]);
 });
+
+test('sends one push for a batch to a guardian of siblings', async () => {
+  const fixture = await createFixture({ guardian: { guardianOf: ['child', 'otherChild'] } });
+  await registerDevice(fixture.guardian);
+
+  await insertLogBatch(fixture);
+
+  expect(await deliverPushes(server, fixture.guardian)).toHaveLength(1);
+});

@@ -258,3 +258,26 @@ describe('a blog post with copyToLogs', () => {
     }
   );
 });
+
+test("refuses one child's own words for several logs", async () => {
+  const fixture = await createFixture();
+  const batch = buildLogBatch(fixture, { childQuote: 'Titta!' });
+
+  const response = await fixture.teacher.post('/log-entries/batch', batch);
+
+  expect([response.status, response.body.code]).toEqual([400, 'shared_quote']);
+});
+
+test.each([
+  ['title', 'Elsas egen', 'Gemensam'],
+  ['body', createRichText('Elsas egen'), createRichText('Gemensam')],
+  ['staffNote', 'Elsas egen', 'Gemensam'],
+])('keeps a %s that was edited in one copy', async (field, ownValue, sharedValue) => {
+  const fixture = await createFixture();
+  const [entry, otherEntry] = await insertLogBatch(fixture);
+  await updateLogEntry(fixture.colleague, entry, { [field]: ownValue });
+
+  await updateLogEntry(fixture.teacher, otherEntry, { [field]: sharedValue, applyToCopies: true });
+
+  expect(await listFieldByLog(fixture, field)).toEqual([[ownValue], [sharedValue]]);
+});

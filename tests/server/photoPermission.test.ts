@@ -224,3 +224,37 @@ test('shows staff a paper answer and who has not answered', async () => {
     ],
   });
 });
+
+describe('a department post and a withdrawal in another group', () => {
+  async function getKnownRestrictions() {
+    const [group] = (await getBody(teacher.get('/groups'))).items;
+    return {
+      knownRestrictedChildIds: [child.id, fixture.otherChild.id],
+      knownDepartmentRestrictionAt: group.latestDepartmentRestrictionAt,
+    };
+  }
+
+  async function getPostVisibility(knownRestrictions) {
+    const fields = { audience: 'department', ...knownRestrictions };
+    return getVisibility(guardian, (await insertPhotoPost(fixture, [], fields)).photo);
+  }
+
+  const answerInOtherGroup = level =>
+    answerPhotoPermission(fixture.departmentGuardian, fixture.departmentChild, level);
+
+  beforeEach(() => answerInOtherGroup('group'));
+
+  test('hides an untagged photo that was queued before the withdrawal', async () => {
+    const knownRestrictions = await getKnownRestrictions();
+
+    await answerInOtherGroup('ownLog');
+
+    expect(await getPostVisibility(knownRestrictions)).toEqual(HIDDEN);
+  });
+
+  test('causes no review when the author knew of the withdrawal', async () => {
+    await answerInOtherGroup('ownLog');
+
+    expect(await getPostVisibility(await getKnownRestrictions())).toEqual(VISIBLE);
+  });
+});

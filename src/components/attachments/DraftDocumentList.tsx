@@ -4,18 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useEditorAttachments, type DraftEditorBase } from '../../hooks/draftEditor';
-import type { DocumentReference } from '../../types/screenParams/documents';
-import type { Attachment } from '../../types/sync';
-import { isImage } from '../../utils/attachments';
+import { isImage, toDocumentReference } from '../../utils/attachments';
 import { DocumentRow } from '../media/DocumentRow';
 import { IconButton } from '../ui/IconButton';
 import { RowGroup } from '../ui/RowGroup';
-
-function toDocumentReference(attachment: Attachment): DocumentReference {
-  const { id, fileName, bytes, localFile, media } = attachment;
-  const mime = (localFile ?? media)?.mime ?? 'application/octet-stream';
-  return { id, fileName, bytes, mime, relativePath: localFile?.relativePath };
-}
 
 export function DraftDocumentList({ editor }: { editor: DraftEditorBase }): ReactElement | null {
   const { t } = useTranslation();

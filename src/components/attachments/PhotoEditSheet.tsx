@@ -1,4 +1,5 @@
 import { MAX_CAPTION_LENGTH } from '@kvist/contract/limits';
+import { union } from 'es-toolkit/array';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -12,7 +13,7 @@ import { useFeedback } from '../../hooks/feedback';
 import { useRotatePhotoMutation } from '../../hooks/media';
 import { useStaffChildren } from '../../hooks/people';
 import { useScope } from '../../hooks/scope';
-import type { Attachment } from '../../types/sync';
+import type { Attachment } from '../../types/attachments';
 import { moveItem } from '../../utils/arrays';
 import { isImage } from '../../utils/attachments';
 import { Photo } from '../media/Photo';
@@ -49,6 +50,11 @@ export function PhotoEditSheet({
     editor.updateAttachments(items =>
       items.map(item => (item.id === photo.id ? { ...item, ...changes } : item))
     );
+  }
+
+  function setTags(taggedChildIds: string[]): void {
+    const seenChildIds = union(photo.seenChildIds ?? photo.taggedChildIds, taggedChildIds);
+    updatePhoto({ taggedChildIds, seenChildIds });
   }
 
   function movePhoto(offset: number): void {
@@ -128,7 +134,7 @@ export function PhotoEditSheet({
           <ChildChecklist
             options={staffChildren}
             selectedIds={photo.taggedChildIds}
-            onChange={taggedChildIds => updatePhoto({ taggedChildIds, isRetagged: true })}
+            onChange={setTags}
             getSubtitle={({ photoPermission }) =>
               photoPermission === 'group'
                 ? undefined

@@ -1,8 +1,8 @@
-import type { Media } from '@kvist/contract/media';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AttachmentPicker } from '../../hooks/attachmentPicker';
+import { useUnassignedPhotoSelection } from '../../hooks/unassignedPhotos';
 import { UnassignedMediaGrid } from '../media/UnassignedMediaGrid';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
@@ -14,15 +14,20 @@ interface UnassignedMediaSheetProps {
 
 export function UnassignedMediaSheet({ picker, groupId }: UnassignedMediaSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [selected, setSelected] = useState<Media[]>([]);
+  const isOpen = picker.overlay === 'unassignedMedia';
+  const selection = useUnassignedPhotoSelection({
+    groupId: isOpen ? groupId : undefined,
+    maxCount: picker.remainingCount,
+  });
+  const { selectedPhotos } = selection;
 
   function closeSheet(): void {
     picker.setOverlay(null);
-    setSelected([]);
+    selection.clearSelection();
   }
 
   function addSelected(): void {
-    picker.addMedia(selected);
+    picker.addAttachments(selectedPhotos);
     closeSheet();
   }
 
@@ -30,22 +35,17 @@ export function UnassignedMediaSheet({ picker, groupId }: UnassignedMediaSheetPr
     <Sheet
       title={t('unassignedMedia.title')}
       layout="list"
-      isOpen={picker.overlay === 'unassignedMedia'}
+      isOpen={isOpen}
       onClose={closeSheet}
       footer={
         <Button
-          label={t('attachments.addCount', { count: selected.length })}
-          isDisabled={selected.length === 0}
+          label={t('attachments.addCount', { count: selectedPhotos.length })}
+          isDisabled={selectedPhotos.length === 0}
           onPress={addSelected}
         />
       }
     >
-      <UnassignedMediaGrid
-        groupId={groupId}
-        selected={selected}
-        maxSelectedCount={picker.remainingCount}
-        onChange={setSelected}
-      />
+      <UnassignedMediaGrid selection={selection} />
     </Sheet>
   );
 }

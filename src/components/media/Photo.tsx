@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFetchMedia } from '../../hooks/media';
 import { useIsOnline } from '../../hooks/network';
 import { useServices } from '../../hooks/runtime';
-import type { Attachment } from '../../types/sync';
+import type { Attachment } from '../../types/attachments';
 
 type PhotoVariant = 'thumbnail' | 'full';
 

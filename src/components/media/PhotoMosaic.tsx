@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Photo } from './Photo';
-import type { Attachment } from '../../types/sync';
+import type { Attachment } from '../../types/attachments';
 import { AppText } from '../ui/AppText';
 
 /** A card's preview: up to three photos, and the number of the rest. */

@@ -8,11 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Photo } from './Photo';
+import type { Attachment } from '../../types/attachments';
 import { Icon } from '../ui/Icon';
 import { Tag } from '../ui/Tag';
 
 interface PhotoTileProps {
-  photo: Media;
+  photo: Media | Attachment;
   index: number;
   onPress: () => void;
   /** When defined, the tile is a checkbox. */
@@ -32,11 +33,12 @@ export function PhotoTile({
 }: PhotoTileProps): ReactElement {
   const { t } = useTranslation();
   const isSelectable = isSelected !== undefined;
+  const restriction = 'restriction' in photo ? photo.restriction : undefined;
   return (
     <Pressable
       role={isSelectable ? 'checkbox' : 'button'}
       aria-checked={isSelected}
-      aria-label={photo.caption ?? t('media.photoNumber', { number: index + 1 })}
+      aria-label={photo.caption || t('media.photoNumber', { number: index + 1 })}
       onPress={onPress}
       className="active:opacity-70"
     >
@@ -56,11 +58,11 @@ export function PhotoTile({
               />
             </View>
           )}
-          {photo.restriction && !isSelectable && (
+          {restriction && !isSelectable && (
             <Tag
               icon={EyeOff}
-              tone={photo.restriction === 'staffOnly' ? 'danger' : 'warning'}
-              label={t(`media.restrictions.${photo.restriction}`)}
+              tone={restriction === 'staffOnly' ? 'danger' : 'warning'}
+              label={t(`media.restrictions.${restriction}`)}
             />
           )}
         </View>

@@ -1,41 +1,24 @@
-import type { Media } from '@kvist/contract/media';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PhotoTile } from './PhotoTile';
-import { useUnassignedMediaQuery } from '../../hooks/media';
-import { usePendingRecords } from '../../hooks/syncQueue';
+import type { UnassignedPhotoSelection } from '../../hooks/unassignedPhotos';
 import { PendingRecordList } from '../sync/PendingRecordList';
 import { QueryList } from '../ui/QueryList';
 
-interface UnassignedMediaGridProps {
-  groupId: string;
-  selected: Media[];
-  maxSelectedCount: number;
-  onChange: (selected: Media[]) => void;
-}
-
 export function UnassignedMediaGrid({
-  groupId,
-  selected,
-  maxSelectedCount,
-  onChange,
-}: UnassignedMediaGridProps): ReactElement {
+  selection,
+}: {
+  selection: UnassignedPhotoSelection;
+}): ReactElement {
   const { t } = useTranslation();
-  const query = useUnassignedMediaQuery(groupId);
-  const pendingRecords = usePendingRecords('unassignedMedia');
-  const isSelected = (photo: Media): boolean => selected.some(({ id }) => id === photo.id);
-
-  function togglePhoto(photo: Media): void {
-    if (isSelected(photo)) onChange(selected.filter(({ id }) => id !== photo.id));
-    else if (selected.length < maxSelectedCount) onChange([...selected, photo]);
-  }
+  const { query, pendingRecords, photos, selectedPhotos, togglePhoto } = selection;
 
   return (
     <QueryList
       query={query}
-      items={query.data}
+      items={photos}
       columnCount={3}
       skeletonShape="photoCards"
       header={<PendingRecordList records={pendingRecords} />}
@@ -52,8 +35,8 @@ export function UnassignedMediaGrid({
         <PhotoTile
           photo={photo}
           index={index}
-          isSelected={isSelected(photo)}
-          onPress={() => togglePhoto(photo)}
+          isSelected={selectedPhotos.includes(photo)}
+          onPress={() => togglePhoto(photo.id)}
         />
       )}
     />

@@ -9,7 +9,7 @@ import { Pressable, View } from 'react-native';
 
 import { useOpenScreen } from '../../hooks/navigation';
 import { useDocumentPlan } from '../../hooks/planDocumentation';
-import { useToggleActivityMutation } from '../../hooks/planItems';
+import { useToggleActivity } from '../../hooks/queuedActivities';
 import { usePendingRecords } from '../../hooks/syncQueue';
 import { getFirstName } from '../../utils/names';
 import { Icon } from '../ui/Icon';
@@ -26,7 +26,7 @@ export function ActivityRow({ activity, detail }: ActivityRowProps): ReactElemen
   const { t } = useTranslation();
   const documentPlan = useDocumentPlan();
   const openScreen = useOpenScreen();
-  const toggleMutation = useToggleActivityMutation();
+  const toggleActivity = useToggleActivity();
   const { id, planId, groupId, responsibleName } = activity;
   const queuedEdit = usePendingRecords<PlanActivityForm>('planActivity').find(
     record => record.id === id
@@ -42,7 +42,7 @@ export function ActivityRow({ activity, detail }: ActivityRowProps): ReactElemen
         role="checkbox"
         aria-label={t('planActivities.markDone', { title })}
         aria-checked={isDone}
-        onPress={() => toggleMutation.mutate(activity)}
+        onPress={() => toggleActivity(activity)}
         className="z-10 -mr-2.5 h-11 w-11 items-center justify-center active:opacity-60"
       >
         <Icon icon={isDone ? CircleCheck : Circle} color={isDone ? 'success' : 'muted'} size={24} />

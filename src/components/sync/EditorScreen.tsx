@@ -56,8 +56,8 @@ export function EditorScreen({
   }, [navigation, preferencesStore, recordId]);
 
   async function closeEditor(): Promise<void> {
-    await editor.flushFields();
-    if (saveStatus === 'saved' && (await onCloseWithChanges?.())) return;
+    if (!(await editor.flushFields())) return;
+    if (saveStatus === 'saved' && !isUnchosenVersion && (await onCloseWithChanges?.())) return;
     if (saveStatus === 'saved') showSuccess(t('drafts.keptToast'));
     const canClose =
       saveStatus !== 'failed' ||

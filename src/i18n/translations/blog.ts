@@ -43,6 +43,7 @@ export const blog = defineTranslations({
       copyToLogsHint: 'Varje valt barn får sina bilder och de otaggade.',
       applyToCopies: 'Ändra även i lärloggarna',
       deleteWithCopies: 'Radera även ur lärloggarna',
+      applyToCopiesHint: 'Text som har ändrats i en enda lärlogg behålls.',
       audience: 'Visas för',
       audiences: {
         group: 'Gruppen {{name}}',
@@ -121,6 +122,7 @@ export const blog = defineTranslations({
       continueDraft: 'Continue writing',
       bodyPlaceholder: 'What have you done and discovered?',
       children: 'Children in the post',
+      applyToCopiesHint: 'Text that was edited in one log is kept.',
       audience: 'Shown to',
       audiences: {
         group: 'The group {{name}}',

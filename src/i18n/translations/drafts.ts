@@ -22,6 +22,8 @@ export const drafts = defineTranslations({
         saved: 'Sparat på enheten',
         failed: 'Kunde inte sparas på enheten',
       },
+      unsentContent: 'Det här har inte skickats',
+      changesQueuedToast: 'Ändringarna sparas',
       keptToast: 'Sparat under Utkast',
       queuedOfflineToast: 'Sparat. Skickas när du är online.',
       rejectedToast: 'Något kunde inte skickas. Det finns kvar under Utkast.',
@@ -45,6 +47,11 @@ export const drafts = defineTranslations({
       merge: 'Slå ihop och redigera',
       unchosenVersion:
         'Det här är versionen som du valde bort. Släng den för att redigera den sparade.',
+      newerDraft: {
+        title: 'Du har skrivit mer sedan dess',
+        message: 'Spara dina senaste ändringar först, så kommer de med i jämförelsen.',
+        open: 'Öppna mina ändringar',
+      },
       resolved: 'Klart. Den andra texten finns under Utkast.',
     },
     errors: {
@@ -73,6 +80,8 @@ export const drafts = defineTranslations({
         saved: 'Saved on the device',
         failed: 'Could not be saved on the device',
       },
+      unsentContent: 'This has not been sent',
+      changesQueuedToast: 'Saving the changes',
       keptToast: 'Saved under Drafts',
       queuedOfflineToast: 'Saved. It will be sent when you are online.',
       rejectedToast: 'Something could not be sent. It is kept under Drafts.',
@@ -96,6 +105,11 @@ export const drafts = defineTranslations({
       merge: 'Combine and edit',
       unchosenVersion:
         'This is the version that you did not choose. Discard it to edit the saved one.',
+      newerDraft: {
+        title: 'You have written more since',
+        message: 'Save your latest changes first, so that the comparison includes them.',
+        open: 'Open my changes',
+      },
       resolved: 'Done. The other text is under Drafts.',
     },
     errors: {

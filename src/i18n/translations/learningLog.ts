@@ -72,7 +72,8 @@ export const learningLog = defineTranslations({
       unmatchedPhotos_other:
         '{{count}} bilder är bara taggade med andra och sparas bland de osorterade.',
       applyToCopies: 'Ändra i alla {{logCount}} lärloggar',
-      applyToCopiesHint: 'Personliga rader och egna ord påverkas inte.',
+      applyToCopiesHint:
+        'Personliga rader, egna ord och text som har ändrats i en enda lärlogg behålls.',
       copyCount: 'I {{logCount}} lärloggar',
       deleteCopies: 'Radera ur alla {{logCount}} lärloggar',
       queued: {
@@ -114,6 +115,8 @@ export const learningLog = defineTranslations({
       logEntry: 'Inlägg i lärloggen',
     },
     errors: {
+      shared_quote:
+        'Egna ord hör till en enda lärlogg. Flytta dem till en personlig rad eller till texten.',
       occurred_in_future: 'Datumet kan inte vara i framtiden.',
       empty_copy:
         'Någon av de valda skulle få ett tomt inlägg. Skriv en text eller ändra taggarna.',
@@ -191,7 +194,7 @@ export const learningLog = defineTranslations({
       unmatchedPhotos_other:
         '{{count}} photos are tagged only with others and are kept among the unsorted photos.',
       applyToCopies: 'Change it in all {{logCount}} logs',
-      applyToCopiesHint: 'Personal lines and own words are not affected.',
+      applyToCopiesHint: 'Personal lines, own words and text that was edited in one log are kept.',
       copyCount: 'In {{logCount}} logs',
       deleteCopies: 'Delete from all {{logCount}} logs',
       queued: {
@@ -234,6 +237,7 @@ export const learningLog = defineTranslations({
       logEntry: 'Log entry',
     },
     errors: {
+      shared_quote: 'Own words belong in one log. Move them to a personal line or to the text.',
       occurred_in_future: 'The date cannot be in the future.',
       empty_copy: 'One of those chosen would get an empty entry. Write a text or change the tags.',
       empty_portfolio: 'There are no entries in that period.',

@@ -57,7 +57,7 @@ export function BlogPostEditor({ params, post }: BlogPostEditorProps): ReactElem
 
   const applyParams = useEffectEvent(() => {
     if (params.startsWithCamera) void picker.openCamera();
-    if (params.initialMedia) picker.addMedia(params.initialMedia);
+    if (params.initialAttachments) picker.addAttachments(params.initialAttachments);
   });
   useEffect(() => applyParams(), []);
 

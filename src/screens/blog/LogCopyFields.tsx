@@ -46,6 +46,7 @@ export function LogCopyFields({
         <SwitchRow
           icon={RefreshCw}
           label={t('blog.applyToCopies')}
+          description={t('blog.applyToCopiesHint')}
           value={applyField.value ?? false}
           onChange={applyField.onChange}
         />

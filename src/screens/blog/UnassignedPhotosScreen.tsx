@@ -1,7 +1,6 @@
 import { MAX_ATTACHMENT_COUNT } from '@kvist/contract/limits';
-import type { Media } from '@kvist/contract/media';
 import Camera from 'lucide-react-native/icons/camera';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,6 +12,7 @@ import { useFeedback } from '../../hooks/feedback';
 import { useDeleteUnassignedMediaMutation } from '../../hooks/media';
 import { useOpenScreen } from '../../hooks/navigation';
 import { useScope } from '../../hooks/scope';
+import { useUnassignedPhotoSelection } from '../../hooks/unassignedPhotos';
 
 export function UnassignedPhotosScreen(): ReactElement {
   const { t } = useTranslation();
@@ -20,18 +20,22 @@ export function UnassignedPhotosScreen(): ReactElement {
   const { confirm } = useFeedback();
   const openScreen = useOpenScreen();
   const deleteMutation = useDeleteUnassignedMediaMutation();
-  const [selected, setSelected] = useState<Media[]>([]);
+  const selection = useUnassignedPhotoSelection({
+    groupId: group?.id,
+    maxCount: MAX_ATTACHMENT_COUNT,
+  });
+  const { selectedPhotos } = selection;
 
   function openEditor(name: 'BlogPostEditor' | 'LogEntryEditor'): void {
-    openScreen(name, { initialMedia: selected });
-    setSelected([]);
+    openScreen(name, { initialAttachments: selectedPhotos });
+    selection.clearSelection();
   }
 
   async function deleteSelected(): Promise<void> {
-    const title = t('unassignedMedia.deleteQuestion', { count: selected.length });
+    const title = t('unassignedMedia.deleteQuestion', { count: selectedPhotos.length });
     if (!(await confirm({ title, confirmLabel: t('common.delete'), isDestructive: true }))) return;
-    for (const photo of selected) deleteMutation.mutate(photo.id);
-    setSelected([]);
+    for (const photo of selectedPhotos) deleteMutation.mutate(photo.id);
+    selection.clearSelection();
   }
 
   return (
@@ -47,17 +51,12 @@ export function UnassignedPhotosScreen(): ReactElement {
           onPress={() => openScreen('BlogPostEditor', { startsWithCamera: true })}
         />
       </ScreenHeader>
-      {group && (
-        <UnassignedMediaGrid
-          groupId={group.id}
-          selected={selected}
-          maxSelectedCount={MAX_ATTACHMENT_COUNT}
-          onChange={setSelected}
-        />
-      )}
-      {selected.length > 0 && (
+      {group && <UnassignedMediaGrid selection={selection} />}
+      {selectedPhotos.length > 0 && (
         <View className="flex-row flex-wrap gap-3 p-4">
-          <Button variant="danger" label={t('common.delete')} onPress={deleteSelected} />
+          {selectedPhotos.every(photo => photo.media) && (
+            <Button variant="danger" label={t('common.delete')} onPress={deleteSelected} />
+          )}
           <Button
             variant="outline"
             label={t('learningLog.title')}

@@ -34,7 +34,7 @@ export function useBlogPostEditor(
   const exitEditor = useExitEditor();
   const { group, groups } = useScope();
   const { showSuccess, showError } = useFeedback();
-  const { confirmUntaggedPhotos, getKnownRestrictedChildIds } = usePhotoPermissionCheck();
+  const { confirmUntaggedPhotos, getKnownRestrictions } = usePhotoPermissionCheck();
   const editor = useDraftEditor({
     recordId,
     kind: 'blogPost',
@@ -79,7 +79,7 @@ export function useBlogPostEditor(
       ...toAttachmentDetails(attachments),
       id,
       mediaIds: attachments.map(attachment => attachment.id),
-      knownRestrictedChildIds: getKnownRestrictedChildIds(getAudience(values)),
+      ...getKnownRestrictions(getAudience(values)),
       // An edit never asks for status draft: a colleague may have published the post meanwhile.
       status: baseVersion !== null && status === 'draft' ? undefined : status,
     };
@@ -106,7 +106,11 @@ export function useBlogPostEditor(
       },
     });
     if (!isQueued) return;
-    exitEditor(t(`blog.queued.${status}`), post ? undefined : { name: 'Blog', params: {} });
+    const isPublished = post?.status === 'published';
+    exitEditor(
+      t(isPublished ? 'drafts.changesQueuedToast' : `blog.queued.${status}`),
+      post ? undefined : { name: 'Blog', params: {} }
+    );
   }
 
   async function submitAsUnassignedMedia(): Promise<void> {

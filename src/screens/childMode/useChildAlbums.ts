@@ -8,7 +8,7 @@ import { useApiListQuery, type ListQueryResult } from '../../hooks/api';
 import { BLOG_POSTS_PATH } from '../../hooks/blogPosts';
 import { useLogEntriesQuery } from '../../hooks/logEntries';
 import { useAllPendingRecords } from '../../hooks/syncQueue';
-import type { Attachment } from '../../types/sync';
+import type { Attachment } from '../../types/attachments';
 import { isImage } from '../../utils/attachments';
 import { logEntryValuesSchema } from '../../utils/logEntryValues';
 

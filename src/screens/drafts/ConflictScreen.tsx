@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import FilePen from 'lucide-react-native/icons/file-pen';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { VersionCard } from './VersionCard';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { Notice } from '../../components/ui/Notice';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { useApiQuery } from '../../hooks/api';
@@ -26,7 +28,7 @@ import {
 } from '../../services/sync/conflicts';
 import { listRecordItems } from '../../services/sync/syncContext';
 import type { ScreenProps } from '../../types/navigation';
-import type { QueueItem } from '../../types/sync';
+import type { Draft, QueueItem } from '../../types/sync';
 
 function ConflictChoice({ item }: { item: QueueItem }): ReactElement {
   const { t } = useTranslation();
@@ -81,15 +83,39 @@ function ConflictChoice({ item }: { item: QueueItem }): ReactElement {
   );
 }
 
+/** Resolving stores a draft under the record's id, which would replace `draft` and delete its files. */
+function NewerDraftPrompt({ draft }: { draft: Draft }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { openEditor } = useDraftActions(draft);
+
+  function continueDraft(): Promise<void> {
+    navigation.goBack();
+    return openEditor();
+  }
+
+  return (
+    <EmptyState
+      icon={FilePen}
+      title={t('conflict.newerDraft.title')}
+      message={t('conflict.newerDraft.message')}
+      action={{ label: t('conflict.newerDraft.open'), onPress: continueDraft }}
+    />
+  );
+}
+
 export function ConflictScreen({ route }: ScreenProps<'Conflict'>): ReactElement {
   const { t } = useTranslation();
   const { sync } = useUserRuntime();
   const [item] = useState(() => listRecordItems(sync, route.params.recordId).pop());
+  const [storedDraft] = useState(() => sync.drafts.findItem(route.params.recordId));
+  const hasNewerDraft = storedDraft !== undefined && !storedDraft.isUnchosenVersion;
   return (
     <>
       <ScreenHeader title={t('conflict.title')} />
       <ScrollContent>
-        {item && (
+        {hasNewerDraft && <NewerDraftPrompt draft={storedDraft} />}
+        {!hasNewerDraft && item && (
           <RequestScopeContext value={item.draft.scope}>
             <ConflictChoice item={item} />
           </RequestScopeContext>

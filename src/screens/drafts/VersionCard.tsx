@@ -6,15 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PhotoMosaic } from '../../components/media/PhotoMosaic';
-import { RichTextView } from '../../components/richText/RichTextView';
+import { RecordTexts } from '../../components/sync/RecordTexts';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { useFormatters } from '../../hooks/format';
 import { useIsTablet } from '../../hooks/layout';
-import type { Attachment } from '../../types/sync';
+import type { Attachment } from '../../types/attachments';
 import { isImage } from '../../utils/attachments';
-import { listSettingTexts, type RecordSettings } from '../../utils/conflictSettings';
+import type { RecordSettings } from '../../utils/conflictSettings';
 import type { TextFields } from '../../utils/conflictTexts';
 
 interface VersionCardProps {
@@ -42,30 +42,25 @@ export function VersionCard({
     compact([date, occurredOn, startDate, endDate, dueDate, dueAt]).map(formatDay).join(' – '),
     goalIds.length > 0 && `${t('goals.title')}: ${goalIds.length}`,
   ]);
+  const captions = compact(attachments.map(attachment => attachment.caption));
   return (
     <Card className={clsx('gap-3 p-4', isTablet && 'flex-1')}>
       <AppText role="heading" variant="label" color="muted">
         {title}
       </AppText>
       <View className="grow gap-3">
-        {Object.entries(texts).map(([name, text]) =>
-          typeof text === 'string' ? (
-            <AppText key={name} selectable variant={name === 'title' ? 'heading' : 'body'}>
-              {text}
-            </AppText>
-          ) : (
-            <RichTextView key={name} document={text} />
-          )
-        )}
-        {listSettingTexts(settings).map((text, index) => (
-          <AppText key={index} selectable>{`• ${text}`}</AppText>
-        ))}
+        <RecordTexts texts={texts} settings={settings} />
         {details.length > 0 && (
           <AppText variant="small" color="muted">
             {details.join(' · ')}
           </AppText>
         )}
         <PhotoMosaic photos={attachments.filter(isImage)} />
+        {captions.length > 0 && (
+          <AppText selectable variant="small" color="muted">
+            {captions.join(' · ')}
+          </AppText>
+        )}
       </View>
       <Button variant="outline" label={actionLabel} onPress={onChoose} />
     </Card>

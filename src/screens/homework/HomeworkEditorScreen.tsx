@@ -70,7 +70,7 @@ function HomeworkEditor({ recordId, homework }: HomeworkEditorProps): ReactEleme
       },
     });
     if (!isQueued) return;
-    exitEditor(t('homework.queued'));
+    exitEditor(t(homework ? 'drafts.changesQueuedToast' : 'homework.queued'));
   }
 
   return (

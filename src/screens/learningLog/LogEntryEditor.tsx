@@ -14,7 +14,7 @@ import { useAttachmentPicker } from '../../hooks/attachmentPicker';
 
 export function LogEntryEditor(props: LogEntryEditorProps): ReactElement {
   const { t } = useTranslation();
-  const { entry, initialMedia } = props;
+  const { entry, initialAttachments } = props;
   const { editor, submitEntry } = useLogEntryEditor(props);
   const picker = useAttachmentPicker(editor);
   const { control } = editor.form;
@@ -25,7 +25,7 @@ export function LogEntryEditor(props: LogEntryEditorProps): ReactElement {
 
   const applyParams = useEffectEvent(() => {
     if (props.startsWithCamera) void picker.openCamera();
-    if (initialMedia) picker.addMedia(initialMedia);
+    if (initialAttachments) picker.addAttachments(initialAttachments);
   });
   useEffect(() => applyParams(), []);
 

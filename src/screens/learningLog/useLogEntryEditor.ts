@@ -1,5 +1,6 @@
 import type { PublicationStatus } from '@kvist/contract/common';
 import { hasContent, isAttachmentForChild } from '@kvist/contract/documentation';
+import { hasSharedQuote } from '@kvist/contract/learningLog';
 import type { LogEntry } from '@kvist/contract/learningLog';
 import { toSchoolDate } from '@kvist/contract/time';
 import { useTranslation } from 'react-i18next';
@@ -35,13 +36,15 @@ interface LogEntryEditorActions {
   submitEntry(status: PublicationStatus): Promise<void>;
 }
 
-const editorSchema = logEntryValuesSchema.refine(
-  values => values.occurredOn <= toSchoolDate(new Date()),
-  {
+const editorSchema = logEntryValuesSchema
+  .refine(values => values.occurredOn <= toSchoolDate(new Date()), {
     path: ['occurredOn'],
     params: { errorCode: 'occurred_in_future' },
-  }
-);
+  })
+  .refine(values => !hasSharedQuote(values), {
+    path: ['childQuote'],
+    params: { errorCode: 'shared_quote' },
+  });
 
 function findContentError({ values, attachments }: Draft<LogEntryValues>): AppError | undefined {
   const { ownerUserIds, perChildNotes } = values;
@@ -67,7 +70,7 @@ export function useLogEntryEditor({
   const { isStaff, groups } = useScope();
   const owners = useLogOwners();
   const { showError } = useFeedback();
-  const { confirmUntaggedPhotos, getKnownRestrictedChildIds } = usePhotoPermissionCheck();
+  const { confirmUntaggedPhotos, getKnownRestrictions } = usePhotoPermissionCheck();
   const newValues = isStaff
     ? createLogEntryValues(initialOwnerIds, 'batch')
     : createLogEntryValues([owners[0].id], 'entry');
@@ -108,7 +111,7 @@ export function useLogEntryEditor({
         perChildNotes,
         applyToCopies: editScope === 'copies',
         isApproved: entry?.isAwaitingApproval || undefined,
-        knownRestrictedChildIds: getKnownRestrictedChildIds(getAudience(values)),
+        ...getKnownRestrictions(getAudience(values)),
       }),
     };
     const path = isNew && editScope === 'batch' ? `${LOG_ENTRIES_PATH}/batch` : LOG_ENTRIES_PATH;
@@ -135,8 +138,11 @@ export function useLogEntryEditor({
           showError(contentError);
           return false;
         }
-        const reachesOneFamily = values.ownerUserIds.length === 1 && values.editScope !== 'copies';
-        if (status === 'draft' || reachesOneFamily) return true;
+        // The copies of a draft are published one at a time, and saving it asked nothing.
+        const isDraftCopy = entry?.status === 'draft' && Boolean(entry.otherCopyCount);
+        const reachesSeveralFamilies =
+          values.ownerUserIds.length > 1 || values.editScope === 'copies' || isDraftCopy;
+        if (status === 'draft' || !reachesSeveralFamilies) return true;
         return confirmUntaggedPhotos(attachments, getAudience(values));
       },
     });

@@ -72,7 +72,7 @@ export function BroadcastEditorScreen({ route }: ScreenProps<'BroadcastEditor'>)
   const { group, groups } = useScope();
   const { showError } = useFeedback();
   const { recordId } = useEditorRecord(route.params);
-  const { confirmUntaggedPhotos, getKnownRestrictedChildIds } = usePhotoPermissionCheck();
+  const { confirmUntaggedPhotos, getKnownRestrictions } = usePhotoPermissionCheck();
   const editor = useDraftEditor({
     recordId,
     kind: 'broadcast',
@@ -101,7 +101,7 @@ export function BroadcastEditorScreen({ route }: ScreenProps<'BroadcastEditor'>)
       },
       buildRequest: draft =>
         buildSendRequest(BROADCASTS_PATH, draft, {
-          knownRestrictedChildIds: getKnownRestrictedChildIds(getAudience(draft.values)),
+          ...getKnownRestrictions(getAudience(draft.values)),
         }),
     });
   }

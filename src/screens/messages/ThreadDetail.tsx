@@ -7,7 +7,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { MessageComposer } from './MessageComposer';
@@ -15,6 +15,7 @@ import { MessageList } from './MessageList';
 import { DetailHeader } from '../../components/layout/DetailHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ExclusiveEditor } from '../../components/sync/ExclusiveEditor';
+import { UnsentDrafts } from '../../components/sync/UnsentDrafts';
 import { Button } from '../../components/ui/Button';
 import { MenuButton } from '../../components/ui/MenuButton';
 import { Notice } from '../../components/ui/Notice';
@@ -87,6 +88,7 @@ export function ThreadDetail({ id }: { id: string }): ReactElement {
   const messagesQuery = useMessagesQuery(id);
   const thread = threadQuery.data;
   useMarkThreadRead(thread, messagesQuery.data);
+  const unsentReplies = <UnsentDrafts filter={draft => draft.values.threadId === id} />;
 
   if (!thread) {
     return (
@@ -94,6 +96,7 @@ export function ThreadDetail({ id }: { id: string }): ReactElement {
         <DetailHeader title={t('draftKinds.message')} />
         <ScrollContent>
           <QueryFallback query={threadQuery} />
+          {threadQuery.error && unsentReplies}
         </ScrollContent>
       </>
     );
@@ -111,7 +114,10 @@ export function ThreadDetail({ id }: { id: string }): ReactElement {
               <MessageComposer threadId={id} />
             </ExclusiveEditor>
           ) : (
-            <Notice icon={Lock} message={t('errors.thread_closed')} />
+            <ScrollView className="max-h-72" contentContainerClassName="gap-3">
+              <Notice icon={Lock} message={t('errors.thread_closed')} />
+              {unsentReplies}
+            </ScrollView>
           )}
         </View>
       </View>

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListFooter } from './ListFooter';
-import { usePendingPlanItems } from './usePendingPlanItems';
 import { ActivityRow } from '../../components/plans/ActivityRow';
 import { PendingRecordList } from '../../components/sync/PendingRecordList';
 import { AppText } from '../../components/ui/AppText';
@@ -12,6 +11,7 @@ import { Section } from '../../components/ui/Section';
 import { useFormatters } from '../../hooks/format';
 import { useOpenScreen } from '../../hooks/navigation';
 import { useActivitiesQuery } from '../../hooks/planItems';
+import { useQueuedActivities } from '../../hooks/queuedActivities';
 import { getPlanPhase } from '../../utils/plans';
 
 export function ActivitySection({ plan }: { plan: Plan }): ReactElement {
@@ -19,7 +19,7 @@ export function ActivitySection({ plan }: { plan: Plan }): ReactElement {
   const { formatDay } = useFormatters();
   const openScreen = useOpenScreen();
   const query = useActivitiesQuery({ planId: plan.id });
-  const { items, pending } = usePendingPlanItems('planActivity', plan.id, query.data);
+  const { items, pending } = useQueuedActivities(query.data);
 
   function openEditor(): void {
     const date = getPlanPhase(plan) === 'current' ? undefined : plan.startDate;
@@ -31,7 +31,7 @@ export function ActivitySection({ plan }: { plan: Plan }): ReactElement {
       title={t('planActivities.title')}
       action={{ label: t('planActivities.new'), onPress: openEditor }}
     >
-      <PendingRecordList records={pending} />
+      <PendingRecordList records={pending.filter(({ draft }) => draft.values.planId === plan.id)} />
       {items.length > 0 && (
         <RowGroup>
           {items.map(activity => (

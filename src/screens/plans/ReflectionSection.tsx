@@ -1,4 +1,4 @@
-import type { PlanReflection, PlanReflectionForm } from '@kvist/contract/planReflections';
+import type { PlanReflectionForm } from '@kvist/contract/planReflections';
 import type { Plan } from '@kvist/contract/plans';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Lock from 'lucide-react-native/icons/lock';
@@ -8,7 +8,6 @@ import { View } from 'react-native';
 
 import { ListFooter } from './ListFooter';
 import { ReflectionCard } from './ReflectionCard';
-import { usePendingPlanItems } from './usePendingPlanItems';
 import { PendingRecordList } from '../../components/sync/PendingRecordList';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -16,17 +15,18 @@ import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
 import { useOpenScreen } from '../../hooks/navigation';
 import { useReflectionsQuery } from '../../hooks/planItems';
+import { usePendingRecords } from '../../hooks/syncQueue';
+import { mergePendingRecords } from '../../utils/pendingRecords';
 
 export function ReflectionSection({ plan }: { plan: Plan }): ReactElement {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
   const { id: planId, groupId, endDate } = plan;
   const query = useReflectionsQuery(planId);
-  const { items, pending } = usePendingPlanItems<PlanReflection, PlanReflectionForm>(
-    'planReflection',
-    planId,
-    query.data
+  const records = usePendingRecords<PlanReflectionForm>('planReflection').filter(
+    ({ draft }) => draft.values.planId === planId
   );
+  const { items = [], pending } = mergePendingRecords(query.data, records);
   const evaluation = [...pending.map(({ draft }) => draft.values), ...items]
     .filter(({ kind }) => kind === 'evaluation')
     .map(({ text }) => text)

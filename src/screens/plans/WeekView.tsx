@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { ActivityPlanSheet } from './ActivityPlanSheet';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ActivityRow } from '../../components/plans/ActivityRow';
+import { PendingRecordList } from '../../components/sync/PendingRecordList';
 import { AppText } from '../../components/ui/AppText';
 import { IconButton } from '../../components/ui/IconButton';
 import { QueryFallback } from '../../components/ui/QueryFallback';
@@ -18,6 +19,7 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import { useFormatters } from '../../hooks/format';
 import { useActivitiesQuery } from '../../hooks/planItems';
+import { useQueuedActivities } from '../../hooks/queuedActivities';
 import { useWeekFormatters } from '../../hooks/weekFormat';
 
 const WORKDAY_COUNT = 5;
@@ -31,11 +33,19 @@ export function WeekView({ groupId }: { groupId: string }): ReactElement {
   const [monday, setMonday] = useState(getMondayOfDate(today));
   const [newActivityDate, setNewActivityDate] = useState<string>();
   const query = useActivitiesQuery({ groupId, from: monday, to: addDaysToDate(monday, 6) });
+  const { items, pending } = useQueuedActivities(query.data);
 
   function renderDay(dayIndex: number): ReactElement | null {
     const date = addDaysToDate(monday, dayIndex);
-    const activities = query.data?.filter(activity => activity.date === date) ?? [];
-    if (dayIndex >= WORKDAY_COUNT && activities.length === 0) return null;
+    const activities = items.filter(activity => activity.date === date);
+    const pendingRecords = pending.filter(
+      ({ draft: { values, editorRoute } }) =>
+        values.date === date &&
+        editorRoute.name === 'PlanActivityEditor' &&
+        editorRoute.params?.groupId === groupId
+    );
+    const isEmpty = activities.length + pendingRecords.length === 0;
+    if (dayIndex >= WORKDAY_COUNT && isEmpty) return null;
     const dayName = upperFirst(formatPattern(date, 'EEEE d MMM'));
     return (
       <Section
@@ -43,11 +53,13 @@ export function WeekView({ groupId }: { groupId: string }): ReactElement {
         title={date === today ? `${dayName} · ${t('common.today')}` : dayName}
         action={{ label: t('planActivities.addToDay'), onPress: () => setNewActivityDate(date) }}
       >
-        {activities.length === 0 ? (
+        <PendingRecordList records={pendingRecords} />
+        {isEmpty && (
           <AppText variant="small" color="muted">
             {t('planActivities.nothingPlanned')}
           </AppText>
-        ) : (
+        )}
+        {activities.length > 0 && (
           <RowGroup>
             {activities.map(activity => (
               <ActivityRow key={activity.id} activity={activity} detail={activity.planTitle} />

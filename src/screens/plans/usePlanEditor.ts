@@ -76,7 +76,7 @@ export function usePlanEditor(props: PlanEditorProps): PlanEditorActions {
   const { recordId } = props;
   const exitEditor = useExitEditor();
   const { groups } = useScope();
-  const { confirmUntaggedPhotos, getKnownRestrictedChildIds } = usePhotoPermissionCheck();
+  const { confirmUntaggedPhotos, getKnownRestrictions } = usePhotoPermissionCheck();
   const initial = useInitialContent(props);
   const editor = useDraftEditor({
     recordId,
@@ -101,7 +101,7 @@ export function usePlanEditor(props: PlanEditorProps): PlanEditorActions {
           // An edit never asks for status draft: a colleague may have published the plan meanwhile.
           status: baseVersion !== null && status === 'draft' ? undefined : status,
           mediaIds: attachments.map(attachment => attachment.id),
-          knownRestrictedChildIds: getKnownRestrictedChildIds(getAudience(values)),
+          ...getKnownRestrictions(getAudience(values)),
         };
         return buildRecordRequest(PLANS_PATH, fields, baseVersion);
       },
@@ -114,7 +114,11 @@ export function usePlanEditor(props: PlanEditorProps): PlanEditorActions {
     });
     if (!isQueued) return;
     const listRoute = { name: 'Planning', params: { selectedId: undefined } } as const;
-    exitEditor(t(`plans.queued.${status}`), initial.record ? undefined : listRoute);
+    const isPublished = initial.record?.status === 'published';
+    exitEditor(
+      t(isPublished ? 'drafts.changesQueuedToast' : `plans.queued.${status}`),
+      initial.record ? undefined : listRoute
+    );
   }
 
   return { editor, submitPlan };

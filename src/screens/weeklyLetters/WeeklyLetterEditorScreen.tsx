@@ -25,6 +25,7 @@ import { useAttachmentPicker } from '../../hooks/attachmentPicker';
 import { useEditorRecord } from '../../hooks/editorRecord';
 import { useWeeklyLetterQuery } from '../../hooks/weeklyLetters';
 import type { ScreenProps } from '../../types/navigation';
+import { toAttachment } from '../../utils/attachments';
 
 interface WeeklyLetterEditorProps {
   recordId: string;
@@ -49,7 +50,7 @@ function WeeklyLetterEditor({ recordId, letter }: WeeklyLetterEditorProps): Reac
     const writtenBlocks = isRichTextEmpty(body) ? [] : body.content;
     setValue('body', { type: 'doc', content: [...writtenBlocks, ...template.body.content] });
     setValue('reminders', union(reminders, template.reminders));
-    picker.addMedia(template.media);
+    picker.addAttachments(template.media.map(toAttachment));
     setAppliedSources(sources => [...sources, template.source]);
   }
 

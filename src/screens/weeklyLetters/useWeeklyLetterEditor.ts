@@ -51,7 +51,7 @@ export function useWeeklyLetterEditor(
   const exitEditor = useExitEditor();
   const { group, groups } = useScope();
   const { showError } = useFeedback();
-  const { confirmUntaggedPhotos, getKnownRestrictedChildIds } = usePhotoPermissionCheck();
+  const { confirmUntaggedPhotos, getKnownRestrictions } = usePhotoPermissionCheck();
   const editor = useDraftEditor({
     recordId,
     kind: 'weeklyLetter',
@@ -80,7 +80,7 @@ export function useWeeklyLetterEditor(
           id,
           status,
           mediaIds: attachments.map(attachment => attachment.id),
-          knownRestrictedChildIds: getKnownRestrictedChildIds(getAudience(values)),
+          ...getKnownRestrictions(getAudience(values)),
         };
         return buildRecordRequest(WEEKLY_LETTERS_PATH, fields, baseVersion);
       },
@@ -102,8 +102,10 @@ export function useWeeklyLetterEditor(
     if (!isQueued) return;
     const isScheduled =
       status === 'published' && isPublicationDeferred(editor.form.getValues('publishAt'));
-    const message = t(`weeklyLetters.queued.${isScheduled ? 'scheduled' : status}`);
-    exitEditor(message);
+    if (isScheduled) exitEditor(t('weeklyLetters.queued.scheduled'));
+    else if (status === 'published' && letter?.status === status)
+      exitEditor(t('drafts.changesQueuedToast'));
+    else exitEditor(t(`weeklyLetters.queued.${status}`));
   }
 
   return { editor, submitLetter };

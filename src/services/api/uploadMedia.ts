@@ -1,7 +1,8 @@
 import { mediaSchema, type Media } from '@kvist/contract/media';
 
 import { REQUEST_TIMEOUT_MS, type ApiClient } from './client';
-import type { Attachment, LocalFile, RequestScope } from '../../types/sync';
+import type { Attachment, LocalFile } from '../../types/attachments';
+import type { RequestScope } from '../../types/sync';
 import { AppError } from '../../utils/errors';
 import type { FileService } from '../device/files';
 

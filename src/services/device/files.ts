@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 
-import type { LocalFile } from '../../types/sync';
+import type { LocalFile } from '../../types/attachments';
 import { AppError } from '../../utils/errors';
 
 /** A file from the camera, a picker or another app, at a URI that may be temporary. */

@@ -1,14 +1,26 @@
-import { mediaSchema } from '@kvist/contract/media';
+import { mediaSchema, type Media } from '@kvist/contract/media';
 import { difference } from 'es-toolkit/array';
+import { pick, pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 
 import { removeQueueItems, saveDraft } from './drafts';
 import { listRecordItems, type SyncContext } from './syncContext';
-import type { Attachment, Draft, QueueItem } from '../../types/sync';
+import type { Attachment } from '../../types/attachments';
+import type { Draft, QueueItem } from '../../types/sync';
 import { toAttachment, toAttachmentDetails } from '../../utils/attachments';
-import { mergeSettings, pickSettings, type RecordSettings } from '../../utils/conflictSettings';
-import { mergeTextFields, pickTextFields, type TextFields } from '../../utils/conflictTexts';
+import {
+  DISTRIBUTION_SETTING_NAMES,
+  mergeSettings,
+  pickSettings,
+  type RecordSettings,
+} from '../../utils/conflictSettings';
+import {
+  mergePlainText,
+  mergeTextFields,
+  pickTextFields,
+  type TextFields,
+} from '../../utils/conflictTexts';
 
 /** What conflict resolution needs from a record of any type. */
 export const remoteRecordSchema = z.looseObject({
@@ -44,18 +56,44 @@ export function getConflictSettings({
   };
 }
 
+/** Decides a caption that both versions have changed. */
+type CaptionResolver = (remote: string, local: string) => string;
+
+const pickRemoteCaption: CaptionResolver = remote => remote;
+const pickLocalCaption: CaptionResolver = (_remote, local) => local;
+
+function rebaseAttachment(
+  local: Attachment,
+  media: Media,
+  resolveCaption: CaptionResolver
+): Attachment {
+  const remote = toAttachment(media);
+  const baseCaption = local.media?.caption ?? '';
+  let { caption } = local;
+  if (local.caption === baseCaption) caption = remote.caption;
+  else if (remote.caption !== baseCaption) caption = resolveCaption(remote.caption, local.caption);
+  const { taggedChildIds } = local.seenChildIds ? local : remote;
+  return { ...local, media, caption, taggedChildIds };
+}
+
 /** The local attachments without those that the colleague removed, then those that they added. */
-function mergeAttachments({ item: { draft }, remote }: Conflict): Attachment[] {
+function mergeAttachments(
+  { item: { draft }, remote }: Conflict,
+  resolveCaption: CaptionResolver
+): Attachment[] {
   const removedIds = difference(
     draft.baseMediaIds,
     remote.media.map(({ id }) => id)
   );
   const knownIds = [...draft.baseMediaIds, ...draft.attachments.map(({ id }) => id)];
   const addedMedia = remote.media.filter(media => !knownIds.includes(media.id));
-  return [
-    ...draft.attachments.filter(({ id }) => !removedIds.includes(id)),
-    ...addedMedia.map(toAttachment),
-  ];
+  const keptAttachments = draft.attachments
+    .filter(({ id }) => !removedIds.includes(id))
+    .map(attachment => {
+      const media = remote.media.find(({ id }) => id === attachment.id);
+      return media ? rebaseAttachment(attachment, media, resolveCaption) : attachment;
+    });
+  return [...keptAttachments, ...addedMedia.map(toAttachment)];
 }
 
 /** The fields that at most one of the two versions has changed, with that version's value. */
@@ -77,13 +115,18 @@ function pickUncontestedFields({ item: { draft }, remote }: Conflict): Draft['va
   return fields;
 }
 
-function rebaseDraft(conflict: Conflict, changes: Draft['values']): Draft {
+function rebaseDraft(
+  conflict: Conflict,
+  changes: Draft['values'],
+  resolveCaption = pickLocalCaption
+): Draft {
   const { item, remote } = conflict;
   return {
     ...item.draft,
     values: { ...item.draft.values, ...changes },
-    attachments: mergeAttachments(conflict),
+    attachments: mergeAttachments(conflict, resolveCaption),
     baseVersion: remote.version,
+    baseRecord: remote,
     baseMediaIds: remote.media.map(media => media.id),
     updatedAt: new Date().toISOString(),
   };
@@ -108,28 +151,35 @@ export function mergeVersions(context: SyncContext, conflict: Conflict): Promise
     ...mergeSettings(settings.remote, settings.local),
     ...pickUncontestedFields(conflict),
   };
-  return replaceItemsWithDraft(context, rebaseDraft(conflict, changes));
+  return replaceItemsWithDraft(context, rebaseDraft(conflict, changes, mergePlainText));
 }
 
-/** Queues the local version again, and keeps the colleague's version as a draft. */
+/**
+ * Queues the local version again, and keeps the colleague's version as a draft. The colleague's
+ * changes to who reads the record stay in effect.
+ */
 export async function keepLocalVersion(context: SyncContext, conflict: Conflict): Promise<void> {
   const { item, remote } = conflict;
-  const remoteDraft = rebaseDraft(conflict, {
+  const remoteValues = {
     ...getConflictTexts(conflict).remote,
     ...getConflictSettings(conflict).remote,
-  });
+  };
   await saveDraft(context, {
-    ...remoteDraft,
+    ...rebaseDraft(conflict, remoteValues, pickRemoteCaption),
     baseVersion: remote.version + 1,
     isUnchosenVersion: true,
   });
 
-  const draft = { ...rebaseDraft(conflict, {}), updatedAt: item.draft.updatedAt };
-  const body: QueueItem['body'] = { ...item.body, version: remote.version };
+  const distribution = pick(pickUncontestedFields(conflict), DISTRIBUTION_SETTING_NAMES);
+  const draft = { ...rebaseDraft(conflict, distribution), updatedAt: item.draft.updatedAt };
+  const body: QueueItem['body'] = { ...item.body, ...distribution, version: remote.version };
   for (const fieldName of ['mediaIds', 'attachmentIds']) {
     if (fieldName in body) body[fieldName] = draft.attachments.map(({ id }) => id);
   }
-  if ('photoTags' in body) Object.assign(body, toAttachmentDetails(draft.attachments));
+  Object.assign(
+    body,
+    pickBy(toAttachmentDetails(draft.attachments), (_, name) => name in body)
+  );
   await context.queue.saveItem({ ...item, draft, body, state: 'queued', errorCode: undefined });
   await removeQueueItems(
     context,

@@ -3,7 +3,7 @@ import type { MediaSource } from '@kvist/contract/media';
 import { randomUUID } from 'expo-crypto';
 
 import type { SyncContext } from './syncContext';
-import type { Attachment } from '../../types/sync';
+import type { Attachment } from '../../types/attachments';
 import { AppError } from '../../utils/errors';
 import type { DeviceServices } from '../device/deviceServices';
 import type { PickedFile } from '../device/files';

@@ -62,6 +62,11 @@ export function createQueueRunner(
     const errorCode = getErrorCode(error);
     if (isTransientError(error) || errorCode === 'unknown')
       return attempt.updateItem({ errorCode });
+    // An earlier item that is still being retried may create the missing record, such as a goal.
+    const { sequence } = attempt.getItem();
+    const hasEarlierItem = listSendableItems(context).some(item => item.sequence < sequence);
+    if (getErrorStatus(error) === 404 && hasEarlierItem)
+      return attempt.updateItem({ state: 'queued' });
     await attempt.updateItem({ errorCode, state: 'rejected' });
     onRejected(attempt.getItem());
   }

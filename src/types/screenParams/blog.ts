@@ -1,5 +1,4 @@
-import type { Media } from '@kvist/contract/media';
-
+import type { Attachment } from '../attachments';
 import type { EditorParams, ListParams } from './common';
 import type { ActivityValues } from './plans';
 
@@ -7,7 +6,7 @@ export type BlogScreenParams = {
   Blog: ListParams;
   BlogPostEditor: EditorParams & {
     startsWithCamera?: boolean;
-    initialMedia?: Media[];
+    initialAttachments?: Attachment[];
     activityValues?: ActivityValues & { groupId: string };
   };
   UnassignedPhotos: undefined;

@@ -1,6 +1,6 @@
 import type { CoverageRecordQuery } from '@kvist/contract/learningLog';
-import type { Media } from '@kvist/contract/media';
 
+import type { Attachment } from '../attachments';
 import type { EditorParams, ListParams, RecordListParams } from './common';
 import type { ActivityValues } from './plans';
 
@@ -10,7 +10,7 @@ export type LearningLogScreenParams = {
   LogEntry: { selectedId: string; isPresented?: boolean };
   LogEntryEditor: EditorParams & {
     ownerUserIds?: string[];
-    initialMedia?: Media[];
+    initialAttachments?: Attachment[];
     startsWithCamera?: boolean;
     activityValues?: ActivityValues;
   };

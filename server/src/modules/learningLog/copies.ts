@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { CopyScope } from '@kvist/contract/documentation';
-import { difference, isEqual, pickBy } from 'es-toolkit';
+import { difference, isEqual, omit, pickBy } from 'es-toolkit';
 
 import { applyAttachmentChange, type TaggedAttachment } from './copyAttachments';
 import { insertEntryRow, updateEntryRow, type LogEntryRow, type SharedContent } from './entryRows';
@@ -13,6 +13,8 @@ import { recordAuditEvent } from '../audit/events';
 import { saveRecordGoals } from '../goals/recordGoals';
 import { restoreRecord, softDeleteRecord } from '../records/deletion';
 import { claimRecordId } from '../records/idempotency';
+
+const TEXT_FIELD_NAMES = ['title', 'body', 'staffNote'] as const;
 
 /** What a blog post or log entry passes on to its copies. */
 export interface CopySource {
@@ -70,7 +72,10 @@ export async function insertCopies(
   await saveRecordGoals(transaction, copyIds, source.goalIds);
 }
 
-/** Repeats only what differs between `before` and `after`, so that a copy keeps its own edits. */
+/**
+ * Repeats only what differs between `before` and `after`, so that a copy keeps its own edits. A text
+ * that was edited in one copy is never replaced.
+ */
 export async function updateCopies(
   transaction: RequestContext,
   copies: LogEntryRow[],
@@ -80,7 +85,10 @@ export async function updateCopies(
   const attachmentChange = { before: before.attachments, after: after.attachments };
   for (const copy of copies) {
     const perChildNote = after.perChildNotes?.[copy.ownerUserId];
-    await updateEntryRow(transaction, copy, { ...changes, perChildNote });
+    const ownTextNames = TEXT_FIELD_NAMES.filter(
+      name => !isEqual(copy[name], before.content[name])
+    );
+    await updateEntryRow(transaction, copy, { ...omit(changes, ownTextNames), perChildNote });
     await applyAttachmentChange(transaction.db, copy, attachmentChange);
     await recordAuditEvent(transaction, 'log.update', copy.id);
   }

@@ -1,4 +1,5 @@
 import type { CopyScope } from '@kvist/contract/documentation';
+import { hasSharedQuote } from '@kvist/contract/learningLog';
 import type {
   LogEntry,
   LogEntryBatchCreate,
@@ -40,8 +41,15 @@ import { claimRecordId, claimRecordVersion } from '../records/idempotency';
 
 type PublicationState = Pick<LogEntry, 'id' | 'status' | 'isAwaitingApproval'>;
 
-function validateInput({ clock, principal }: RequestContext, input: { occurredOn?: string }): void {
+function validateInput(
+  { clock, principal }: RequestContext,
+  input: Pick<LogEntryUpdate, 'occurredOn' | 'childQuote' | 'ownerUserIds'>
+): void {
   requireFieldAccess(principal, input);
+  if (hasSharedQuote(input)) {
+    const message = 'Expected no childQuote with several ownerUserIds';
+    throw new ValidationError({ childQuote: message }, 'shared_quote');
+  }
   // One day of tolerance for a device clock that runs ahead.
   const latestDate = addDaysToDate(toSchoolDate(clock.getCurrentTime()), 1);
   if (input.occurredOn && input.occurredOn > latestDate) {

@@ -90,5 +90,6 @@ export async function saveAttachments(
     mediaIds,
     groupIds: update.audienceGroupIds,
     knownRestrictedChildIds: update.knownRestrictedChildIds,
+    knownDepartmentRestrictionAt: update.knownDepartmentRestrictionAt,
   });
 }

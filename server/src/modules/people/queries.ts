@@ -13,12 +13,11 @@ const STAFF_GROUP_COLUMNS = `,
    from users child
    where child.id in (select user_id from active_child_memberships(:now) where group_id = groups.id)
   ) as children,
-  (select true from groups other
+  (select max(coalesce(child.photo_permission_changed_at, 'epoch')) from groups other
    join active_child_memberships(:now) membership on membership.group_id = other.id
    join users child on child.id = membership.user_id and child.photo_permission <> 'group'
    where other.school_id = groups.school_id and other.department = groups.department
-     and other.id <> groups.id
-   limit 1) is not null as has_restricted_child_in_department`;
+     and other.id <> groups.id) as latest_department_restriction_at`;
 
 export function listGroups({ db, clock, principal }: RequestContext): Promise<Group[]> {
   return queryRows<Group>(
