@@ -13,14 +13,14 @@ import { startTcpProxy } from '../support/server/tcpProxy';
 
 const POLL_OPTIONS = { timeout: 40_000 };
 
-let server, proxy, api, fixture;
+let server, proxy, api, fixtureData, fixture;
 
 // A database of its own keeps the process's job runner away from other tests' jobs.
 beforeAll(async () => {
   server = await createTestServer(inject('templateName'));
   proxy = await startTcpProxy(server.environment.DATABASE_URL, 5432);
-  api = await startApi('0');
-  fixture = toFixture(api.url, await importFixture(server));
+  fixtureData = await importFixture(server);
+  await startApi();
 });
 
 afterAll(async () => {
@@ -29,8 +29,9 @@ afterAll(async () => {
   await server.stop();
 });
 
-function startApi(port) {
-  return startApiProcess({ ...server.environment, DATABASE_URL: proxy.url, PORT: port });
+async function startApi() {
+  api = await startApiProcess({ ...server.environment, DATABASE_URL: proxy.url, PORT: '0' });
+  fixture = toFixture(api.url, fixtureData);
 }
 
 function listPendingJobs(taskIdentifier) {
@@ -116,7 +117,7 @@ describe('when the database connections drop', () => {
     await api.kill();
     await server.db.transaction(async transaction => {
       await transaction.raw('lock graphile_worker._private_tasks in exclusive mode');
-      api = await startApi(new URL(api.url).port);
+      await startApi();
       await interruptBlockedQuery();
     });
 

@@ -26,3 +26,14 @@ export function createAdapterPool({ config, logger }: Dependencies): pg.Pool {
   });
   return pool;
 }
+
+/** The adapter also opens a client for NOTIFY, which can connect before the one for LISTEN. */
+export function waitUntilListening(pool: pg.Pool): Promise<void> {
+  return new Promise(resolve => {
+    pool.on('connect', client => {
+      client.on('drain', () => {
+        if (client.listenerCount('notification') > 0) resolve();
+      });
+    });
+  });
+}

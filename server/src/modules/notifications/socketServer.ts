@@ -1,11 +1,10 @@
-import { once } from 'node:events';
 import type { Server as HttpServer } from 'node:http';
 
 import type { LiveEvents } from '@kvist/contract/notifications';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 
-import { createAdapterPool } from './adapterPool';
+import { createAdapterPool, waitUntilListening } from './adapterPool';
 import { authenticateSession } from '../../access/authenticate';
 import type { AuthenticatedSession, Dependencies, ResourceChange } from '../../context';
 import { UnauthorizedError } from '../../http/errors';
@@ -70,8 +69,7 @@ export async function attachSocketServer(
   });
   registerAuthentication(io, dependencies);
   // Until its LISTEN has completed, the adapter misses events and cannot be closed.
-  const [listeningClient] = await once(pool, 'acquire');
-  await once(listeningClient, 'drain');
+  await waitUntilListening(pool);
 
   function deliverChange(change: ResourceChange): void {
     emitToLocalSockets(io, dependencies, change).catch(logError);
