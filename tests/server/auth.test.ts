@@ -1,3 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
+import { HttpError } from '@kvist/server/http/errors';
+import { createThrottle } from '@kvist/server/modules/auth/throttle';
 import supertest from 'supertest';
 import { describe, expect, test } from 'vitest';
 
@@ -52,6 +56,20 @@ describe('password sign-in', () => {
     await Promise.all(Array.from({ length: 10 }, () => signIn(teacher.username, 'wrong')));
 
     expect((await signIn(teacher.username)).status).toBe(429);
+  });
+
+  test('does not throttle an address where 300 people each corrected a typo', async () => {
+    const throttle = createThrottle(server);
+    const address = randomUUID();
+    const refuseAttempt = () => Promise.reject(new HttpError(401, 'invalid_credentials', 'Wrong'));
+    for (let index = 0; index < 300; index += 1) {
+      const attempt = { address, accountKey: randomUUID() };
+      await throttle(attempt, refuseAttempt).catch(() => throttle(attempt, async () => 'session'));
+    }
+
+    expect(await throttle({ address, accountKey: randomUUID() }, async () => 'session')).toBe(
+      'session'
+    );
   });
 
   test('does not throttle a colleague at the same address', async () => {
@@ -183,6 +201,15 @@ describe('activation codes', () => {
     const { teacher, guardian } = await createFixture({ guardian: guardianFields });
 
     expect((await issueCode(teacher, guardian)).body.code).toBe('account_exceeds_scope');
+  });
+
+  test('issues a code for a guardian whose other child has turned 18', async () => {
+    const { teacher, guardian } = await createFixture({
+      guardian: { guardianOf: ['child', 'student'] },
+      student: { birthDate: '2005-01-01' },
+    });
+
+    expect((await issueCode(teacher, guardian)).ok).toBe(true);
   });
 
   test('refuses to issue a code for a colleague', async () => {

@@ -25,8 +25,10 @@ export async function requireActivationCodeAccess(
     db,
     `select
        array(select child_user_id from guardian_links
-         where guardian_user_id = :userId and blocked_at is null
-           and (ends_at is null or ends_at > :now)) as child_ids,
+         where guardian_user_id = :userId and blocked_at is null and starts_at > :now
+           and (ends_at is null or ends_at > starts_at)
+         union select child_user_id from active_guardian_links(:now)
+         where guardian_user_id = :userId) as child_ids,
        array(select role from memberships
          where user_id = :userId and (ends_at is null or ends_at > :now)) as roles`,
     { userId, now: clock.getCurrentTime() }

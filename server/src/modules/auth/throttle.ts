@@ -7,7 +7,7 @@ import { HttpError, ThrottledError } from '../../http/errors';
 
 const WINDOW_SECONDS = 15 * 60;
 const MAX_FAILURES_PER_ACCOUNT = 10;
-// A whole school can share one address. Successful sign-ins do not count.
+// A whole school can share one address. A success does not count, and refunds its account's failures.
 const MAX_FAILURES_PER_ADDRESS = 300;
 const MAX_EID_STARTS_PER_ADDRESS = 3000;
 
@@ -54,6 +54,9 @@ export function createThrottle({ db, config }: Dependencies): Throttle {
     try {
       const result = await verify();
       await accountLimiter.delete(accountKey);
+      const failureCount = accountState.consumedPoints - 1;
+      const refundCount = Math.min(failureCount, addressState?.consumedPoints ?? 0);
+      if (refundCount > 0) await addressLimiter.reward(addressKey, refundCount);
       return result;
     } catch (error) {
       if (error instanceof HttpError) await addressLimiter.penalty(addressKey);
