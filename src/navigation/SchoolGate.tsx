@@ -10,6 +10,7 @@ import { useAuthState, usePreferences, useSettings, useUserRuntime } from '../ho
 import { RequestScopeContext } from '../hooks/scope';
 import { PinSetupScreen } from '../screens/auth/PinSetupScreen';
 import { SchoolPickerScreen } from '../screens/auth/SchoolPickerScreen';
+import { listRoleKeys } from '../services/cache/userCache';
 
 /** Shows the steps between sign-in and Home, until a school and role are active. */
 export function SchoolGate(): ReactElement {
@@ -21,7 +22,7 @@ export function SchoolGate(): ReactElement {
   const hasPin = useAuthState(state =>
     state.sharedAccounts.some(({ token }) => token === session.token)
   );
-  usePurgeOnAccessLoss(profile.schools);
+  usePurgeOnAccessLoss(listRoleKeys(profile.schools).map(id => ({ id })));
   useLocaleSync(profile.user);
 
   const options = useMemo(

@@ -7,6 +7,7 @@ import {
   fillField,
   pressControl,
   renderApp,
+  renderSignedInApp,
   restartApp,
   setSwitch,
   signOut,
@@ -136,4 +137,16 @@ describe('a person on the roster', () => {
 
     await expectText('Password changed');
   });
+});
+
+test("does not inherit Remember me from another person's saved password", async () => {
+  const { student } = await createFixture();
+  const device = await renderSignedInApp(student, { rememberMe: true });
+  restartApp(device);
+  await pressControl('Sign in with e-ID');
+  await findHomeTab();
+
+  restartApp(device);
+
+  await expectText('Sign in with e-ID');
 });

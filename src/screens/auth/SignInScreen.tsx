@@ -5,6 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import User from 'lucide-react-native/icons/user';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -29,14 +30,16 @@ export function SignInScreen({
   const runtime = useAppRuntime();
   const savedCredentials = useAuthState(state => state.savedSignIn?.credentials);
   const isSharedTablet = useSettings(state => state.isSharedTablet);
-  const [rememberMe, setRememberMe] = useState(savedCredentials !== undefined);
+  const [rememberMe, setRememberMe] = useState<boolean>();
   const form = useSchemaForm(
     passwordSignInSchema,
     savedCredentials ?? { username: '', password: '' }
   );
+  const isSavedUser =
+    useWatch({ control: form.control, name: 'username' }) === savedCredentials?.username;
   const signInMutation = useMutation({
     mutationFn: (credentials: PasswordSignIn) =>
-      signInWithPassword(runtime, credentials, rememberMe),
+      signInWithPassword(runtime, credentials, rememberMe ?? isSavedUser),
   });
   const isEidOffered = useIsEidOffered();
   const eidMutation = useMutation({ mutationFn: () => signInWithEid(runtime, rememberMe) });
@@ -103,7 +106,11 @@ export function SignInScreen({
                 {t('auth.rememberMeHint')}
               </AppText>
             </View>
-            <Toggle label={t('auth.rememberMe')} value={rememberMe} onChange={setRememberMe} />
+            <Toggle
+              label={t('auth.rememberMe')}
+              value={rememberMe ?? isSavedUser}
+              onChange={setRememberMe}
+            />
           </View>
         )}
         <ErrorNotice error={signInMutation.error} onRetry={submitForm} />

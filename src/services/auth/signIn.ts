@@ -4,6 +4,7 @@ import {
   type PasswordSignIn,
   type Session,
 } from '@kvist/contract/auth';
+import { isSubset } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { isTransientError } from '../../utils/errors';
@@ -12,7 +13,12 @@ import type { AppRuntime } from '../appRuntime';
 import { authorizeInBrowser } from './authorizeInBrowser';
 import { findSavedSession, setSavedSignIn } from './savedSignIn';
 import { endToken } from './tokenRevocation';
-import { clearUserCache, saveCachedProfile } from '../cache/userCache';
+import {
+  clearUserCache,
+  findCachedProfile,
+  listRoleKeys,
+  saveCachedProfile,
+} from '../cache/userCache';
 
 interface SignInOptions {
   rememberMe: boolean;
@@ -32,6 +38,10 @@ async function startSession(
   if (previousToken && previousToken !== token) await endToken(runtime, previousToken);
   if (lastUserId && lastUserId !== user.id && !isSharedTablet) {
     await clearUserCache(services, lastUserId);
+  }
+  const cachedSchools = (await findCachedProfile(services, user.id))?.schools ?? [];
+  if (!isSubset(listRoleKeys(session.schools), listRoleKeys(cachedSchools))) {
+    await clearUserCache(services, user.id);
   }
   settingsStore.setState({ lastUserId: user.id });
   await saveCachedProfile(services, session);
@@ -75,12 +85,14 @@ export async function signInWithPassword(
   await startSession(runtime, session, { rememberMe, credentials });
 }
 
-export async function signInWithEid(runtime: AppRuntime, rememberMe: boolean): Promise<void> {
+/** Without `rememberMe`, only the person who is already remembered stays so. */
+export async function signInWithEid(runtime: AppRuntime, rememberMe?: boolean): Promise<void> {
   const { apiUrl, services } = runtime;
   const { sendRequest } = createApiClient({ apiUrl });
   const completion = await authorizeInBrowser(services.authSession, sendRequest, '/auth/eid/start');
   const session = await requestSession(runtime, '/auth/eid/complete', completion);
-  await startSession(runtime, session, { rememberMe });
+  const isSavedUser = session.user.id === runtime.authStore.getState().savedSignIn?.userId;
+  await startSession(runtime, session, { rememberMe: rememberMe ?? isSavedUser });
 }
 
 export async function activateAccount(runtime: AppRuntime, activation: Activation): Promise<void> {

@@ -6,7 +6,8 @@ import type { KeyValueStorage, SecureStorage } from '../../types/storage';
 const MAX_CACHE_CHARACTERS = 4_000_000;
 
 export interface CacheStorage extends SecureStorage {
-  clear(): Promise<void>;
+  /** Removes the keys that start with `prefix`, or all of them. */
+  clear(prefix?: string): Promise<void>;
   /** Ignores later writes, so that a late response cannot refill the cache after sign-out. */
   close(): void;
 }
@@ -49,8 +50,9 @@ export async function createCacheStorage(
     getItem: key => storage.getItem(keyPrefix + key),
     setItem,
     removeItem,
-    async clear() {
-      await Promise.all([...sizeByKey.keys()].map(removeItem));
+    async clear(prefix = '') {
+      const keys = [...sizeByKey.keys()].filter(key => key.startsWith(prefix));
+      await Promise.all(keys.map(removeItem));
     },
     close() {
       isClosed = true;

@@ -2,7 +2,13 @@ import {
   experimental_createQueryPersister,
   type PersistedQuery,
 } from '@tanstack/query-persist-client-core';
-import { onlineManager, QueryCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
+import {
+  onlineManager,
+  QueryCache,
+  QueryClient,
+  type InfiniteData,
+  type Query,
+} from '@tanstack/react-query';
 
 import { createCacheStorage } from './cacheStorage';
 import { clearMediaCaches } from './userCache';
@@ -60,12 +66,19 @@ export async function createUserQueryCache(
     refetchOnRestore: 'always',
   });
 
+  /** A list that is not on screen would otherwise show a refused record again, offline. */
+  function removeStoredLists(collectionPath: string): void {
+    queryClient.removeQueries({ type: 'inactive', queryKey: [collectionPath] });
+    void storage.clear(`${KEY_PREFIX}-["${collectionPath}"`);
+  }
+
   const queryCache = new QueryCache({
     onError(error, query) {
       const isRepeatedError = query.state.data === undefined && query.state.errorUpdateCount > 1;
       if (!isAccessError(error) || isRepeatedError) return;
       query.setState({ data: undefined });
       void storage.removeItem(`${KEY_PREFIX}-${query.queryHash}`);
+      removeStoredLists(String(query.queryKey[0]).replace(/\/[^/]*$/, ''));
       void clearMediaCaches(services);
       // The cause can be a lost membership or guardian link, which other queries depend on.
       void queryClient.invalidateQueries({
@@ -93,11 +106,13 @@ export async function createUserQueryCache(
 
   return {
     queryClient,
-    invalidatePaths: paths =>
-      queryClient.invalidateQueries({
-        predicate: ({ queryKey }) =>
-          !paths || paths.some(path => String(queryKey[0]).startsWith(path)),
-      }),
+    invalidatePaths(paths) {
+      const predicate = ({ queryKey }: Query): boolean =>
+        !paths || paths.some(path => String(queryKey[0]).startsWith(path));
+      // Invalidation alone would reuse a first fetch that started before the change.
+      void queryClient.cancelQueries({ type: 'active', fetchStatus: 'fetching', predicate });
+      return queryClient.invalidateQueries({ predicate });
+    },
     async purge() {
       queryClient.removeQueries({ type: 'inactive' });
       await Promise.all([storage.clear(), clearMediaCaches(services)]);

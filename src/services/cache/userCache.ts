@@ -23,6 +23,11 @@ export async function findCachedProfile(
   return profileSchema.safeParse(JSON.parse(json ?? 'null')).data;
 }
 
+/** One key per school and role. When a key disappears, the cache holds records that it must not. */
+export function listRoleKeys(schools: Profile['schools']): string[] {
+  return schools.flatMap(({ id, roles }) => roles.map(role => `${id} ${role}`));
+}
+
 /** expo-image cannot evict single images, so every cached image and document goes. */
 export async function clearMediaCaches({ images, documents }: DeviceServices): Promise<void> {
   await Promise.all([images.clearCache(), documents.clearCache()]);
