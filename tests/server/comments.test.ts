@@ -70,3 +70,14 @@ test('leaves hidden comments out of commentCount', async () => {
 
   expect((await getBody(fixture.otherGuardian.get(`/blog-posts/${post.id}`))).commentCount).toBe(0);
 });
+
+test("shows a protected teacher's comment without their name or id", async () => {
+  const fixture = await createFixture({ teacher: { isProtected: true } });
+  const post = await insertBlogPost(fixture);
+  await insertComment(fixture.teacher, post, { body: 'Tack!' });
+
+  const query = { parentType: 'blog', parentId: post.id };
+  const { items } = await getBody(fixture.guardian.get('/comments', query));
+
+  expect(items).toMatchObject([{ body: 'Tack!', authorName: null, authorId: null }]);
+});

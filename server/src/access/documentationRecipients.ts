@@ -82,7 +82,7 @@ export async function findLogEntryReaders(
 
 /** Tells whether a reader of the comment's parent also sees the comment. See `buildCommentFilter`. */
 export function canReadComment({ role }: Recipient, comment: CommentAuthorship): boolean {
-  if (isStaffRole(role)) return true;
+  if (isStaffRole(role) || comment.isAuthorStaff) return true;
   if (comment.isProtected) return false;
-  return comment.parentType !== 'blog' || comment.isAuthorStaff || !comment.hasProtectedFamily;
+  return comment.parentType !== 'blog' || !comment.hasProtectedFamily;
 }

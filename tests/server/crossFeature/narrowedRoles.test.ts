@@ -42,7 +42,7 @@ async function insertStaffOnlyRecords(fixture) {
     ...['/feed', '/blog-posts', '/weekly-letters', '/plans', '/log-entries', '/threads'],
     `/plan-reflections?planId=${plan.id}`,
     `/development-talks/${talk.id}`,
-    '/search?q=Secret',
+    '/search?query=Secret',
   ];
 }
 

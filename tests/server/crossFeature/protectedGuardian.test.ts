@@ -58,7 +58,7 @@ async function createProtectedGuardianScenario() {
     `/comments?parentType=log&parentId=${entry.id}`,
     `/message-contacts?childId=${child.id}`,
     `/portfolio?ownerUserId=${child.id}`,
-    '/search?q=Secret',
+    '/search?query=Secret',
   ];
   return { ...fixture, talk, paths, pattern: new RegExp(`Secret|Maria|${guardian.id}`) };
 }

@@ -4,6 +4,7 @@ import { isStaffRole } from '@kvist/contract/roles';
 import type { Knex } from 'knex';
 
 import { buildCommentFilter } from '../../access/comments';
+import { buildIdentityFilter } from '../../access/people';
 import { isRecordReadable } from '../../access/recordAccess';
 import { getRecordAccess } from '../../access/recordTypes';
 import type { RequestContext } from '../../context';
@@ -21,10 +22,10 @@ function selectComments(
     context.db,
     `select comments.id, parent_type, parent_id, body, version, is_author_staff,
        comments.created_at, edited_at, users.display_name as author_name,
-       case when :isStaff or is_author_staff or author_id = :userId then author_id end as author_id,
+       case when :isStaff or is_author_staff or author_id = :userId then users.id end as author_id,
        author_id is not distinct from :userId as can_edit,
        :isStaff or author_id is not distinct from :userId as can_delete
-     from comments left join users on users.id = comments.author_id
+     from comments left join users on users.id = comments.author_id and :identityFilter
      where :filter and :commentFilter
      order by comments.created_at, comments.id limit :rowLimit`,
     {
@@ -33,6 +34,7 @@ function selectComments(
       userId,
       isStaff: isStaffRole(role),
       commentFilter: buildCommentFilter(context),
+      identityFilter: buildIdentityFilter(context, 'users'),
     }
   );
 }

@@ -41,8 +41,8 @@ export async function selectLogEntries(
        :planLinkColumns,
        (select count(*) from comments
         where comments.parent_id = log_entries.id and :commentFilter) as comment_count,
-       (select json_build_object('authorName', users.display_name, 'body', comments.body)
-        from comments left join users on users.id = comments.author_id
+       (select json_build_object('authorName', author.display_name, 'body', comments.body)
+        from comments left join users author on author.id = comments.author_id and :identityFilter
         where comments.parent_id = log_entries.id and :commentFilter
         order by comments.created_at desc limit 1) as latest_comment
        ${isStaffRole(principal.role) ? STAFF_COLUMNS : ''}

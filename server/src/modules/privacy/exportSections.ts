@@ -19,8 +19,9 @@ function getAttachmentsColumn(table: string): string {
 function getCommentsColumn(table: string, childIdColumn: string): string {
   return `${getListColumn(`
     select author.display_name as author, comments.created_at as "createdAt", comments.body as text
-    from comments join users author on author.id = comments.author_id
-    where parent_id = ${table}.id and ${childIdColumn} = :personId and :identityFilter
+    from comments left join users author on author.id = comments.author_id and :identityFilter
+    where parent_id = ${table}.id and ${childIdColumn} = :personId
+      and (comments.is_author_staff or author.id is not null)
     order by comments.created_at`)} as comments`;
 }
 
