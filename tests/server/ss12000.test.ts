@@ -201,6 +201,8 @@ describe('a placement that changes group and keeps its start date', () => {
   let newGroup;
 
   beforeEach(async () => {
+    const earlierPeriod = createRecord({ startDate: '2024-08-15', endDate: '2025-06-30' });
+    fixture.collections.placements.push({ ...fixture.placement, ...earlierPeriod });
     await importRoster(server, await readRoster());
     newGroup = { ...fixture.department, ...createRecord({ displayName: 'Ugglan' }) };
     fixture.collections.groups.push(newGroup);

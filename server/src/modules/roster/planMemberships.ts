@@ -35,7 +35,7 @@ function isCorrectionOf(stored: MembershipRow, membership: RosterMembership, now
 
 /**
  * Pairs the periods of one person, role and group with the stored ones. `droppedRows` are the
- * person's rows in groups that the roster no longer has them in.
+ * person's rows whose group and start date the roster no longer has.
  */
 function matchPeriods(
   memberships: RosterMembership[],
@@ -52,7 +52,8 @@ function matchPeriods(
       unmatchedRows.find(row => isCorrectionOf(row, membership, now));
     pull(unmatchedRows, [stored]);
     // A move that keeps its old start date starts now, or it would open the group's earlier photos.
-    const canBackdate = (stored ? [stored] : droppedRows).every(row => row.startDate !== startDate);
+    const earlierRows = stored ? [stored] : droppedRows.filter(row => row.groupId !== groupId);
+    const canBackdate = earlierRows.every(row => row.startDate !== startDate);
     const period = createPeriod(membership, stored?.startsAt ?? now, { canBackdate });
     const id = stored?.id ?? randomUUID();
     return { id, userId, schoolId, groupId, role, leavingDate, ...period };
@@ -65,15 +66,17 @@ export async function planMemberships(
   memberships: RosterMembership[]
 ): Promise<MembershipPlan> {
   const now = clock.getCurrentTime().toISOString();
-  const storedRows = await db<MembershipRow>('memberships')
+  const rows = await db<MembershipRow>('memberships')
     .whereIn('schoolId', schoolIds)
-    .where({ isInRoster: true });
+    .whereRaw('(is_in_roster or start_date is not null)');
+  const storedRows = rows.filter(row => row.isInRoster);
   const storedRowsByKey = groupBy(storedRows, getMembershipKey);
   const membershipsByKey = groupBy(memberships, getMembershipKey);
-  const droppedRowsByUserId = groupBy(
-    storedRows.filter(row => !(getMembershipKey(row) in membershipsByKey)),
-    row => row.userId
-  );
+  const isDropped = (row: MembershipRow): boolean =>
+    !membershipsByKey[getMembershipKey(row)]?.some(
+      ({ startDate = null }) => startDate === row.startDate
+    );
+  const droppedRowsByUserId = groupBy(rows.filter(isDropped), row => row.userId);
   const importedRows = Object.entries(membershipsByKey).flatMap(([key, periods]) =>
     matchPeriods(
       periods,
