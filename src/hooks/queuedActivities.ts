@@ -12,7 +12,13 @@ import { ACTIVITIES_PATH } from './planItems';
 import { useUserRuntime } from './runtime';
 import { RequestScopeContext } from './scope';
 import { usePendingRecords, type PendingRecord } from './syncQueue';
-import { buildRecordRequest, findEditableDraft, submitDraft } from '../services/sync/drafts';
+import {
+  buildRecordRequest,
+  findEditableDraft,
+  isUnapplied,
+  submitDraft,
+} from '../services/sync/drafts';
+import { listRecordItems } from '../services/sync/syncContext';
 import type { Draft } from '../types/sync';
 
 /** Applies the queued edits to `activities`. `pending` holds the records that have no row, or failed. */
@@ -59,10 +65,12 @@ export function useToggleActivity(): (activity: PlanActivity) => Promise<void> {
       baseMediaIds: [],
     };
     const values = { ...draft.values, isDone: !draft.values.isDone };
+    const replacedItem = listRecordItems(sync, id).filter(isUnapplied).pop();
+    const fields = { ...replacedItem?.body, id, isDone: values.isDone };
     await submitDraft(
       sync,
       { ...draft, values, updatedAt: new Date().toISOString() },
-      { buildRequest: version => buildRecordRequest(ACTIVITIES_PATH, { ...values, id }, version) }
+      { buildRequest: version => buildRecordRequest(ACTIVITIES_PATH, fields, version) }
     ).then(queueRunner.flushSyncQueue, showError);
   };
 }

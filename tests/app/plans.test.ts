@@ -285,6 +285,7 @@ describe('the week view while offline', () => {
     device.setOnline(false);
     await pressControl('Completed: Spårjakt', 'checkbox');
     await screen.findByRole('checkbox', { checked: true });
+    await waitForItems(teacher, `/plan-activities?planId=${plan.id}`, [{ isDone: false }]);
 
     device.setOnline(true);
 

@@ -171,3 +171,14 @@ test('purges a deleted plan with its reflections after 30 days, and keeps its po
   const ids = [plan.id, reflection.id, post.id];
   expect(await server.db('records').whereIn('id', ids).pluck('id')).toEqual([post.id]);
 });
+
+test("keeps a colleague's edit when a done mark has an older version", async () => {
+  const fixture = await createFixture();
+  const { id, version } = await insertActivity(fixture, await insertPlan(fixture));
+  const path = `/plan-activities/${id}`;
+  await getBody(fixture.colleague.patch(path, { version, title: 'Pulka' }));
+
+  const activity = await getBody(fixture.teacher.patch(path, { version, isDone: true }));
+
+  expect(activity).toMatchObject({ title: 'Pulka', isDone: true });
+});

@@ -66,7 +66,10 @@ export function updatePlanActivity(
       const { groupId } = await getPlanActivity(transaction, id);
       await requireGroupStaff(transaction, groupId, update.responsibleUserId);
     }
-    await updatePlanItem(transaction, planActivityAccess, id, update);
+    // A done mark alone overwrites nothing, so it applies to whichever version is stored.
+    const isDoneMark = Object.keys(update).every(name => name === 'version' || name === 'isDone');
+    const { version } = isDoneMark ? await getPlanActivity(transaction, id) : update;
+    await updatePlanItem(transaction, planActivityAccess, id, { ...update, version });
     return getPlanActivity(transaction, id);
   });
 }
