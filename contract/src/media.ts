@@ -31,7 +31,7 @@ export const mediaSchema = z
     /** Staff only. */
     taggedChildIds: z.array(idSchema).optional(),
     /** Staff only. Why some or all families cannot see the photo; absent when all can. */
-    restriction: z.enum(['ownFamily', 'pendingReview', 'staffOnly']).optional(),
+    restriction: z.enum(['ownFamily', 'siblingsOnly', 'pendingReview', 'staffOnly']).optional(),
   })
   .meta({ id: 'Media' });
 

@@ -54,15 +54,12 @@ export type ChildPhotoPermission = z.infer<typeof childPhotoPermissionSchema>;
 export type PendingPhotoReview = z.infer<typeof pendingPhotoReviewSchema>;
 export type PhotoReviewResult = z.infer<typeof photoReviewResultSchema>;
 
-export type PhotoAudience = 'allFamilies' | 'ownFamily' | 'staffOnly';
+export type PhotoAudience = 'allFamilies' | 'ownFamily' | 'siblingsOnly' | 'staffOnly';
 
-/**
- * Predicts who sees a photo from the levels of its tagged children, for the editor's notice.
- * Two `ownLog` children give `staffOnly`, although a guardian of both does see the photo.
- */
+/** Predicts who sees a photo from the levels of its tagged children, for the editor's notice. */
 export function getPhotoAudience(taggedLevels: PhotoPermissionLevel[]): PhotoAudience {
   const restrictedLevels = taggedLevels.filter(level => level !== 'group');
   if (restrictedLevels.length === 0) return 'allFamilies';
-  if (restrictedLevels.length === 1 && restrictedLevels[0] === 'ownLog') return 'ownFamily';
-  return 'staffOnly';
+  if (restrictedLevels.includes('none')) return 'staffOnly';
+  return restrictedLevels.length === 1 ? 'ownFamily' : 'siblingsOnly';
 }

@@ -77,3 +77,10 @@ export function useIssueActivationCodeMutation(): ApiMutation<string, Activation
     showsErrorToast: false,
   });
 }
+
+/** The group's children, and any selected child from another of the staff member's groups. */
+export function useChildOptions(group: Group | undefined, selectedIds: string[]): GroupChild[] {
+  return useStaffChildren().filter(
+    child => selectedIds.includes(child.id) || group?.children?.some(({ id }) => id === child.id)
+  );
+}

@@ -8,9 +8,16 @@ import { getFirstName } from '../utils/names';
 
 export interface EditorPhoto {
   photo: Attachment;
-  audience: PhotoAudience;
+  /** `restricted`: by a pending review, or by the tag of a child outside the author's groups. */
+  audience: PhotoAudience | 'restricted';
   /** The first names of the tagged children who lack `group`. */
   restrictedNames: string[];
+}
+
+/** True when the server restricts the photo and the author has removed none of its tags. */
+function keepsRestriction({ media, taggedChildIds }: Attachment): boolean {
+  const { restriction, taggedChildIds: storedIds = [] } = media ?? {};
+  return restriction !== undefined && storedIds.every(id => taggedChildIds.includes(id));
 }
 
 /** The editor's photos, each with who will see it according to the cached permissions. */
@@ -22,9 +29,10 @@ export function useEditorPhotos(editor: DraftEditorBase): EditorPhoto[] {
       const restrictedChildren = staffChildren.filter(
         child => photo.taggedChildIds.includes(child.id) && child.photoPermission !== 'group'
       );
+      const audience = getPhotoAudience(restrictedChildren.map(child => child.photoPermission));
       return {
         photo,
-        audience: getPhotoAudience(restrictedChildren.map(child => child.photoPermission)),
+        audience: audience === 'allFamilies' && keepsRestriction(photo) ? 'restricted' : audience,
         restrictedNames: restrictedChildren.map(child => getFirstName(child.displayName)),
       };
     });

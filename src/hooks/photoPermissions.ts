@@ -103,9 +103,8 @@ export function usePhotoPermissionCheck(): PhotoPermissionCheck {
   ): Promise<boolean> {
     const restrictedChildren = listRestrictedChildren(audience);
     const names = restrictedChildren.map(child => getFirstName(child.displayName));
-    if (getDepartmentRestrictionTime(audience)) {
-      names.push(t('photoPermission.question.otherGroups'));
-    }
+    const includesOtherGroups = Boolean(getDepartmentRestrictionTime(audience));
+    if (includesOtherGroups) names.push(t('photoPermission.question.otherGroups'));
     const untaggedIds = attachments
       .filter(photo => isImage(photo) && photo.taggedChildIds.length === 0)
       .map(photo => photo.id);
@@ -120,7 +119,10 @@ export function usePhotoPermissionCheck(): PhotoPermissionCheck {
     askedPhotoIds.current = untaggedIds;
     return confirm({
       title: t('photoPermission.question.title'),
-      message: t('photoPermission.question.message', { names: formatList(names) }),
+      message: compact([
+        t('photoPermission.question.message', { names: formatList(names) }),
+        includesOtherGroups && t('photoPermission.question.otherGroupsHint'),
+      ]).join(' '),
       confirmLabel: t('photoPermission.question.no'),
       cancelLabel: t('photoPermission.question.yes'),
     });

@@ -119,6 +119,16 @@ describe('a photo post that a colleague changes during an edit', () => {
     }
   );
 
+  test('does not send the local version to an audience that the colleague widened', async () => {
+    await getBody(fixture.colleague.patch(path, { version: 1, audience: 'department' }));
+    await pressControl('Save changes');
+    await pressControl('Compare the versions');
+
+    await pressControl('Use mine');
+
+    await waitForItems(fixture.teacher, '/blog-posts', [{ version: 3, audience: 'group' }]);
+  });
+
   test('keeps the tag that the colleague set through a log entry', async () => {
     const { colleague, child, otherChild } = fixture;
     await insertLogEntry(colleague, child, {

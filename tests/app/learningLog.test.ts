@@ -11,7 +11,9 @@ import {
   openTab,
   pressControl,
   renderSignedInApp,
+  restartApp,
   setSwitch,
+  submitSignInForm,
   waitUntilTextIsGone,
 } from '../support/app/renderApp';
 import { insertBlogPost } from '../support/factories/blog';
@@ -261,4 +263,39 @@ describe('reading', () => {
       [{ id: photo.id, url: expect.stringContaining('/thumbnail') }],
     ]);
   });
+});
+
+test("keeps a moved child's copy when another child is added to the post", async () => {
+  const fixture = await createFixture({ teacher: { group: ['group', 'departmentGroup'] } });
+  const { teacher, child, otherChild } = fixture;
+  await insertBlogPost(fixture, { title: 'Skogen', childIds: [child.id], copyToLogs: true });
+  await fixture.changeRoster({ child: { group: 'departmentGroup' } });
+  await renderSignedInApp(teacher);
+  await openTab('Blog');
+  await pressControl('Actions for Skogen');
+  await pressControl('Edit');
+
+  await pressControl('Choose');
+  await pressControl(/Nora Ek/, 'checkbox');
+  await pressControl('Done');
+  await pressControl('Save changes');
+
+  await waitForLogEntries(teacher, otherChild, 1);
+  expect(await listLogEntries(teacher, child)).toHaveLength(1);
+});
+
+test('reopens the entry after a restart, although the goal editor was opened above it', async () => {
+  const { teacher } = await createFixture();
+  const device = await renderSignedInApp(teacher);
+  await startGroupEntry('Lunch');
+  await pressControl('Choose goals');
+  await pressControl('Add your own goals');
+  await screen.findByLabelText('Area or subject');
+  await pressControl('Close');
+  await waitUntilTextIsGone('Save the goals');
+
+  restartApp(device);
+  await submitSignInForm(teacher);
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Lunch');
 });

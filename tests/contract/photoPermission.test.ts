@@ -5,7 +5,7 @@ test.each([
   [[], 'allFamilies'],
   [['group', 'group'], 'allFamilies'],
   [['group', 'ownLog'], 'ownFamily'],
-  [['ownLog', 'ownLog'], 'staffOnly'],
+  [['ownLog', 'ownLog'], 'siblingsOnly'],
   [['none'], 'staffOnly'],
 ])('maps the tagged levels %j to %s', (levels, expectedAudience) => {
   expect(getPhotoAudience(levels)).toBe(expectedAudience);

@@ -281,3 +281,26 @@ test.each([
 
   expect(await listFieldByLog(fixture, field)).toEqual([[ownValue], [sharedValue]]);
 });
+
+test('updates a copy after an earlier edit that was not passed on', async () => {
+  const fixture = await createFixture();
+  const [entry] = await insertLogBatch(fixture);
+  const editedEntry = await updateLogEntry(fixture.teacher, entry, { title: 'Bara Elsa' });
+
+  await updateLogEntry(fixture.teacher, editedEntry, { title: 'Alla', applyToCopies: true });
+
+  expect(await listFieldByLog(fixture, 'title')).toEqual([['Alla'], ['Alla']]);
+});
+
+test('reviews the photos of a draft batch that was published while a child had group', async () => {
+  const fixture = await createFixture();
+  const { teacher, guardian, child, otherGuardian, otherChild } = fixture;
+  const photos = await insertTaggedPhotos(fixture, []);
+  const [entry] = await insertLogBatch(fixture, { ...photos, status: 'draft' });
+  await answerPhotoPermission(otherGuardian, otherChild, 'group');
+  await updateLogEntry(teacher, entry, { status: 'published' });
+
+  await answerPhotoPermission(otherGuardian, otherChild, 'ownLog');
+
+  expect(await listLogEntries(guardian, child)).toMatchObject([{ media: [] }]);
+});

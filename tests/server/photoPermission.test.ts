@@ -4,6 +4,8 @@ import { beforeEach, describe, expect, test } from 'vitest';
 
 import { getBody, listIds } from '../support/actors';
 import { buildBlogPost, insertBlogPost, insertPhotoPost } from '../support/factories/blog';
+import { insertTalk, updateTalk } from '../support/factories/developmentTalks';
+import { insertLogEntry } from '../support/factories/learningLog';
 import { answerPhotoPermission, insertPhoto } from '../support/factories/media';
 import { createFixture } from '../support/server/fixture';
 import { server } from '../support/server/testServer';
@@ -63,10 +65,10 @@ describe('a tagged photo', () => {
     }
   );
 
-  test('is marked staffOnly when two ownLog children are in it', async () => {
+  test('is marked siblingsOnly when two ownLog children are in it', async () => {
     const { post } = await insertPhotoPost(fixture, [child, fixture.otherChild]);
 
-    expect(post.media[0].restriction).toBe('staffOnly');
+    expect(post.media[0].restriction).toBe('siblingsOnly');
   });
 
   test('keeps its tags when it is attached to another post', async () => {
@@ -257,4 +259,26 @@ describe('a department post and a withdrawal in another group', () => {
 
     expect(await getPostVisibility(await getKnownRestrictions())).toEqual(VISIBLE);
   });
+});
+
+test('applies a tag on a rotated copy to the original', async () => {
+  const { photo } = await insertPhotoPost(fixture);
+  const id = randomUUID();
+  await getBody(teacher.post(`/media/${photo.id}/rotated-copy`, { id }));
+
+  await insertBlogPost(fixture, { mediaIds: [id], photoTags: { [id]: [child.id] } });
+
+  expect(await getVisibility(otherGuardian, photo)).toEqual(HIDDEN);
+});
+
+test("leaves another family's restricted photo out of the entries that staff show in a talk", async () => {
+  const { id } = await insertPhoto(teacher);
+  const photoTags = { [id]: [child.id, fixture.otherChild.id] };
+  const entry = await insertLogEntry(teacher, child, { mediaIds: [id], photoTags });
+  const talk = await insertTalk(teacher, child);
+  await updateTalk(teacher, talk, { logEntryIds: [entry.id] });
+
+  const { items } = await getBody(teacher.get(`/development-talks/${talk.id}/log-entries`));
+
+  expect(items).toMatchObject([{ id: entry.id, media: [] }]);
 });

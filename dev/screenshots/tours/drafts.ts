@@ -14,7 +14,7 @@ function refuseWrites(page: Page, status: number, code: string): Promise<unknown
 }
 
 async function editPost(page: Page, text: string): Promise<void> {
-  await tapControl(page, /för Vi hittade spår/);
+  await tapControl(page, /för Vem har gått/);
   await tapControl(page, 'Redigera');
   await fillField(page, 'Text', text);
 }
@@ -36,7 +36,7 @@ export const TOURS: Record<string, Tour> = {
     await tapControl(page, 'Jämför versionerna');
     await capture('conflict');
     await tapControl(page, 'Behåll den sparade');
-    await tapControl(page, /för Vi hittade spår/);
+    await tapControl(page, /för Vem har gått/);
     await tapControl(page, 'Redigera');
     await capture('conflict-unchosen-version');
   },

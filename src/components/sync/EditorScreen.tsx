@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,6 +38,7 @@ export function EditorScreen({
 }: EditorScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { preferencesStore, sync } = useUserRuntime();
   const { showSuccess, confirm } = useFeedback();
   const { bottom } = useSafeAreaInsets();
@@ -49,11 +50,11 @@ export function EditorScreen({
 
   // Cleared on navigation only, so that the editor reopens after a crash, a lock or a sign-in.
   useEffect(() => {
-    preferencesStore.setState({ openDraftId: recordId });
+    if (isFocused) preferencesStore.setState({ openDraftId: recordId });
     return navigation.addListener('beforeRemove', () =>
       preferencesStore.setState({ openDraftId: null })
     );
-  }, [navigation, preferencesStore, recordId]);
+  }, [isFocused, navigation, preferencesStore, recordId]);
 
   async function closeEditor(): Promise<void> {
     if (!(await editor.flushFields())) return;

@@ -48,6 +48,7 @@ export const attachments = defineTranslations({
       restrictions: {
         ownFamily: 'Eget hem',
         pendingReview: 'Ska granskas',
+        siblingsOnly: 'Dold för andra hem',
         staffOnly: 'Dold, ta bort',
       },
     },
@@ -121,6 +122,7 @@ export const attachments = defineTranslations({
       restrictions: {
         ownFamily: 'Own family',
         pendingReview: 'To be reviewed',
+        siblingsOnly: 'Hidden from others',
         staffOnly: 'Hidden, remove it',
       },
     },

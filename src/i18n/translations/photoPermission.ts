@@ -34,6 +34,10 @@ export const photoPermission = defineTranslations({
       notices: {
         ownFamily:
           '{{names}} får inte synas för andra hem. Bild {{number}} visas bara för personalen och barnets hem.',
+        siblingsOnly:
+          '{{names}} får inte synas för andra hem. Inget hem ser bild {{number}}, om barnen inte är syskon.',
+        restricted:
+          'Bild {{number}} är dold för andra hem, eftersom den kan visa ett barn utan fototillstånd.',
         staffOnly:
           'Inget hem kommer att se bild {{number}}, eftersom fototillstånd saknas för {{names}}.',
       },
@@ -42,6 +46,8 @@ export const photoPermission = defineTranslations({
         message:
           'Andra hem får inte se bilder på {{names}}. Syns någon av dem på bilderna där inga barn är markerade?',
         otherGroups: 'vissa barn i avdelningens andra grupper',
+        otherGroupsHint:
+          'Barn i andra grupper går inte att markera, så ta bort bilder där de syns.',
         no: 'Nej, publicera',
         yes: 'Ja, markera barn',
       },
@@ -94,6 +100,10 @@ export const photoPermission = defineTranslations({
       notices: {
         ownFamily:
           '{{names}} may not be shown to other families. Only the staff and the child’s family see photo {{number}}.',
+        siblingsOnly:
+          '{{names}} may not be shown to other families. No family sees photo {{number}}, unless the children are siblings.',
+        restricted:
+          'Photo {{number}} is hidden from other families, because it may show a child without photo permission.',
         staffOnly:
           'No family will see photo {{number}}, because there is no photo permission for {{names}}.',
       },
@@ -102,6 +112,8 @@ export const photoPermission = defineTranslations({
         message:
           'Other families may not see photos of {{names}}. Are any of them in the photos where no children are tagged?',
         otherGroups: 'some children in the department’s other groups',
+        otherGroupsHint:
+          'Children in other groups cannot be tagged, so remove photos that show them.',
         no: 'No, publish',
         yes: 'Yes, tag children',
       },

@@ -12,6 +12,7 @@ import { PlanField } from '../../components/plans/PlanField';
 import type { Option } from '../../components/ui/OptionSheet';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { SelectRow } from '../../components/ui/SelectRow';
+import { useChildOptions } from '../../hooks/people';
 import { useScope } from '../../hooks/scope';
 
 interface BlogPostOptionsProps {
@@ -28,6 +29,7 @@ export function BlogPostOptions({ control, post }: BlogPostOptionsProps): ReactE
   const { field: childIdsField } = useController({ control, name: 'childIds' });
   const { field: goalIdsField } = useController({ control, name: 'goalIds' });
   const group = groups.find(({ id }) => id === groupField.value);
+  const childOptions = useChildOptions(group, childIdsField.value);
   const isGroupFixed = post?.status === 'published' && post.groupId === groupField.value;
 
   const audienceOptions: Option<BlogAudience>[] = [
@@ -49,7 +51,7 @@ export function BlogPostOptions({ control, post }: BlogPostOptionsProps): ReactE
     <>
       <ChildSelectField
         title={t('blog.children')}
-        options={group?.children ?? []}
+        options={childOptions}
         selectedIds={childIdsField.value}
         onChange={childIdsField.onChange}
       />

@@ -22,10 +22,7 @@ export function BlogPostPreview({ editor }: { editor: DraftEditor<BlogPostForm> 
   const [title, body] = useWatch({ control: editor.form.control, name: ['title', 'body'] });
   const documents = useEditorAttachments(editor).filter(attachment => !isImage(attachment));
   const editorPhotos = useEditorPhotos(editor);
-  const visiblePhotos = editorPhotos.filter(
-    ({ photo, audience }) =>
-      audience === 'allFamilies' && photo.media?.restriction !== 'pendingReview'
-  );
+  const visiblePhotos = editorPhotos.filter(({ audience }) => audience === 'allFamilies');
   const hiddenCount = editorPhotos.length - visiblePhotos.length;
 
   return (

@@ -10,6 +10,7 @@ import { useDraftEditor, type DraftEditor } from '../../hooks/draftEditor';
 import { useExitEditor } from '../../hooks/editorExit';
 import { useFeedback } from '../../hooks/feedback';
 import { UNASSIGNED_MEDIA_PATH } from '../../hooks/media';
+import { useStaffChildren } from '../../hooks/people';
 import { usePhotoPermissionCheck, type PhotoAudienceGroups } from '../../hooks/photoPermissions';
 import { useScope } from '../../hooks/scope';
 import { buildRecordRequest } from '../../services/sync/drafts';
@@ -33,6 +34,7 @@ export function useBlogPostEditor(
   const navigation = useNavigation();
   const exitEditor = useExitEditor();
   const { group, groups } = useScope();
+  const staffChildren = useStaffChildren();
   const { showSuccess, showError } = useFeedback();
   const { confirmUntaggedPhotos, getKnownRestrictions } = usePhotoPermissionCheck();
   const editor = useDraftEditor({
@@ -86,7 +88,16 @@ export function useBlogPostEditor(
     return buildRecordRequest(BLOG_POSTS_PATH, fields, baseVersion);
   }
 
+  /** A child who has left since they were selected is no longer shown, and cannot be deselected. */
+  function dropDepartedChildren(): void {
+    const validIds = [...staffChildren.map(({ id }) => id), ...(post?.childIds ?? [])];
+    const childIds = editor.form.getValues('childIds');
+    const presentIds = childIds.filter(id => validIds.includes(id));
+    if (presentIds.length < childIds.length) editor.form.setValue('childIds', presentIds);
+  }
+
   async function submitPost(status: PublicationStatus): Promise<void> {
+    dropDepartedChildren();
     const isQueued = await editor.submit({
       buildRequest: draft => buildRequest(draft, status),
       confirmSubmit({ values, attachments }) {

@@ -37,8 +37,13 @@ export function TalkLogEntrySection({ talk }: { talk: DevelopmentTalk }): ReactE
         <LogEntryCard
           key={entry.id}
           // Staff show this screen to the family during the talk.
-          entry={{ ...entry, staffNote: undefined, latestComment: null }}
-          onPress={() => openScreen('LogEntry', { selectedId: entry.id, isPresented: isStaff })}
+          entry={{ ...entry, latestComment: null }}
+          onPress={() =>
+            openScreen('LogEntry', {
+              selectedId: entry.id,
+              presentedEntry: isStaff ? entry : undefined,
+            })
+          }
         />
       ))}
       {isPickerOpen && (

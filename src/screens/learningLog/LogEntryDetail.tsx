@@ -72,22 +72,23 @@ interface LogEntryDetailProps {
   entryId: string;
   /** `DetailHeader` in a split view, `ScreenHeader` on a screen of its own. */
   Header: ComponentType<Omit<HeaderBarProps, 'onBack'>>;
-  /** Staff are showing the screen to a family, so the staff note and the comments are left out. */
-  isPresented?: boolean;
+  /** The entry as the family sees it, when staff are showing them the screen. */
+  presentedEntry?: LogEntry;
   onDeleted: () => void;
 }
 
 export function LogEntryDetail({
   entryId,
   Header,
-  isPresented = false,
+  presentedEntry,
   onDeleted,
 }: LogEntryDetailProps): ReactElement {
   const { t } = useTranslation();
   const { cache } = useUserRuntime();
   const { formatDay } = useFormatters();
-  const query = useLogEntryQuery(entryId);
-  const entry = query.data;
+  const isPresented = presentedEntry !== undefined;
+  const query = useLogEntryQuery(entryId, !isPresented);
+  const entry = presentedEntry ?? query.data;
   const details = entry
     ? [
         entry.ownerName,

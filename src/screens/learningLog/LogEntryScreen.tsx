@@ -7,12 +7,12 @@ import type { ScreenProps } from '../../types/navigation';
 
 export function LogEntryScreen({ route }: ScreenProps<'LogEntry'>): ReactElement {
   const navigation = useNavigation();
-  const { selectedId, isPresented } = route.params;
+  const { selectedId, presentedEntry } = route.params;
   return (
     <LogEntryDetail
       key={selectedId}
       entryId={selectedId}
-      isPresented={isPresented}
+      presentedEntry={presentedEntry}
       Header={ScreenHeader}
       onDeleted={() => navigation.goBack()}
     />

@@ -13,7 +13,7 @@ import { FieldError } from '../../components/ui/FieldError';
 import { Notice } from '../../components/ui/Notice';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useEditorAttachments, type DraftEditor } from '../../hooks/draftEditor';
-import { useStaffChildren } from '../../hooks/people';
+import { useChildOptions } from '../../hooks/people';
 import { useScope } from '../../hooks/scope';
 import type { LogEntryValues } from '../../utils/logEntryValues';
 
@@ -25,10 +25,7 @@ function BatchOwnerField({ editor }: { editor: DraftEditor<LogEntryValues> }): R
     name: 'ownerUserIds',
   });
   const ownerIds = field.value;
-  // The active group, so that "Select all" means the whole group and no other.
-  const options = useStaffChildren().filter(
-    child => ownerIds.includes(child.id) || group?.children?.some(({ id }) => id === child.id)
-  );
+  const options = useChildOptions(group, ownerIds);
   const unmatchedCount = useEditorAttachments(editor).filter(
     attachment => !ownerIds.some(ownerId => isAttachmentForChild(attachment, ownerId))
   ).length;

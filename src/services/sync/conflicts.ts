@@ -115,6 +115,17 @@ function pickUncontestedFields({ item: { draft }, remote }: Conflict): Draft['va
   return fields;
 }
 
+/** Never widens the local audience, since the user was asked about photos for that audience only. */
+function mergeDistribution(conflict: Conflict): Draft['values'] {
+  const { local, remote } = getConflictSettings(conflict);
+  const settings: Draft['values'] = {
+    ...mergeSettings(remote, local),
+    ...pickUncontestedFields(conflict),
+  };
+  if (local.audience === 'group') settings.audience = 'group';
+  return pick(settings, DISTRIBUTION_SETTING_NAMES);
+}
+
 function rebaseDraft(
   conflict: Conflict,
   changes: Draft['values'],
@@ -170,7 +181,7 @@ export async function keepLocalVersion(context: SyncContext, conflict: Conflict)
     isUnchosenVersion: true,
   });
 
-  const distribution = pick(pickUncontestedFields(conflict), DISTRIBUTION_SETTING_NAMES);
+  const distribution = mergeDistribution(conflict);
   const draft = { ...rebaseDraft(conflict, distribution), updatedAt: item.draft.updatedAt };
   const body: QueueItem['body'] = { ...item.body, ...distribution, version: remote.version };
   for (const fieldName of ['mediaIds', 'attachmentIds']) {

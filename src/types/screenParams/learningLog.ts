@@ -1,4 +1,4 @@
-import type { CoverageRecordQuery } from '@kvist/contract/learningLog';
+import type { LogEntry, CoverageRecordQuery } from '@kvist/contract/learningLog';
 
 import type { Attachment } from '../attachments';
 import type { EditorParams, ListParams, RecordListParams } from './common';
@@ -7,7 +7,7 @@ import type { ActivityValues } from './plans';
 export type LearningLogScreenParams = {
   /** `selectedId` is a child or student. For a guardian or student it can also be an entry. */
   LearningLog: ListParams;
-  LogEntry: { selectedId: string; isPresented?: boolean };
+  LogEntry: { selectedId: string; presentedEntry?: LogEntry };
   LogEntryEditor: EditorParams & {
     ownerUserIds?: string[];
     initialAttachments?: Attachment[];

@@ -26,6 +26,8 @@ export async function up(db: Knex): Promise<void> {
       owner_role text not null,
       -- The group among whose unassigned media the photo was saved.
       origin_group_id uuid references groups,
+      -- For a rotated copy: the uploaded photo. No foreign key, since that can be purged first.
+      original_id uuid,
       kind text not null check (kind in ('image', 'document')),
       source text not null check (source in ('camera', 'gallery', 'share', 'drive', 'file')),
       mime text not null,
@@ -38,6 +40,7 @@ export async function up(db: Knex): Promise<void> {
       check ((kind = 'image') = (width is not null and height is not null))
     );
     create index on media (owner_id);
+    create index on media (original_id) where original_id is not null;
 
     create table attachments (
       record_id uuid references records on delete cascade,

@@ -18,6 +18,7 @@ export async function up(db: Knex): Promise<void> {
       child_quote text not null default '' check (char_length(child_quote) <= 2000),
       per_child_note text not null default '' check (char_length(per_child_note) <= 2000),
       staff_note text not null default '' check (char_length(staff_note) <= 2000),
+      own_text_names text[] not null default '{}',
       occurred_on date not null,
       version integer not null default 1,
       created_at timestamptz(3) not null,

@@ -4,7 +4,6 @@ import type { LogEntry } from '@kvist/contract/learningLog';
 import { listTalkLogEntries } from './logEntries';
 import { getDevelopmentTalk } from './queries';
 import { toTalkExportContext } from '../../access/developmentTalks';
-import { toPortfolioContext } from '../../access/learningLog';
 import type { RequestContext } from '../../context';
 import { recordAuditEvent, recordReadEvent } from '../audit/events';
 import { recordLogRead } from '../learningLog/auditedReads';
@@ -29,7 +28,7 @@ export async function exportDevelopmentTalk(
   id: string
 ): Promise<DevelopmentTalkExport> {
   const talk = await getDevelopmentTalk(toTalkExportContext(context), id);
-  const logEntries = await listTalkLogEntries(toPortfolioContext(context, talk.studentId), id);
+  const logEntries = await listTalkLogEntries(context, id);
   await recordAuditEvent(context, 'developmentTalk.export', talk.studentId);
   return { talk, logEntries };
 }

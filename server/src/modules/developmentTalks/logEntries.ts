@@ -4,21 +4,27 @@ import { difference } from 'es-toolkit';
 
 import type { DevelopmentTalkRow } from './queries';
 import { developmentTalkAccess } from '../../access/developmentTalks';
-import { logEntryAccess } from '../../access/learningLog';
-import { isRecordReadable } from '../../access/recordAccess';
+import { logEntryAccess, toPortfolioContext } from '../../access/learningLog';
 import type { RequestContext } from '../../context';
-import { buildSql } from '../../db/query';
+import { buildSql, queryRows } from '../../db/query';
 import { NotFoundError } from '../../http/errors';
 import { selectLogEntries } from '../learningLog/queries';
 
-/** Selecting an entry for a talk gives nobody access to it: the log's own read filter decides. */
+/**
+ * Selecting an entry for a talk gives nobody access to it: the log's own read filter decides. Staff
+ * show the entries to the family, so they get them as a guardian does.
+ */
 export async function listTalkLogEntries(
-  context: RequestContext,
+  requestContext: RequestContext,
   talkId: string
 ): Promise<LogEntry[]> {
-  if (!(await isRecordReadable(context, developmentTalkAccess, talkId))) {
-    throw new NotFoundError('id', talkId);
-  }
+  const [talk] = await queryRows<{ studentId: string }>(
+    requestContext.db,
+    'select student_id from development_talks where id = :talkId and :readFilter',
+    { talkId, readFilter: developmentTalkAccess.buildReadFilter(requestContext) }
+  );
+  if (!talk) throw new NotFoundError('id', talkId);
+  const context = toPortfolioContext(requestContext, talk.studentId);
   const filter = buildSql(
     context.db,
     `id in (select log_entry_id from development_talk_log_entries where talk_id = :talkId)

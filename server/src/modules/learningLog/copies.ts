@@ -14,8 +14,6 @@ import { saveRecordGoals } from '../goals/recordGoals';
 import { restoreRecord, softDeleteRecord } from '../records/deletion';
 import { claimRecordId } from '../records/idempotency';
 
-const TEXT_FIELD_NAMES = ['title', 'body', 'staffNote'] as const;
-
 /** What a blog post or log entry passes on to its copies. */
 export interface CopySource {
   batchId: string;
@@ -85,10 +83,7 @@ export async function updateCopies(
   const attachmentChange = { before: before.attachments, after: after.attachments };
   for (const copy of copies) {
     const perChildNote = after.perChildNotes?.[copy.ownerUserId];
-    const ownTextNames = TEXT_FIELD_NAMES.filter(
-      name => !isEqual(copy[name], before.content[name])
-    );
-    await updateEntryRow(transaction, copy, { ...omit(changes, ownTextNames), perChildNote });
+    await updateEntryRow(transaction, copy, { ...omit(changes, copy.ownTextNames), perChildNote });
     await applyAttachmentChange(transaction.db, copy, attachmentChange);
     await recordAuditEvent(transaction, 'log.update', copy.id);
   }

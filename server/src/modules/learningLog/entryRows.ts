@@ -1,10 +1,14 @@
 import type { PublicationStatus } from '@kvist/contract/common';
 import type { LogAuthorKind } from '@kvist/contract/learningLog';
 import type { RichText } from '@kvist/contract/richText';
+import { isEqual } from 'es-toolkit';
 
 import { getAuthorKind } from '../../access/learningLog';
 import { requireChildAccess } from '../../access/scope';
 import type { RequestContext } from '../../context';
+
+const TEXT_NAMES = ['title', 'body', 'staffNote'] as const;
+type TextName = (typeof TEXT_NAMES)[number];
 
 /** The columns that the copies in a batch have in common. */
 export interface SharedContent {
@@ -20,6 +24,8 @@ interface EntryContent extends SharedContent {
   childQuote?: string;
   perChildNote?: string;
   isAwaitingApproval?: boolean;
+  /** The texts that were edited in this copy alone. */
+  ownTextNames?: TextName[];
 }
 
 interface NewEntry extends EntryContent {
@@ -38,6 +44,13 @@ export interface LogEntryRow extends Required<NewEntry> {
 export function pickSharedContent(source: SharedContent): SharedContent {
   const { status, title, body, staffNote, occurredOn, planId } = source;
   return { status, title, body, staffNote, occurredOn, planId };
+}
+
+export function listEditedTextNames(
+  row: LogEntryRow,
+  update: Partial<Pick<SharedContent, TextName>>
+): TextName[] {
+  return TEXT_NAMES.filter(name => update[name] !== undefined && !isEqual(update[name], row[name]));
 }
 
 /** The caller has claimed `entry.id`. */

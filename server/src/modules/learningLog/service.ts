@@ -8,7 +8,7 @@ import type {
 } from '@kvist/contract/learningLog';
 import { isStaffRole } from '@kvist/contract/roles';
 import { addDaysToDate, toSchoolDate } from '@kvist/contract/time';
-import { difference, sortBy } from 'es-toolkit';
+import { difference, sortBy, union } from 'es-toolkit';
 
 import {
   applyBatchChange,
@@ -18,7 +18,13 @@ import {
   requireContent,
 } from './batches';
 import { deleteDocumentation } from './copies';
-import { insertEntryRow, pickSharedContent, updateEntryRow, type LogEntryRow } from './entryRows';
+import {
+  insertEntryRow,
+  listEditedTextNames,
+  pickSharedContent,
+  updateEntryRow,
+  type LogEntryRow,
+} from './entryRows';
 import { logEntryNotification } from './notifications';
 import { getLogEntry } from './queries';
 import {
@@ -36,6 +42,7 @@ import { recordAuditEvent } from '../audit/events';
 import { saveRecordGoals } from '../goals/recordGoals';
 import { saveAttachments } from '../media/attachments';
 import { enqueueNotification } from '../notifications/enqueueNotification';
+import { renewPhotoPublication } from '../photoPermission/publications';
 import { resolvePlanId } from '../plans/links';
 import { claimRecordId, claimRecordVersion } from '../records/idempotency';
 
@@ -149,12 +156,17 @@ async function applyLogEntryUpdate(
   const before = await (ownerUserIds ? loadBatchSource : loadEntrySource)(transaction, id);
   const storedMediaIds = before.attachments.map(attachment => attachment.mediaId);
   const hasNewMedia = difference(update.mediaIds ?? [], storedMediaIds).length > 0;
+  const isShared = update.applyToCopies || ownerUserIds !== undefined;
+  const editedNames = listEditedTextNames(row, update);
 
   await updateEntryRow(transaction, row, {
     status,
     title,
     body,
     staffNote: isStaffRole(transaction.principal.role) ? staffNote : undefined,
+    ownTextNames: isShared
+      ? difference(row.ownTextNames, editedNames)
+      : union(row.ownTextNames, editedNames),
     occurredOn,
     childQuote,
     planId: await resolvePlanId(transaction, update.planId, row.planId),
@@ -165,9 +177,9 @@ async function applyLogEntryUpdate(
   });
   await saveRecordGoals(transaction, [id], update.goalIds);
   await saveAttachments(transaction, id, { ...update, audienceGroupIds: [] });
-  if (update.applyToCopies || ownerUserIds) {
-    await applyBatchChange(transaction, id, { ...update, before });
-  }
+  if (isShared) await applyBatchChange(transaction, id, { ...update, before });
+  if (row.status === 'draft' && status === 'published')
+    await renewPhotoPublication(transaction, id);
   await recordAuditEvent(transaction, update.isApproved ? 'log.approve' : 'log.update', id);
   const entries = await listBatchEntries(transaction, row.batchId);
   await completeWrite(transaction, entries, previousStates);

@@ -13,7 +13,8 @@ const STAFF_MEDIA_COLUMNS = `,
   array(select child_id from photo_tags
     where media_id = media.id and child_id = any(:childIds)) as "taggedChildIds",
   (select case
-      when count(*) > 1 or bool_or(child.photo_permission is distinct from 'ownLog') then 'staffOnly'
+      when bool_or(child.photo_permission is distinct from 'ownLog') then 'staffOnly'
+      when count(*) > 1 then 'siblingsOnly'
       when exists (select from photo_reviews where media_id = media.id) then 'pendingReview'
       when count(*) = 1 then 'ownFamily'
     end

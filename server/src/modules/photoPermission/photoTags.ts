@@ -13,8 +13,22 @@ interface PhotoTag {
   childId: string;
 }
 
+/** A tag also applies to the other rotations of the photo, which other records can hold. */
 export async function insertPhotoTags(db: Knex, tags: PhotoTag[]): Promise<void> {
-  if (tags.length > 0) await db('photoTags').insert(tags).onConflict().ignore();
+  if (tags.length === 0) return;
+  await queryRows(
+    db,
+    `insert into photo_tags (media_id, child_id)
+     select rotation.id, tag.child_id
+     from unnest(:mediaIds::uuid[], :childIds::uuid[]) tag (media_id, child_id)
+     join media photo on photo.id = tag.media_id
+     cross join lateral (
+       select id from media where id = coalesce(photo.original_id, photo.id)
+       union all select id from media where original_id = coalesce(photo.original_id, photo.id)
+     ) rotation
+     on conflict do nothing`,
+    { mediaIds: tags.map(tag => tag.mediaId), childIds: tags.map(tag => tag.childId) }
+  );
 }
 
 /** Replaces the tags of the principal's present children. Tags that they cannot see are kept. */
@@ -64,7 +78,8 @@ export async function copyPhotoRestrictions(
        insert into photo_tags (media_id, child_id)
        select :copyId, child_id from photo_tags where media_id = :sourceId
      ), copied_origin as (
-       update media set origin_group_id = (select origin_group_id from media where id = :sourceId)
+       update media set (origin_group_id, original_id) = (
+         select origin_group_id, coalesce(original_id, id) from media where id = :sourceId)
        where id = :copyId
      ), copied_reviews as (
        insert into photo_reviews (media_id, child_id, group_id)
