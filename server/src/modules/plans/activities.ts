@@ -66,10 +66,7 @@ export function updatePlanActivity(
       const { groupId } = await getPlanActivity(transaction, id);
       await requireGroupStaff(transaction, groupId, update.responsibleUserId);
     }
-    // A done mark alone overwrites nothing, so it applies to whichever version is stored.
-    const isDoneMark = Object.keys(update).every(name => name === 'version' || name === 'isDone');
-    const { version } = isDoneMark ? await getPlanActivity(transaction, id) : update;
-    await updatePlanItem(transaction, planActivityAccess, id, { ...update, version });
+    await updatePlanItem(transaction, planActivityAccess, id, update);
     return getPlanActivity(transaction, id);
   });
 }

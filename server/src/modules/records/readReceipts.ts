@@ -64,10 +64,12 @@ export async function markRecordRead(
 
 /** Matches the records, identified by `idColumn`, that the principal has not read. */
 export function buildUnreadFilter({ db, principal }: RequestContext, idColumn: string): Knex.Raw {
+  // With "not exists", PostgreSQL hashes the user's whole history of receipts.
   return buildSql(
     db,
-    `not exists (select from read_receipts
-       where read_receipts.record_id = ${idColumn} and read_receipts.user_id = :userId)`,
+    `((select true from read_receipts
+       where read_receipts.record_id = ${idColumn} and read_receipts.user_id = :userId
+       limit 1) is null)`,
     { userId: principal.userId }
   );
 }
