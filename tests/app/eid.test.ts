@@ -137,16 +137,16 @@ describe('a person on the roster', () => {
 
     await expectText('Password changed');
   });
-});
 
-test("does not inherit Remember me from another person's saved password", async () => {
-  const { student } = await createFixture();
-  const device = await renderSignedInApp(student, { rememberMe: true });
-  restartApp(device);
-  await pressControl('Sign in with e-ID');
-  await findHomeTab();
+  test("does not inherit Remember me from another person's saved password", async () => {
+    const { student } = await createFixture();
+    const device = await renderSignedInApp(student, { rememberMe: true });
+    restartApp(device);
+    await pressControl('Sign in with e-ID');
+    await findHomeTab();
 
-  restartApp(device);
+    restartApp(device);
 
-  await expectText('Sign in with e-ID');
+    await expectText('Sign in with e-ID');
+  });
 });

@@ -38,10 +38,20 @@ function createThrottledError({ msBeforeNext }: RateLimiterRes): ThrottledError 
 export function createThrottle({ db, config }: Dependencies): Throttle {
   const accountLimiter = createLimiter(db, 'account', MAX_FAILURES_PER_ACCOUNT);
   const addressLimiter = createLimiter(db, 'address', MAX_FAILURES_PER_ADDRESS);
+  const pairCounter = createLimiter(db, 'accountAtAddress', MAX_FAILURES_PER_ACCOUNT);
+
+  async function refundFailures(addressKey: string, pairKey: string): Promise<void> {
+    const pairState = await pairCounter.get(pairKey);
+    // Only one of several parallel requests deletes the count.
+    if (pairState && (await pairCounter.delete(pairKey))) {
+      await addressLimiter.reward(addressKey, pairState.consumedPoints);
+    }
+  }
 
   return async (attempt, verify) => {
     const accountKey = hashWithSecret(config.APP_SECRET, 'throttle', attempt.accountKey);
     const addressKey = hashWithSecret(config.APP_SECRET, 'throttle', attempt.address ?? '');
+    const pairKey = `${accountKey} ${addressKey}`;
 
     const addressState = await addressLimiter.get(addressKey);
     if (addressState?.remainingPoints === 0) throw createThrottledError(addressState);
@@ -54,12 +64,12 @@ export function createThrottle({ db, config }: Dependencies): Throttle {
     try {
       const result = await verify();
       await accountLimiter.delete(accountKey);
-      const failureCount = accountState.consumedPoints - 1;
-      const refundCount = Math.min(failureCount, addressState?.consumedPoints ?? 0);
-      if (refundCount > 0) await addressLimiter.reward(addressKey, refundCount);
+      if (accountState.consumedPoints > 1) await refundFailures(addressKey, pairKey);
       return result;
     } catch (error) {
-      if (error instanceof HttpError) await addressLimiter.penalty(addressKey);
+      if (error instanceof HttpError) {
+        await Promise.all([addressLimiter.penalty(addressKey), pairCounter.penalty(pairKey)]);
+      }
       throw error;
     }
   };
