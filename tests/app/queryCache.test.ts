@@ -1,6 +1,6 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
-import { noop } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 
 import { createUserQueryCache } from '../../src/services/cache/queryCache';
 import { AppError } from '../../src/utils/errors';
@@ -40,5 +40,22 @@ test('repeats a first fetch that started before an invalidation', async () => {
   await cache.invalidatePaths();
 
   expect(observer.getCurrentResult()).toMatchObject({ data: ['Utflykt'], error: null });
+  unsubscribe();
+});
+
+test('resolves an invalidation with fresh data when a second one overlaps it', async () => {
+  const queryFn = jest
+    .fn()
+    .mockReturnValueOnce(new Promise(noop))
+    .mockImplementation(() => delay(10).then(() => ['Ny']));
+  const options = { queryKey: LIST_KEY, queryFn, initialData: ['Gammal'] };
+  const unsubscribe = new QueryObserver(cache.queryClient, options).subscribe(noop);
+  const firstInvalidation = cache.invalidatePaths();
+  await waitFor(() => expect(queryFn).toHaveBeenCalled());
+
+  void cache.invalidatePaths();
+  await firstInvalidation;
+
+  expect(cache.queryClient.getQueryData(LIST_KEY)).toEqual(['Ny']);
   unsubscribe();
 });

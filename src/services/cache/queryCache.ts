@@ -109,8 +109,12 @@ export async function createUserQueryCache(
     invalidatePaths(paths) {
       const predicate = ({ queryKey }: Query): boolean =>
         !paths || paths.some(path => String(queryKey[0]).startsWith(path));
-      // Invalidation alone would reuse a first fetch that started before the change.
-      void queryClient.cancelQueries({ type: 'active', fetchStatus: 'fetching', predicate });
+      // Invalidation alone would reuse a first fetch that started before the change. With
+      // `silent`, whoever awaits the cancelled fetch gets its replacement.
+      void queryClient.cancelQueries(
+        { type: 'active', fetchStatus: 'fetching', predicate },
+        { silent: true }
+      );
       return queryClient.invalidateQueries({ predicate });
     },
     async purge() {
