@@ -12,12 +12,7 @@ import { ACTIVITIES_PATH } from './planItems';
 import { useUserRuntime } from './runtime';
 import { RequestScopeContext } from './scope';
 import { usePendingRecords, type PendingRecord } from './syncQueue';
-import {
-  buildRecordRequest,
-  findEditableDraft,
-  isUnapplied,
-  submitDraft,
-} from '../services/sync/drafts';
+import { buildRecordRequest, findEditableDraft, submitDraft } from '../services/sync/drafts';
 import { listRecordItems } from '../services/sync/syncContext';
 import type { Draft } from '../types/sync';
 
@@ -65,8 +60,10 @@ export function useToggleActivity(): (activity: PlanActivity) => Promise<void> {
       baseMediaIds: [],
     };
     const values = { ...draft.values, isDone: !draft.values.isDone };
-    const replacedItem = listRecordItems(sync, id).filter(isUnapplied).pop();
-    const fields = { ...replacedItem?.body, id, isDone: values.isDone };
+    const unsentItem = listRecordItems(sync, id)
+      .filter(item => item.state !== 'acknowledged')
+      .pop();
+    const fields = { ...unsentItem?.body, id, isDone: values.isDone };
     await submitDraft(
       sync,
       { ...draft, values, updatedAt: new Date().toISOString() },

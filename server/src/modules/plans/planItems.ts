@@ -18,7 +18,11 @@ export async function updatePlanItem(
   update: { version: number }
 ): Promise<void> {
   const row = await lockEditableRecord<PlanItemRow>(transaction, access, id);
-  if (!(await claimRecordVersion(transaction, row, update))) return;
+  // An activity's done mark overwrites nothing that a colleague has written.
+  const appliesToAnyVersion = Object.keys(update).every(name =>
+    ['version', 'isDone'].includes(name)
+  );
+  if (!(await claimRecordVersion(transaction, row, update, { appliesToAnyVersion }))) return;
   await transaction
     .db(access.table)
     .where({ id })

@@ -31,20 +31,22 @@ export async function claimRecordId(
 export async function claimRecordVersion(
   { db, principal }: RequestContext,
   record: { id: string; version: number },
-  update: { version: number }
+  update: { version: number },
+  { appliesToAnyVersion = false } = {}
 ): Promise<boolean> {
   const recordUpdate = {
     recordId: record.id,
-    baseVersion: update.version,
     requestHash: hashSha256(JSON.stringify([principal.userId, update])),
   };
-  if (update.version === record.version) {
-    await db('recordUpdates').insert(recordUpdate);
-    return true;
+  if (update.version !== record.version) {
+    if (await db('recordUpdates').where(recordUpdate).first()) return false;
+    if (!appliesToAnyVersion) {
+      throw new ConflictError(
+        'version_conflict',
+        `version (${update.version}) differs from the current version (${record.version})`
+      );
+    }
   }
-  if (await db('recordUpdates').where(recordUpdate).first()) return false;
-  throw new ConflictError(
-    'version_conflict',
-    `version (${update.version}) differs from the current version (${record.version})`
-  );
+  await db('recordUpdates').insert({ ...recordUpdate, baseVersion: record.version });
+  return true;
 }
