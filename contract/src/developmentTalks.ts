@@ -84,6 +84,8 @@ export const developmentTalkSchema = developmentTalkListItemSchema
     previousGoals: z.array(z.string()),
     /** True when the caller is a guardian and a time slot is free. */
     canBook: z.boolean(),
+    /** The selected log entries, also those that the family cannot see. Empty for families. */
+    logEntryIds: z.array(idSchema),
   })
   .meta({ id: 'DevelopmentTalk' });
 

@@ -49,7 +49,7 @@ export function TalkLogEntrySection({ talk }: { talk: DevelopmentTalk }): ReactE
       {isPickerOpen && (
         <LogEntryPickerSheet
           talk={talk}
-          initialIds={entries.map(entry => entry.id)}
+          initialIds={talk.logEntryIds}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -4,6 +4,7 @@ import type {
   DevelopmentTalkListItem,
   DevelopmentTalkQuery,
 } from '@kvist/contract/developmentTalks';
+import { isStaffRole } from '@kvist/contract/roles';
 import type { Knex } from 'knex';
 
 import { buildAvailableFilter } from './timeSlotQueries';
@@ -152,6 +153,8 @@ function buildDetailColumns(context: RequestContext): Knex.Raw {
   return buildSql(
     context.db,
     `questions, :canBookColumn as can_book,
+     array(select log_entry_id from development_talk_log_entries
+       where talk_id = development_talks.id and :isStaff) as log_entry_ids,
      case when :summaryFilter then summary else '' end as summary,
      case when :summaryFilter then goals else '{}' end as goals,
      coalesce((
@@ -168,6 +171,7 @@ function buildDetailColumns(context: RequestContext): Knex.Raw {
       left join users author on author.id = answer.author_id and :identityFilter
       where answer.talk_id = development_talks.id and :answerFilter) as answers`,
     {
+      isStaff: isStaffRole(context.principal.role),
       canBookColumn: buildCanBookColumn(context),
       summaryFilter: buildSummaryFilter(context),
       answerFilter: buildAnswerFilter(context),
