@@ -282,14 +282,26 @@ test.each([
   expect(await listFieldByLog(fixture, field)).toEqual([[ownValue], [sharedValue]]);
 });
 
-test('updates a copy after an earlier edit that was not passed on', async () => {
+test('refuses to pass on a text that was edited for one log', async () => {
   const fixture = await createFixture();
   const [entry] = await insertLogBatch(fixture);
-  const editedEntry = await updateLogEntry(fixture.teacher, entry, { title: 'Bara Elsa' });
+  const { id, version } = await updateLogEntry(fixture.teacher, entry, { title: 'Bara Elsa' });
 
-  await updateLogEntry(fixture.teacher, editedEntry, { title: 'Alla', applyToCopies: true });
+  const update = { version, title: 'Bara Elsa!', applyToCopies: true };
+  const response = await fixture.teacher.patch(`/log-entries/${id}`, update);
 
-  expect(await listFieldByLog(fixture, 'title')).toEqual([['Alla'], ['Alla']]);
+  expect([response.status, response.body.code]).toEqual([409, 'own_text']);
+});
+
+test("updates a post's copies after an earlier edit that was not passed on", async () => {
+  const fixture = await createFixture();
+  const { id } = await insertBlogPost(fixture, { childIds: [fixture.child.id], copyToLogs: true });
+  const path = `/blog-posts/${id}`;
+  await getBody(fixture.teacher.patch(path, { version: 1, title: 'Bara bloggen' }));
+
+  await getBody(fixture.teacher.patch(path, { version: 2, title: 'Alla', applyToCopies: true }));
+
+  expect(await listFieldByLog(fixture, 'title')).toEqual([['Alla'], []]);
 });
 
 test('reviews the photos of a draft batch that was published while a child had group', async () => {

@@ -117,6 +117,8 @@ export const learningLog = defineTranslations({
     errors: {
       shared_quote:
         'Egna ord hör till en enda lärlogg. Flytta dem till en personlig rad eller till texten.',
+      own_text:
+        'Texten har anpassats för den här lärloggen och kopieras inte till andra. Spara den bara här, eller ändra alla från ett annat barns lärlogg.',
       occurred_in_future: 'Datumet kan inte vara i framtiden.',
       empty_copy:
         'Någon av de valda skulle få ett tomt inlägg. Skriv en text eller ändra taggarna.',
@@ -238,6 +240,8 @@ export const learningLog = defineTranslations({
     },
     errors: {
       shared_quote: 'Own words belong in one log. Move them to a personal line or to the text.',
+      own_text:
+        'The text was adapted for this log and is not copied to others. Save it only here, or change them all from another child’s log.',
       occurred_in_future: 'The date cannot be in the future.',
       empty_copy: 'One of those chosen would get an empty entry. Write a text or change the tags.',
       empty_portfolio: 'There are no entries in that period.',

@@ -33,6 +33,8 @@ export async function up(db: Knex): Promise<void> {
       media_id uuid references media on delete cascade,
       group_id uuid references groups,
       published_at timestamptz(3) not null,
+      -- When a copy of a draft batch was last published. published_at is when the draft was saved.
+      renewed_at timestamptz(3),
       primary key (media_id, group_id)
     );
     create index on photo_publications (group_id, published_at);

@@ -8,7 +8,7 @@ import type {
 } from '@kvist/contract/learningLog';
 import { isStaffRole } from '@kvist/contract/roles';
 import { addDaysToDate, toSchoolDate } from '@kvist/contract/time';
-import { difference, sortBy, union } from 'es-toolkit';
+import { difference, intersection, sortBy, union } from 'es-toolkit';
 
 import {
   applyBatchChange,
@@ -158,15 +158,17 @@ async function applyLogEntryUpdate(
   const hasNewMedia = difference(update.mediaIds ?? [], storedMediaIds).length > 0;
   const isShared = update.applyToCopies || ownerUserIds !== undefined;
   const editedNames = listEditedTextNames(row, update);
+  const [ownName] = intersection(editedNames, row.ownTextNames);
+  if (isShared && ownName) {
+    throw new ConflictError('own_text', `${ownName} of id (${id}) was written for this log alone`);
+  }
 
   await updateEntryRow(transaction, row, {
     status,
     title,
     body,
     staffNote: isStaffRole(transaction.principal.role) ? staffNote : undefined,
-    ownTextNames: isShared
-      ? difference(row.ownTextNames, editedNames)
-      : union(row.ownTextNames, editedNames),
+    ownTextNames: isShared ? undefined : union(row.ownTextNames, editedNames),
     occurredOn,
     childQuote,
     planId: await resolvePlanId(transaction, update.planId, row.planId),

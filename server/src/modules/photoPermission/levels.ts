@@ -53,7 +53,8 @@ export async function refreshPhotoPermissions(
      from changes
      join memberships on memberships.user_id = changes.id
      join photo_publications publication on publication.group_id = memberships.group_id
-       and publication.published_at >= greatest(changes.old_level_since, memberships.starts_at)
+       and coalesce(publication.renewed_at, publication.published_at)
+         >= greatest(changes.old_level_since, memberships.starts_at)
        and (memberships.ends_at is null or publication.published_at < memberships.ends_at)
      where changes.old_level = 'group'
        and not exists (select from photo_tags where media_id = publication.media_id)

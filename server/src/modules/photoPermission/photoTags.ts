@@ -85,8 +85,9 @@ export async function copyPhotoRestrictions(
        insert into photo_reviews (media_id, child_id, group_id)
        select :copyId, child_id, group_id from photo_reviews where media_id = :sourceId
      )
-     insert into photo_publications (media_id, group_id, published_at)
-     select :copyId, group_id, published_at from photo_publications where media_id = :sourceId`,
+     insert into photo_publications (media_id, group_id, published_at, renewed_at)
+     select :copyId, group_id, published_at, renewed_at
+     from photo_publications where media_id = :sourceId`,
     { sourceId, copyId }
   );
 }

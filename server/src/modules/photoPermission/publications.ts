@@ -62,14 +62,14 @@ export async function recordPhotoPublication(
   );
 }
 
-/** A draft batch is recorded when it is saved, but a withdrawal looks for the time it was published. */
+/** A draft batch is recorded when it is saved, but a withdrawal also needs when it was published. */
 export async function renewPhotoPublication(
   { db, clock }: RequestContext,
   recordId: string
 ): Promise<void> {
   await queryRows(
     db,
-    `update photo_publications set published_at = :now
+    `update photo_publications set renewed_at = :now
      where media_id in (select media_id from attachments where record_id = :recordId)`,
     { recordId, now: clock.getCurrentTime() }
   );
