@@ -67,6 +67,8 @@ test('never shows a delayed response for one sibling under the other', async () 
 
 test('reads the config for sign-in and three resources for Home', async () => {
   const fixture = await createFixture();
+  // With another locale the app updates the account, and the restart can interrupt that.
+  await fixture.guardian.patch('/me', { locale: 'en' }).expect(200);
   await insertThread(fixture, { body: 'Hej' }, fixture.teacher);
   const device = await renderSignedInApp(fixture.guardian);
   await screen.findByText('1 unread message');
