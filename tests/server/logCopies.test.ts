@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createRichText } from '@kvist/contract/richText';
 import { describe, expect, test } from 'vitest';
 
@@ -138,6 +140,38 @@ describe('a batch', () => {
     expect(await listLogEntries(teacher, otherChild)).toMatchObject([
       { title: 'Bröd', body: otherEntry.body, media: [] },
     ]);
+  });
+
+  describe('rotating a photo', () => {
+    async function rotateInAllCopies({ teacher }, entry) {
+      const id = randomUUID();
+      await getBody(teacher.post(`/media/${entry.mediaIds[0]}/rotated-copy`, { id }));
+      await updateLogEntry(teacher, entry, { mediaIds: [id], applyToCopies: true });
+      return id;
+    }
+
+    test('replaces it in every copy that has it', async () => {
+      const fixture = await createFixture();
+      const [entry] = await insertLogBatch(fixture, await insertTaggedPhotos(fixture, []));
+
+      const rotatedId = await rotateInAllCopies(fixture, entry);
+
+      expect(await listFieldByLog(fixture, 'mediaIds')).toEqual([[rotatedId], [rotatedId]]);
+    });
+
+    test('does not add it to a copy that lacks it', async () => {
+      const fixture = await createFixture();
+      const [entry] = await insertLogBatch(fixture);
+      const edited = await updateLogEntry(
+        fixture.teacher,
+        entry,
+        await insertTaggedPhotos(fixture, [])
+      );
+
+      const rotatedId = await rotateInAllCopies(fixture, edited);
+
+      expect(await listFieldByLog(fixture, 'mediaIds')).toEqual([[rotatedId], []]);
+    });
   });
 
   test('moves a retagged photo to the right copy', async () => {
@@ -313,6 +347,22 @@ test('reviews the photos of a draft batch that was published while a child had g
   await updateLogEntry(teacher, entry, { status: 'published' });
 
   await answerPhotoPermission(otherGuardian, otherChild, 'ownLog');
+
+  expect(await listLogEntries(guardian, child)).toMatchObject([{ media: [] }]);
+});
+
+test('reviews the photos of a draft batch whose publication was queued before a withdrawal', async () => {
+  const fixture = await createFixture();
+  const { teacher, guardian, child, otherGuardian, otherChild } = fixture;
+  const photos = await insertTaggedPhotos(fixture, []);
+  const [entry] = await insertLogBatch(fixture, { ...photos, status: 'draft' });
+  await answerPhotoPermission(otherGuardian, otherChild, 'group');
+  await answerPhotoPermission(otherGuardian, otherChild, 'ownLog');
+
+  await updateLogEntry(teacher, entry, {
+    status: 'published',
+    knownRestrictedChildIds: [child.id],
+  });
 
   expect(await listLogEntries(guardian, child)).toMatchObject([{ media: [] }]);
 });

@@ -28,6 +28,15 @@ async function getVisibility(actor, photo) {
   };
 }
 
+function completeReview(reviewer, reviewedPhotos, taggedPhotos) {
+  return getBody(
+    reviewer.post(`/children/${child.id}/photo-review`, {
+      reviewedMediaIds: reviewedPhotos.map(({ id }) => id),
+      taggedMediaIds: taggedPhotos.map(({ id }) => id),
+    })
+  );
+}
+
 describe('a tagged photo', () => {
   test("keeps a colleague's newer tag when an editor replaces the tags that it has seen", async () => {
     const { otherChild } = fixture;
@@ -187,15 +196,54 @@ describe('a child who has group permission', () => {
     const { photo: withoutChild } = await insertPhotoPost(fixture);
     await answerPhotoPermission(guardian, child, 'ownLog');
 
-    await getBody(
-      teacher.post(`/children/${child.id}/photo-review`, {
-        reviewedMediaIds: [withChild.id, withoutChild.id],
-        taggedMediaIds: [withChild.id],
-      })
-    );
+    await completeReview(teacher, [withChild, withoutChild], [withChild]);
 
     expect(await getVisibility(otherGuardian, withChild)).toEqual(HIDDEN);
     expect(await getVisibility(otherGuardian, withoutChild)).toEqual(VISIBLE);
+  });
+
+  test("does not exempt a photo from another child's review by being selected in it", async () => {
+    await answerPhotoPermission(otherGuardian, fixture.otherChild, 'group');
+    const { photo } = await insertPhotoPost(fixture);
+    await answerPhotoPermission(guardian, child, 'ownLog');
+    await completeReview(teacher, [photo], [photo]);
+
+    await answerPhotoPermission(otherGuardian, fixture.otherChild, 'ownLog');
+
+    expect(await getVisibility(guardian, photo)).toEqual(HIDDEN);
+  });
+
+  describe('and loses it after a move to another group', () => {
+    const MOVED = { group: 'departmentGroup' };
+    let photo;
+
+    async function withdrawAfterMove(rosterChanges) {
+      ({ photo } = await insertPhotoPost(fixture));
+      await fixture.changeRoster({ child: MOVED, ...rosterChanges });
+      await answerPhotoPermission(guardian, child, 'ownLog');
+    }
+
+    test.each([
+      ['has staff', {}, 0],
+      ['has no staff', { teacher: null, colleague: null }, 1],
+    ])(
+      'has the old photos reviewed by the right team when that group %s',
+      async (_, rosterChanges, expectedCount) => {
+        await withdrawAfterMove(rosterChanges);
+
+        const request = fixture.departmentTeacher.get(`/children/${child.id}/photo-review`);
+
+        expect(await listIds(request)).toHaveLength(expectedCount);
+      }
+    );
+
+    test('lets the new team release the photos of a group without staff', async () => {
+      await withdrawAfterMove({ teacher: null, colleague: null });
+
+      await completeReview(fixture.departmentTeacher, [photo], []);
+
+      expect(await getVisibility(otherGuardian, photo)).toEqual(VISIBLE);
+    });
   });
 
   test('is hidden in tagged photos after their row is deleted', async () => {
@@ -269,6 +317,16 @@ test('applies a tag on a rotated copy to the original', async () => {
   await insertBlogPost(fixture, { mediaIds: [id], photoTags: { [id]: [child.id] } });
 
   expect(await getVisibility(otherGuardian, photo)).toEqual(HIDDEN);
+});
+
+test('removes a tag from the original when it is removed from a rotated copy', async () => {
+  const { photo } = await insertPhotoPost(fixture, [child]);
+  const id = randomUUID();
+  await getBody(teacher.post(`/media/${photo.id}/rotated-copy`, { id }));
+
+  await insertBlogPost(fixture, { mediaIds: [id], photoTags: { [id]: [] } });
+
+  expect(await getVisibility(otherGuardian, photo)).toEqual(VISIBLE);
 });
 
 test("leaves another family's restricted photo out of the entries that staff show in a talk", async () => {

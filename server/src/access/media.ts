@@ -117,3 +117,19 @@ export async function listTaggableChildIds({ db, principal }: RequestContext): P
     .whereIn('role', ['child', 'student'])
     .pluck('user_id');
 }
+
+/**
+ * Matches the pairs of `group_id` and `child_id` whose photos the principal reviews. The photos of a
+ * group that has no staff would stay hidden, so the child's present staff review those.
+ */
+export function buildPhotoReviewFilter({ db, clock, principal }: RequestContext): Knex.Raw {
+  const { schoolId, groupIds, childIds } = principal;
+  return buildSql(
+    db,
+    `(group_id = any(:groupIds) or (child_id = any(:childIds) and group_id = any(array(
+        select id from groups where school_id = :schoolId and (
+          select true from active_memberships(:now) staff
+          where staff.group_id = groups.id and staff.role = 'preschoolTeacher' limit 1) is null))))`,
+    { schoolId, groupIds, childIds, now: clock.getCurrentTime() }
+  );
+}

@@ -8,6 +8,8 @@ import { ValidationError } from '../../http/errors';
 
 export interface TaggedAttachment {
   mediaId: string;
+  /** The same for every rotation of a photo. */
+  originalId: string;
   caption: string | null;
   /** Null stands for an erased child. */
   taggedChildIds: (string | null)[];
@@ -25,20 +27,25 @@ export async function listTaggedAttachments(
 ): Promise<TaggedAttachment[]> {
   const attachments = await queryRows<TaggedAttachment>(
     db,
-    `select media_id, caption, to_json(array(
+    `select media_id, coalesce(media.original_id, media_id) as original_id, caption, to_json(array(
        select child_id from photo_tags where media_id = attachments.media_id order by child_id
      )) as tagged_child_ids
-     from attachments where record_id = any(:recordIds) order by position`,
+     from attachments join media on media.id = media_id
+     where record_id = any(:recordIds) order by position`,
     { recordIds }
   );
   return uniqBy(attachments, attachment => attachment.mediaId);
 }
 
+/** Finds the same media, or else another rotation of it. */
 function findAttachment(
   attachments: TaggedAttachment[],
-  { mediaId }: TaggedAttachment
+  { mediaId, originalId }: TaggedAttachment
 ): TaggedAttachment | undefined {
-  return attachments.find(attachment => attachment.mediaId === mediaId);
+  return (
+    attachments.find(attachment => attachment.mediaId === mediaId) ??
+    attachments.find(attachment => attachment.originalId === originalId)
+  );
 }
 
 /** Only added and retagged media is distributed, so what one copy has alone stays its own. */
@@ -54,10 +61,12 @@ function mergeAttachments(
     }
     const storedAttachment = findAttachment(stored, attachment);
     if (!storedAttachment) return [];
-    return [previous.caption === attachment.caption ? storedAttachment : attachment];
+    const { caption } = previous.caption === attachment.caption ? storedAttachment : attachment;
+    const { mediaId } = previous.mediaId === attachment.mediaId ? storedAttachment : attachment;
+    return [{ ...attachment, caption, mediaId }];
   });
   const ownAttachments = stored.filter(item => !findAttachment([...before, ...after], item));
-  return [...sharedAttachments, ...ownAttachments];
+  return uniqBy([...sharedAttachments, ...ownAttachments], ({ mediaId }) => mediaId);
 }
 
 /** Repeats `change` in one copy. `saveAttachments` has checked access on the written record. */

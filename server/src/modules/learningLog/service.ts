@@ -181,7 +181,7 @@ async function applyLogEntryUpdate(
   await saveAttachments(transaction, id, { ...update, audienceGroupIds: [] });
   if (isShared) await applyBatchChange(transaction, id, { ...update, before });
   if (row.status === 'draft' && status === 'published')
-    await renewPhotoPublication(transaction, id);
+    await renewPhotoPublication(transaction, id, update);
   await recordAuditEvent(transaction, update.isApproved ? 'log.approve' : 'log.update', id);
   const entries = await listBatchEntries(transaction, row.batchId);
   await completeWrite(transaction, entries, previousStates);

@@ -1,5 +1,6 @@
 import type { Knex } from 'knex';
 
+import { UNTAGGED_PUBLICATION_FILTER } from './photoTags';
 import type { DatabaseContext } from '../../context';
 import { queryRows } from '../../db/query';
 
@@ -57,7 +58,7 @@ export async function refreshPhotoPermissions(
          >= greatest(changes.old_level_since, memberships.starts_at)
        and (memberships.ends_at is null or publication.published_at < memberships.ends_at)
      where changes.old_level = 'group'
-       and not exists (select from photo_tags where media_id = publication.media_id)
+       and ${UNTAGGED_PUBLICATION_FILTER}
      on conflict do nothing`,
     { childIds, now: clock.getCurrentTime() }
   );

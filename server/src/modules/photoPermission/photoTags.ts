@@ -5,7 +5,7 @@ import type { Knex } from 'knex';
 
 import { listTaggableChildIds } from '../../access/media';
 import type { RequestContext } from '../../context';
-import { queryRows } from '../../db/query';
+import { buildSql, queryRows } from '../../db/query';
 import { NotFoundError } from '../../http/errors';
 
 interface PhotoTag {
@@ -13,22 +13,44 @@ interface PhotoTag {
   childId: string;
 }
 
-/** A tag also applies to the other rotations of the photo, which other records can hold. */
-export async function insertPhotoTags(db: Knex, tags: PhotoTag[]): Promise<void> {
-  if (tags.length === 0) return;
-  await queryRows(
+/** Matches each `publication` whose photo nobody has tagged in an editor. */
+export const UNTAGGED_PUBLICATION_FILTER = `not exists (
+  select from photo_tags where media_id = publication.media_id and not is_from_review)`;
+
+/** Selects `tags` for every rotation of their photos, since other records can hold those. */
+function buildRotationTagsQuery(db: Knex, tags: PhotoTag[]): Knex.Raw {
+  return buildSql(
     db,
-    `insert into photo_tags (media_id, child_id)
-     select rotation.id, tag.child_id
+    `select rotation.id as media_id, tag.child_id
      from unnest(:mediaIds::uuid[], :childIds::uuid[]) tag (media_id, child_id)
      join media photo on photo.id = tag.media_id
      cross join lateral (
        select id from media where id = coalesce(photo.original_id, photo.id)
        union all select id from media where original_id = coalesce(photo.original_id, photo.id)
-     ) rotation
-     on conflict do nothing`,
+     ) rotation`,
     { mediaIds: tags.map(tag => tag.mediaId), childIds: tags.map(tag => tag.childId) }
   );
+}
+
+export async function insertPhotoTags(
+  db: Knex,
+  tags: PhotoTag[],
+  { isFromReview }: { isFromReview: boolean }
+): Promise<void> {
+  if (tags.length === 0) return;
+  await queryRows(
+    db,
+    `insert into photo_tags (media_id, child_id, is_from_review)
+     select media_id, child_id, :isFromReview from (:tags) tag on conflict do nothing`,
+    { tags: buildRotationTagsQuery(db, tags), isFromReview }
+  );
+}
+
+async function deletePhotoTags(db: Knex, tags: PhotoTag[]): Promise<void> {
+  if (tags.length === 0) return;
+  await queryRows(db, 'delete from photo_tags where (media_id, child_id) in (:tags)', {
+    tags: buildRotationTagsQuery(db, tags),
+  });
 }
 
 /** Replaces the tags of the principal's present children. Tags that they cannot see are kept. */
@@ -45,25 +67,15 @@ export async function replacePhotoTags(
   if (unknownId) throw new NotFoundError('childId', unknownId);
   if (!isStaffRole(principal.role)) return;
 
-  const replacedTags = mediaIds.flatMap(mediaId =>
-    intersection(basePhotoTags[mediaId] ?? principal.childIds, principal.childIds).map(childId => [
-      mediaId,
-      childId,
-    ])
+  const replacedTags = mediaIds.flatMap(mediaId => {
+    const seenChildIds = basePhotoTags[mediaId] ?? principal.childIds;
+    return intersection(seenChildIds, principal.childIds).map(childId => ({ mediaId, childId }));
+  });
+  const tags = mediaIds.flatMap(mediaId =>
+    photoTags[mediaId].map(childId => ({ mediaId, childId }))
   );
-  await queryRows(
-    db,
-    `delete from photo_tags
-     where (media_id, child_id) in (select * from unnest(:mediaIds::uuid[], :childIds::uuid[]))`,
-    {
-      mediaIds: replacedTags.map(([mediaId]) => mediaId),
-      childIds: replacedTags.map(([, childId]) => childId),
-    }
-  );
-  await insertPhotoTags(
-    db,
-    mediaIds.flatMap(mediaId => photoTags[mediaId].map(childId => ({ mediaId, childId })))
-  );
+  await deletePhotoTags(db, replacedTags);
+  await insertPhotoTags(db, tags, { isFromReview: false });
 }
 
 /** Gives the media `copyId` the tags, pending reviews and publication history of `sourceId`. */
@@ -75,8 +87,8 @@ export async function copyPhotoRestrictions(
   await queryRows(
     db,
     `with copied_tags as (
-       insert into photo_tags (media_id, child_id)
-       select :copyId, child_id from photo_tags where media_id = :sourceId
+       insert into photo_tags (media_id, child_id, is_from_review)
+       select :copyId, child_id, is_from_review from photo_tags where media_id = :sourceId
      ), copied_origin as (
        update media set (origin_group_id, original_id) = (
          select origin_group_id, coalesce(original_id, id) from media where id = :sourceId)

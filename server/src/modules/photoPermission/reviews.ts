@@ -5,7 +5,7 @@ import type { PendingPhotoReview, PhotoReviewResult } from '@kvist/contract/phot
 import { difference } from 'es-toolkit';
 
 import { insertPhotoTags } from './photoTags';
-import { listTaggableChildIds } from '../../access/media';
+import { buildPhotoReviewFilter, listTaggableChildIds } from '../../access/media';
 import type { RequestContext } from '../../context';
 import { buildSql, queryRows, runInTransaction } from '../../db/query';
 import { NotFoundError, ValidationError } from '../../http/errors';
@@ -17,18 +17,17 @@ async function requireReviewAccess(context: RequestContext, childId: string): Pr
   if (!childIds.includes(childId)) throw new NotFoundError('childId', childId);
 }
 
-export async function getPhotoReviewFeed({
-  db,
-  principal,
-}: RequestContext): Promise<Pick<Feed, 'pendingPhotoReviews'>> {
-  if (principal.role !== 'preschoolTeacher') return { pendingPhotoReviews: [] };
+export async function getPhotoReviewFeed(
+  context: RequestContext
+): Promise<Pick<Feed, 'pendingPhotoReviews'>> {
+  if (context.principal.role !== 'preschoolTeacher') return { pendingPhotoReviews: [] };
   const pendingPhotoReviews = await queryRows<PendingPhotoReview>(
-    db,
+    context.db,
     `select child.id as child_id, child.display_name as child_name,
        count(distinct media_id) as photo_count
      from photo_reviews join users child on child.id = photo_reviews.child_id
-     where photo_reviews.group_id = any(:groupIds) group by child.id order by child.display_name`,
-    { groupIds: principal.groupIds }
+     where :reviewFilter group by child.id order by child.display_name`,
+    { reviewFilter: buildPhotoReviewFilter(context) }
   );
   return { pendingPhotoReviews };
 }
@@ -42,8 +41,8 @@ export async function listPhotosToReview(
   const filter = buildSql(
     context.db,
     `media.id = any(array(
-       select media_id from photo_reviews where child_id = :childId and group_id = any(:groupIds)))`,
-    { childId, groupIds: context.principal.groupIds }
+       select media_id from photo_reviews where child_id = :childId and :reviewFilter))`,
+    { childId, reviewFilter: buildPhotoReviewFilter(context) }
   );
   return listMedia(context, filter, pageQuery);
 }
@@ -55,22 +54,26 @@ export function completePhotoReview(
   { reviewedMediaIds, taggedMediaIds }: PhotoReviewResult
 ): Promise<void> {
   return runInTransaction(context, async transaction => {
-    const { db, principal } = transaction;
+    const { db } = transaction;
     await requireReviewAccess(transaction, childId);
     if (difference(taggedMediaIds, reviewedMediaIds).length > 0) {
       throw new ValidationError({ taggedMediaIds: 'Expected a subset of reviewedMediaIds' });
     }
     // Checked against publications, not reviews: a colleague may have finished the same review.
-    const publishedIds = await db('photoPublications')
-      .whereIn('mediaId', reviewedMediaIds)
-      .whereIn('groupId', principal.groupIds)
-      .pluck('media_id');
+    const publications = await queryRows<{ mediaId: string }>(
+      db,
+      `select media_id from photo_publications, (select :childId::uuid as child_id) child
+       where media_id = any(:reviewedMediaIds) and :reviewFilter`,
+      { childId, reviewedMediaIds, reviewFilter: buildPhotoReviewFilter(transaction) }
+    );
+    const publishedIds = publications.map(({ mediaId }) => mediaId);
     const [unknownId] = difference(reviewedMediaIds, publishedIds);
     if (unknownId) throw new NotFoundError('mediaId', unknownId);
 
     await insertPhotoTags(
       db,
-      taggedMediaIds.map(mediaId => ({ mediaId, childId }))
+      taggedMediaIds.map(mediaId => ({ mediaId, childId })),
+      { isFromReview: true }
     );
     await db('photoReviews').where({ childId }).whereIn('mediaId', reviewedMediaIds).delete();
     await recordAuditEvent(transaction, 'photoReview.complete', childId);
