@@ -224,6 +224,17 @@ describe('a teacher', () => {
     await waitUntilTextIsGone('Nora Ek');
   });
 
+  test("offers no picker of the staff's log entries while the family is looking", async () => {
+    const entry = await insertLogEntry(teacher, fixture.child, { title: 'Tornet' });
+    await updateTalk(teacher, talk, { logEntryIds: [entry.id] });
+    await openTalkAs(teacher);
+    await expectText('Tornet');
+
+    await setSwitch('Show the screen to the family', true);
+
+    await waitUntilTextIsGone('Choose');
+  });
+
   test('says who already has an upcoming talk before creating another', async () => {
     await renderSignedInApp(teacher);
     await pressControl('Talks');

@@ -129,6 +129,15 @@ describe('log entries', () => {
     expect(await listIds(getEntries(fixture.coGuardian))).toEqual([]);
   });
 
+  test('leaves a deleted entry out of the selection', async () => {
+    const entry = await insertLogEntry(teacher, fixture.child);
+    await updateTalk(teacher, talk, { logEntryIds: [entry.id] });
+
+    await teacher.delete(`/log-entries/${entry.id}`);
+
+    expect(await getTalk(teacher, talk)).toMatchObject({ logEntryIds: [] });
+  });
+
   test("refuses an entry from another child's log", async () => {
     const entry = await insertLogEntry(teacher, fixture.otherChild);
 

@@ -62,7 +62,7 @@ function TalkContent({
         texts={talk.previousGoals}
       />
       <TalkQuestionSection talk={{ ...talk, answers }} />
-      <TalkLogEntrySection talk={talk} />
+      <TalkLogEntrySection talk={talk} isPresenting={isPresenting} />
       {isStaff && !isHeld && <TalkSummarySection talk={talk} />}
       {school.kind === 'school' && (
         <Section title={t('talks.progress')}>

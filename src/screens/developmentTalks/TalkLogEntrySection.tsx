@@ -11,13 +11,22 @@ import { useTalkLogEntriesQuery } from '../../hooks/developmentTalks';
 import { useOpenScreen } from '../../hooks/navigation';
 import { useScope } from '../../hooks/scope';
 
-export function TalkLogEntrySection({ talk }: { talk: DevelopmentTalk }): ReactElement | null {
+interface TalkLogEntrySectionProps {
+  talk: DevelopmentTalk;
+  /** Hides the picker, which shows the log as staff see it. */
+  isPresenting: boolean;
+}
+
+export function TalkLogEntrySection({
+  talk,
+  isPresenting,
+}: TalkLogEntrySectionProps): ReactElement | null {
   const { t } = useTranslation();
   const { isStaff } = useScope();
   const openScreen = useOpenScreen();
   const { data: entries, error, refetch } = useTalkLogEntriesQuery(talk.id);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const canEdit = isStaff && talk.status !== 'closed';
+  const canEdit = isStaff && !isPresenting && talk.status !== 'closed';
   if (!entries) return <ErrorNotice error={error} onRetry={refetch} />;
   if (entries.length === 0 && !canEdit) return null;
 

@@ -154,6 +154,7 @@ function buildDetailColumns(context: RequestContext): Knex.Raw {
     context.db,
     `questions, :canBookColumn as can_book,
      array(select log_entry_id from development_talk_log_entries
+       join log_entries on log_entries.id = log_entry_id and log_entries.deleted_at is null
        where talk_id = development_talks.id and :isStaff) as log_entry_ids,
      case when :summaryFilter then summary else '' end as summary,
      case when :summaryFilter then goals else '{}' end as goals,
