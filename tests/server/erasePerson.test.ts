@@ -94,6 +94,22 @@ describe('erasing a child', () => {
     ]);
   });
 
+  test("passes a broadcast's thread to the team of their sibling", async () => {
+    const fixture = await createFixture({
+      teacher: { group: ['group', 'departmentGroup'] },
+      guardian: { guardianOf: ['child', 'departmentChild'] },
+    });
+    const { guardian, child, departmentChild, groupIds } = fixture;
+    await insertBroadcast(fixture, { groupIds: [groupIds.group, groupIds.departmentGroup] });
+    const [thread] = await listThreads(guardian);
+    const erasedChild = [child, departmentChild].find(({ id }) => id === thread.childId);
+
+    await erasePerson(server, erasedChild.rosterId);
+
+    const [groupId] = difference([groupIds.group, groupIds.departmentGroup], [thread.groupId]);
+    expect(await listThreads(guardian)).toMatchObject([{ id: thread.id, groupId }]);
+  });
+
   test('shows the photos tagged with them to staff only', async () => {
     const fixture = await createFixture();
     await answerPhotoPermission(fixture.otherGuardian, fixture.otherChild, 'group');

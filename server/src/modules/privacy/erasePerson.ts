@@ -19,7 +19,12 @@ const UNLINK_STATEMENTS = [
   `update threads set sibling_ids = array_remove(sibling_ids, :personId)
    where sibling_ids <> '{}' and sibling_ids @> array[:personId::uuid]`,
   // The threads that remain are those of broadcasts that also concern a sibling.
-  `update threads set child_id = sibling_ids[1], sibling_ids = array_remove(sibling_ids, sibling_ids[1])
+  `update threads set child_id = sibling_ids[1], sibling_ids = array_remove(sibling_ids, sibling_ids[1]),
+     group_id = coalesce((
+       select membership.group_id from memberships membership
+       join broadcasts on membership.group_id = any(broadcasts.group_ids)
+       where broadcasts.id = threads.broadcast_id and membership.user_id = threads.sibling_ids[1]
+       order by membership.ends_at desc limit 1), group_id)
    where child_id = :personId`,
   // A tag without a child hides the photo from every family.
   `with reviews as (delete from photo_reviews where child_id = :personId returning media_id)
