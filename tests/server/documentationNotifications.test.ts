@@ -40,6 +40,13 @@ const CASES = [
   { name: 'a log entry', act: insertStaffEntry, expectedKeys: CHILD_GUARDIANS },
   { name: 'a batch', act: fixture => insertLogBatch(fixture), expectedKeys: GROUP_GUARDIANS },
   {
+    name: "a protected student's comment",
+    roster: { student: { isProtected: true } },
+    prepare: ({ student }) => insertLogEntry(student, student),
+    act: ({ student }, entry) => insertLogComment(student, entry),
+    expectedKeys: ['schoolTeacher', 'studentGuardian'],
+  },
+  {
     name: "a student's entry",
     act: ({ student }) => insertLogEntry(student, student),
     expectedKeys: ['schoolTeacher', 'studentGuardian'],

@@ -16,6 +16,7 @@ export interface RecordReaders {
 }
 
 export interface CommentAuthorship extends CommentParent {
+  authorId: string;
   isAuthorStaff: boolean;
   isProtected: boolean;
   hasProtectedFamily: boolean;
@@ -81,8 +82,8 @@ export async function findLogEntryReaders(
 }
 
 /** Tells whether a reader of the comment's parent also sees the comment. See `buildCommentFilter`. */
-export function canReadComment({ role }: Recipient, comment: CommentAuthorship): boolean {
-  if (isStaffRole(role) || comment.isAuthorStaff) return true;
+export function canReadComment({ role, childId }: Recipient, comment: CommentAuthorship): boolean {
+  if (isStaffRole(role) || comment.isAuthorStaff || childId === comment.authorId) return true;
   if (comment.isProtected) return false;
   return comment.parentType !== 'blog' || !comment.hasProtectedFamily;
 }

@@ -18,7 +18,7 @@ export async function findCommentAudience(
 ): Promise<NotificationAudience | undefined> {
   const [comment] = await queryRows<CommentAuthorship>(
     context.db,
-    `select parent_type, parent_id, is_author_staff, is_protected, has_protected_family
+    `select parent_type, parent_id, author_id, is_author_staff, is_protected, has_protected_family
      from comments join users on users.id = comments.author_id where comments.id = :commentId`,
     { commentId }
   );
