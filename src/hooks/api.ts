@@ -5,6 +5,7 @@ import {
   useQuery,
   useQueryClient,
   type InfiniteData,
+  type MutationScope,
   type QueryKey,
   type UseInfiniteQueryResult,
   type UseMutationResult,
@@ -143,6 +144,8 @@ interface ApiMutationOptions<Variables, Response> {
   invalidatedPaths?: string[];
   /** False when the screen shows `mutation.error` itself, or the failure does not matter. */
   showsErrorToast?: boolean;
+  /** Mutations with the same scope run one at a time, in order. */
+  scope?: MutationScope;
   /** Runs even if the component has unmounted, unlike the callbacks of `mutate`. */
   onSuccess?: (response: Response, variables: Variables) => void;
 }
@@ -152,12 +155,14 @@ export function useApiMutation<Variables = void, Response = void>({
   buildRequest,
   invalidatedPaths,
   showsErrorToast = true,
+  scope,
   onSuccess,
 }: ApiMutationOptions<Variables, Response>): ApiMutation<Variables, Response> {
   const { cache } = useUserRuntime();
   const sendRequest = useSendRequest();
   const { showError } = useFeedback();
   return useMutation({
+    scope,
     mutationFn: (variables: Variables) => sendRequest(buildRequest(variables)),
     onSuccess(response, variables) {
       onSuccess?.(response, variables);

@@ -5,6 +5,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { DraftEditorBase } from './draftEditor';
 import { useImportDriveFile } from './drives';
+import { useFeedback } from './feedback';
 import { useServices } from './runtime';
 import type { PickedFile } from '../services/device/files';
 import { createLocalAttachment } from '../services/sync/localFiles';
@@ -25,8 +26,11 @@ interface ImportFailure extends ImportTask {
 
 export interface AttachmentImport {
   failures: ImportFailure[];
+  /** True until a picker has delivered. It loads the chosen files after it has closed. */
+  isPicking: boolean;
   /** Adds the files to the draft one at a time, in order. A failed file does not stop the rest. */
   importFiles(files: PickedFile[], source: MediaSource): void;
+  importPickerResult(result: Promise<PickedFile[]>, source: MediaSource): Promise<void>;
   importDriveFiles(provider: DriveProviderName, files: DriveItem[]): void;
   cancelRemaining(): void;
   retryFailures(): void;
@@ -35,14 +39,17 @@ export interface AttachmentImport {
 
 export function useAttachmentImport(editor: DraftEditorBase): AttachmentImport {
   const services = useServices();
+  const { showError } = useFeedback();
   const importDriveFile = useImportDriveFile();
   const [failures, setFailures] = useState<ImportFailure[]>([]);
+  const [isPicking, setIsPicking] = useState(false);
   const waitingTasks = useRef<ImportTask[]>([]);
+  const lastPick = useRef(Promise.resolve());
   const lastImport = useRef(Promise.resolve());
   const { store, fieldFlushers } = editor;
 
   useEffect(() => {
-    const waitForImports = (): Promise<void> => lastImport.current;
+    const waitForImports = (): Promise<void> => lastPick.current.then(() => lastImport.current);
     fieldFlushers.add(waitForImports);
     return () => void fieldFlushers.delete(waitForImports);
   }, [fieldFlushers]);
@@ -71,15 +78,30 @@ export function useAttachmentImport(editor: DraftEditorBase): AttachmentImport {
     }
   }
 
+  function importFiles(files: PickedFile[], source: MediaSource): void {
+    enqueueTasks(
+      files.map(file => ({
+        file,
+        createAttachment: () => createLocalAttachment(services, file, source),
+      }))
+    );
+  }
+
+  function reportPickerError(error: unknown): void {
+    store.setState({ importError: error });
+    showError(error);
+  }
+
   return {
     failures,
-    importFiles: (files, source) =>
-      enqueueTasks(
-        files.map(file => ({
-          file,
-          createAttachment: () => createLocalAttachment(services, file, source),
-        }))
-      ),
+    isPicking,
+    importFiles,
+    importPickerResult(result, source) {
+      setIsPicking(true);
+      const pick = result.then(files => importFiles(files, source), reportPickerError);
+      lastPick.current = pick.finally(() => setIsPicking(false));
+      return lastPick.current;
+    },
     importDriveFiles: (driveProvider, files) =>
       enqueueTasks(
         files.map(({ id, name }) => ({

@@ -51,10 +51,7 @@ export function useAttachmentPicker(editor: DraftEditorBase): AttachmentPicker {
   ): Promise<void> {
     // Android can kill the app while a picker is open. A stored draft reopens afterwards.
     await editor.persistDraft();
-    const { openDraftId } = preferencesStore.getState();
-    preferencesStore.setState({ openDraftId: editor.recordId });
-    await pickFiles().then(files => attachmentImport.importFiles(files, source), showError);
-    preferencesStore.setState({ openDraftId });
+    await attachmentImport.importPickerResult(pickFiles(), source);
   }
 
   const importPendingPhotos = useEffectEvent(() =>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { useFeedback } from './feedback';
 import { useOpenScreen } from './navigation';
@@ -42,4 +43,10 @@ export function useDraftActions(draft: Draft<unknown>): DraftActions {
       await (isStoredDraft ? deleteDraft(sync, id) : discardRecord(sync, id));
     },
   };
+}
+
+/** The id of the matching draft that was saved last, for a composer that can have several. */
+export function useLatestDraftId(isMatch: (draft: Draft) => boolean): string | undefined {
+  const { sync } = useUserRuntime();
+  return useStore(sync.drafts.store, ({ items }) => items.filter(isMatch).at(-1)?.id);
 }

@@ -38,7 +38,9 @@ interface DraftEditorState {
   isOpen: boolean;
 }
 
-interface EditorSubmitOptions<Values> extends Partial<Pick<Draft, 'kind' | 'isDequeuedForEdit'>> {
+interface EditorSubmitOptions<Values> extends Partial<
+  Pick<Draft, 'kind' | 'editorRoute' | 'isDequeuedForEdit'>
+> {
   buildRequest: (draft: Draft<Values>) => SyncRequest;
   orderingKey?: string;
   /** Runs after validation. Returning false leaves the draft open. */
@@ -54,7 +56,7 @@ export interface DraftEditorBase {
   /** Resolves to false, with the reason shown, when a file failed to be added during the wait. */
   flushFields(): Promise<boolean>;
   updateAttachments(update: (attachments: Attachment[]) => Attachment[]): void;
-  /** Stores the draft even if it is unchanged. */
+  /** Stores the draft even if it is unchanged, and makes it the one that reopens after a restart. */
   persistDraft(): Promise<void>;
   discard(): Promise<void>;
 }
@@ -77,7 +79,7 @@ export function useDraftEditor<Values extends FieldValues>({
   initial,
   getSummary,
 }: DraftEditorOptions<Values>): DraftEditor<Values> {
-  const { sync, queueRunner } = useUserRuntime();
+  const { sync, queueRunner, preferencesStore } = useUserRuntime();
   const scope = use(RequestScopeContext)!;
   const { showError } = useFeedback();
 
@@ -127,12 +129,22 @@ export function useDraftEditor<Values extends FieldValues>({
     return isEqual(form.getValues(), content.values) && isEqual(attachments, content.attachments);
   }
 
+  function isEmptyNewRecord(): boolean {
+    const hasAttachments = store.getState().attachments.length > 0;
+    return (
+      content.baseVersion === null && !hasAttachments && isEqual(form.getValues(), initial.values)
+    );
+  }
+
   function isUnchanged(): boolean {
-    return !storedDraft && hasInitialContent();
+    return storedDraft ? isEmptyNewRecord() : hasInitialContent();
   }
 
   async function persistDraft(): Promise<void> {
     if (!store.getState().isOpen) return;
+    if (preferencesStore.getState().openDraftId !== recordId) {
+      preferencesStore.setState({ openDraftId: recordId });
+    }
     try {
       const isUnchosenVersion = storedDraft?.isUnchosenVersion && hasInitialContent();
       await saveDraft(sync, { ...createDraft(form.getValues()), isUnchosenVersion });

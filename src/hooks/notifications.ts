@@ -50,5 +50,6 @@ export function useSaveNotificationSettingsMutation(): ApiMutation<NotificationS
   return useApiMutation({
     buildRequest: body => ({ method: 'put', path: SETTINGS_PATH, body }),
     invalidatedPaths: [SETTINGS_PATH],
+    scope: { id: SETTINGS_PATH },
   });
 }

@@ -1,10 +1,11 @@
-import { NavigationContainer, type InitialState } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NotificationListener } from './NotificationListener';
+import { getInitialState, updateOpenDraft } from './openDraft';
 import { RecordDetail } from './RecordDetail';
 import { getScreenComponent, SCREEN_NAMES, SCREENS } from './screenRegistry';
 import { ShareListener } from './ShareListener';
@@ -12,33 +13,12 @@ import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 import { RecordDetailContext } from '../components/layout/RecordSplitView';
 import { ExclusiveEditor } from '../components/sync/ExclusiveEditor';
-import { getTabNames } from '../config/tabs';
 import { useUserRuntime } from '../hooks/runtime';
-import { useScope, type Scope } from '../hooks/scope';
-import { findEditableDraft } from '../services/sync/drafts';
-import type { UserRuntime } from '../services/userRuntime';
+import { useScope } from '../hooks/scope';
 import type { EditorParams } from '../types/screenParams/common';
 
 const Stack = createNativeStackNavigator();
 const RECORD_DETAIL = { Detail: RecordDetail };
-
-/** Reopens the editor that was open when the app was closed, locked or signed out. */
-function getInitialState(
-  { preferencesStore, sync }: UserRuntime,
-  { school, role }: Scope
-): InitialState | undefined {
-  const { openDraftId } = preferencesStore.getState();
-  const draft = openDraftId ? findEditableDraft(sync, openDraftId) : undefined;
-  if (draft?.scope.schoolId !== school.id || draft.scope.role !== role || draft.scope.childId)
-    return undefined;
-  const { editorRoute } = draft;
-  const isTab = getTabNames(school.kind, role).includes(editorRoute.name);
-  return {
-    routes: isTab
-      ? [{ name: 'Tabs', state: { routes: [editorRoute] } }]
-      : [{ name: 'Tabs' }, editorRoute],
-  };
-}
 
 interface EditorLayoutProps {
   route: { key: string; params?: EditorParams };
@@ -73,7 +53,10 @@ export function MainNavigator(): ReactElement {
       theme={theme}
       initialState={initialState}
       onReady={() => setIsReady(true)}
-      onStateChange={refetchStaleQueries}
+      onStateChange={state => {
+        if (state) updateOpenDraft(runtime, state);
+        refetchStaleQueries();
+      }}
       documentTitle={{ enabled: false }}
     >
       <RecordDetailContext value={RECORD_DETAIL}>

@@ -4,6 +4,7 @@ import type { KeyValueStorage } from '../types/storage';
 
 /** A set of items with one storage key each, so that no value grows with the set. */
 export interface CollectionStore<Item> {
+  /** Saving an item moves it to the end. */
   store: StoreApi<{ items: Item[] }>;
   listItems(): Item[];
   findItem(id: string): Item | undefined;

@@ -232,3 +232,22 @@ test("keeps a colleague's tag when an edit of a queued post is sent later", asyn
   const [{ media }] = await waitForItems(colleague, '/blog-posts', [{ version: 2 }]);
   expect(media[0].taggedChildIds).toEqual([otherChild.id]);
 });
+
+test('asks about a colleague\'s untagged photo before "Use mine" publishes it', async () => {
+  const fixture = await createFixture();
+  const { id } = await insertBlogPost(fixture, { title: 'Utflykt', status: 'draft' });
+  const device = await renderSignedInApp(fixture.teacher);
+  await openTab('Blog');
+  await editPost();
+  await fillField('Text', 'Saras text');
+  const mediaIds = [(await insertPhoto(fixture.colleague)).id];
+  await getBody(fixture.colleague.patch(`/blog-posts/${id}`, { version: 1, mediaIds }));
+  await pressControl('Publish');
+  await pressControl('Compare the versions');
+  device.dialogs.confirm.mockResolvedValue(false);
+
+  await pressControl('Use mine');
+
+  expect(await screen.findByLabelText('Edit photo 1')).toBeVisible();
+  await waitForPosts(fixture.guardian, 0);
+});

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFixture } from '../support/app/appServer';
 import { waitForItems } from '../support/app/assignmentActions';
+import { trackSocket } from '../support/app/liveUpdates';
 import { openThread, sendMessage, submitEditor } from '../support/app/messageActions';
 import {
   expectText,
@@ -24,9 +25,11 @@ import {
 async function renderGuardianThread() {
   const fixture = await createFixture();
   const thread = await insertThread(fixture, { body: 'Hej' });
+  const waitForSocket = trackSocket();
   const device = await renderSignedInApp(fixture.guardian);
   await openThread(thread.subject);
   await screen.findByText('Hej');
+  await waitForSocket();
   return { ...fixture, thread, device };
 }
 
@@ -142,15 +145,66 @@ test('keeps a message over 5,000 characters and names the limit', async () => {
   expect(screen.getByDisplayValue(text)).toBeVisible();
 });
 
-test('restores an unsent message after a restart', async () => {
-  const { guardian, thread, device } = await renderGuardianThread();
+test('reopens an unsent message after a restart', async () => {
+  const { guardian, device } = await renderGuardianThread();
   await fillField('Write a message', 'Halvfärdigt');
 
   restartApp(device);
   await signIn(guardian);
-  await openThread(thread.subject);
 
   expect(await screen.findByDisplayValue('Halvfärdigt')).toBeVisible();
+});
+
+test('starts on Home after a restart when the unsent message had been left', async () => {
+  const { guardian, device } = await renderGuardianThread();
+  await fillField('Write a message', 'Halvfärdigt');
+  await openTab('Home');
+
+  restartApp(device);
+  await signIn(guardian);
+
+  await expectText('1 draft has not been sent');
+});
+
+test('keeps no draft of a reply that was erased', async () => {
+  const { thread, device } = await renderGuardianThread();
+  await fillField('Write a message', 'Halvfärdigt');
+  await openThread(thread.subject);
+  await fillField('Write a message', '');
+
+  await pressControl('Back');
+
+  expect(await device.storage.listKeys('')).not.toContainEqual(expect.stringContaining('draft'));
+});
+
+test('puts a queued message in the composer on Edit, ahead of another draft', async () => {
+  const { device } = await renderGuardianThread();
+  device.setOnline(false);
+  await sendMessage('Ett');
+  await fillField('Write a message', 'Två');
+
+  await pressControl('Actions for Ett');
+  await pressControl('Edit');
+
+  expect(await screen.findByDisplayValue('Ett')).toBeVisible();
+});
+
+test('waits with sending until the gallery has delivered its photos', async () => {
+  const { teacher, thread, device } = await renderGuardianThread();
+  let deliverPhotos;
+  device.pickers.pickPhotos.mockReturnValue(new Promise(resolve => (deliverPhotos = resolve)));
+  await fillField('Write a message', 'Se bilden');
+  await pressControl('Attach');
+  await pressControl('Choose from the gallery');
+  await expectText('Loading your selection…');
+  await pressControl('Send');
+
+  deliverPhotos([await device.createPickedFile()]);
+
+  await waitForItems(teacher, `/messages?threadId=${thread.id}`, [
+    { body: 'Se bilden', media: [{ kind: 'image' }] },
+    { body: 'Hej' },
+  ]);
 });
 
 test('lets the sender withdraw a message', async () => {

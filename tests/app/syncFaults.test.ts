@@ -116,3 +116,16 @@ test('uploads a photo again when the server no longer has it', async () => {
 
   expect(await listPostsTitled(draft.id)).toMatchObject([{ mediaIds }]);
 });
+
+test("bases an edit of a queued post on that post's photos", async () => {
+  const device = createFakeDevice();
+  const draft = await createStoredDraft(device, 1);
+  let editedDraft;
+
+  await runSyncProcess({ device, account: fixture.teacher, requestFaults: [] }, async sync => {
+    await submitPost(sync, draft);
+    editedDraft = findEditableDraft(sync, draft.id);
+  });
+
+  expect(editedDraft).toMatchObject({ baseVersion: 1, baseMediaIds: [draft.attachments[0].id] });
+});

@@ -99,6 +99,17 @@ describe('POST /blog-posts', () => {
       await listIds(teacher.get('/unassigned-media', { groupId: fixture.groupIds.group }))
     ).toEqual([]);
   });
+
+  test('keeps a photo out of the unassigned media when its batch arrives after the post', async () => {
+    const { photo } = await insertPhotoPost(fixture);
+    const groupId = fixture.groupIds.group;
+
+    await getBody(
+      teacher.post('/unassigned-media', { id: randomUUID(), groupId, mediaIds: [photo.id] })
+    );
+
+    expect(await listIds(teacher.get('/unassigned-media', { groupId }))).toEqual([]);
+  });
 });
 
 describe('PATCH /blog-posts/{id}', () => {

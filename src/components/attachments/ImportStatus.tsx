@@ -33,6 +33,9 @@ export function ImportStatus({ picker }: { picker: AttachmentPicker }): ReactEle
 
   return (
     <>
+      {picker.isPicking && (
+        <Notice tone="primary" icon={Hourglass} message={t('attachments.picking')} />
+      )}
       {preparingCount > 0 && (
         <Notice
           tone="primary"

@@ -2,12 +2,11 @@ import type { CommentForm, CommentParent } from '@kvist/contract/comments';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { CommentComposer } from './CommentComposer';
 import { CommentRow } from './CommentRow';
 import { useCommentsQuery } from '../../hooks/comments';
-import { useUserRuntime } from '../../hooks/runtime';
+import { useLatestDraftId } from '../../hooks/draftActions';
 import { usePendingRecords } from '../../hooks/syncQueue';
 import type { ScreenRoute } from '../../types/navigation';
 import { mergePendingRecords } from '../../utils/pendingRecords';
@@ -28,7 +27,6 @@ interface CommentSectionProps {
 
 function CommentsWithComposer({ parent, parentRoute }: CommentSectionProps): ReactElement {
   const { t } = useTranslation();
-  const { sync } = useUserRuntime();
   const query = useCommentsQuery(parent);
   const pendingComments = usePendingRecords<CommentForm>('comment').filter(
     ({ draft }) => draft.values.parentId === parent.parentId
@@ -37,10 +35,8 @@ function CommentsWithComposer({ parent, parentRoute }: CommentSectionProps): Rea
 
   const [newCommentId, setNewCommentId] = useState(randomUUID);
   const [editedId, setEditedId] = useState<string>();
-  const draftId = useStore(
-    sync.drafts.store,
-    ({ items }) =>
-      items.find(draft => draft.kind === 'comment' && draft.values.parentId === parent.parentId)?.id
+  const draftId = useLatestDraftId(
+    ({ kind, values }) => kind === 'comment' && values.parentId === parent.parentId
   );
   const composerId = editedId ?? draftId ?? newCommentId;
 

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { PhotoTile } from './PhotoTile';
 import type { UnassignedPhotoSelection } from '../../hooks/unassignedPhotos';
-import { PendingRecordList } from '../sync/PendingRecordList';
 import { QueryList } from '../ui/QueryList';
 
-export function UnassignedMediaGrid({
-  selection,
-}: {
+interface UnassignedMediaGridProps {
   selection: UnassignedPhotoSelection;
-}): ReactElement {
+  header?: ReactElement;
+}
+
+export function UnassignedMediaGrid({ selection, header }: UnassignedMediaGridProps): ReactElement {
   const { t } = useTranslation();
   const { query, pendingRecords, photos, selectedPhotos, togglePhoto } = selection;
 
@@ -21,7 +21,7 @@ export function UnassignedMediaGrid({
       items={photos}
       columnCount={3}
       skeletonShape="photoCards"
-      header={<PendingRecordList records={pendingRecords} />}
+      header={header}
       emptyState={
         pendingRecords.length > 0
           ? undefined

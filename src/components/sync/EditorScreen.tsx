@@ -48,13 +48,9 @@ export function EditorScreen({
     items.some(draft => draft.id === recordId && draft.isUnchosenVersion)
   );
 
-  // Cleared on navigation only, so that the editor reopens after a crash, a lock or a sign-in.
   useEffect(() => {
     if (isFocused) preferencesStore.setState({ openDraftId: recordId });
-    return navigation.addListener('beforeRemove', () =>
-      preferencesStore.setState({ openDraftId: null })
-    );
-  }, [isFocused, navigation, preferencesStore, recordId]);
+  }, [isFocused, preferencesStore, recordId]);
 
   async function closeEditor(): Promise<void> {
     if (!(await editor.flushFields())) return;

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { UnassignedMediaGrid } from '../../components/media/UnassignedMediaGrid';
+import { PendingRecordList } from '../../components/sync/PendingRecordList';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { useFeedback } from '../../hooks/feedback';
@@ -51,7 +52,12 @@ export function UnassignedPhotosScreen(): ReactElement {
           onPress={() => openScreen('BlogPostEditor', { startsWithCamera: true })}
         />
       </ScreenHeader>
-      {group && <UnassignedMediaGrid selection={selection} />}
+      {group && (
+        <UnassignedMediaGrid
+          selection={selection}
+          header={<PendingRecordList records={selection.pendingRecords} />}
+        />
+      )}
       {selectedPhotos.length > 0 && (
         <View className="flex-row flex-wrap gap-3 p-4">
           {selectedPhotos.every(photo => photo.media) && (

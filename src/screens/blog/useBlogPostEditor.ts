@@ -127,6 +127,7 @@ export function useBlogPostEditor(
   async function submitAsUnassignedMedia(): Promise<void> {
     const isQueued = await editor.submit({
       kind: 'unassignedMedia',
+      editorRoute: { name: 'BlogPostEditor', params: { recordId, startsWithCamera: true } },
       isDequeuedForEdit: true,
       buildRequest: ({ id, values, attachments }) => ({
         method: 'post',

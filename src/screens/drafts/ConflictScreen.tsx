@@ -16,13 +16,15 @@ import { useApiQuery } from '../../hooks/api';
 import { useDraftActions } from '../../hooks/draftActions';
 import { useFeedback } from '../../hooks/feedback';
 import { useIsTablet } from '../../hooks/layout';
+import { usePhotoPermissionCheck } from '../../hooks/photoPermissions';
 import { useUserRuntime } from '../../hooks/runtime';
-import { RequestScopeContext } from '../../hooks/scope';
+import { useScope, RequestScopeContext } from '../../hooks/scope';
 import {
   getConflictSettings,
   getConflictTexts,
   keepLocalVersion,
   keepRemoteVersion,
+  listAddedAttachments,
   mergeVersions,
   remoteRecordSchema,
 } from '../../services/sync/conflicts';
@@ -36,6 +38,8 @@ function ConflictChoice({ item }: { item: QueueItem }): ReactElement {
   const { sync, queueRunner } = useUserRuntime();
   const { showSuccess } = useFeedback();
   const { openEditor } = useDraftActions(item.draft);
+  const { isStaff, groups } = useScope();
+  const { confirmUntaggedPhotos } = usePhotoPermissionCheck();
   const isTablet = useIsTablet();
   const query = useApiQuery({ path: item.path, schema: remoteRecordSchema, isCached: false });
   if (!query.data) return <QueryFallback query={query} />;
@@ -57,6 +61,19 @@ function ConflictChoice({ item }: { item: QueueItem }): ReactElement {
     await openEditor();
   }
 
+  /** The colleague's photos stay attached, and publishing them needs the question too. */
+  async function chooseLocalVersion(): Promise<void> {
+    const { status = conflict.remote.status, audience } = item.body;
+    const isConfirmed =
+      !isStaff ||
+      status === 'draft' ||
+      (await confirmUntaggedPhotos(listAddedAttachments(conflict), {
+        groups,
+        includesDepartment: audience === 'department',
+      }));
+    await (isConfirmed ? chooseVersion(keepLocalVersion) : mergeAndEdit());
+  }
+
   return (
     <>
       <Notice tone="primary" icon={Info} message={t('conflict.explanation')} />
@@ -75,7 +92,7 @@ function ConflictChoice({ item }: { item: QueueItem }): ReactElement {
           settings={settings.local}
           attachments={item.draft.attachments}
           actionLabel={t('conflict.keepLocal')}
-          onChoose={() => chooseVersion(keepLocalVersion)}
+          onChoose={chooseLocalVersion}
         />
       </View>
       <Button label={t('conflict.merge')} onPress={mergeAndEdit} />

@@ -6,7 +6,6 @@ import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { buildSendRequest } from './buildSendRequest';
 import { AttachmentSheet } from '../../components/attachments/AttachmentSheet';
@@ -16,10 +15,10 @@ import { PhotoStrip } from '../../components/attachments/PhotoStrip';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { IconButton } from '../../components/ui/IconButton';
 import { useAttachmentPicker } from '../../hooks/attachmentPicker';
+import { useLatestDraftId } from '../../hooks/draftActions';
 import { useDraftEditor, useEditorAttachments } from '../../hooks/draftEditor';
 import { useIsTablet } from '../../hooks/layout';
 import { MESSAGES_PATH } from '../../hooks/messages';
-import { useUserRuntime } from '../../hooks/runtime';
 import { isImage } from '../../utils/attachments';
 
 interface MessageEditorProps {
@@ -101,15 +100,9 @@ function MessageEditor({
 
 /** Continues the thread's stored draft, or starts a new message. */
 export function MessageComposer({ threadId }: { threadId: string }): ReactElement {
-  const { sync } = useUserRuntime();
   const [nextMessage, setNextMessage] = useState(() => ({ id: randomUUID(), autoFocus: false }));
-  // Sorted, because saving reorders the store and a thread can have several drafts.
-  const draftId = useStore(sync.drafts.store, ({ items }) =>
-    items
-      .filter(draft => draft.kind === 'message' && draft.values.threadId === threadId)
-      .map(draft => draft.id)
-      .sort()
-      .at(0)
+  const draftId = useLatestDraftId(
+    ({ kind, values }) => kind === 'message' && values.threadId === threadId
   );
   const messageId = draftId ?? nextMessage.id;
 

@@ -76,24 +76,28 @@ function rebaseAttachment(
   return { ...local, media, caption, taggedChildIds };
 }
 
+export function listAddedAttachments({ item: { draft }, remote }: Conflict): Attachment[] {
+  const knownIds = [...draft.baseMediaIds, ...draft.attachments.map(({ id }) => id)];
+  return remote.media.filter(media => !knownIds.includes(media.id)).map(toAttachment);
+}
+
 /** The local attachments without those that the colleague removed, then those that they added. */
-function mergeAttachments(
-  { item: { draft }, remote }: Conflict,
-  resolveCaption: CaptionResolver
-): Attachment[] {
+function mergeAttachments(conflict: Conflict, resolveCaption: CaptionResolver): Attachment[] {
+  const {
+    item: { draft },
+    remote,
+  } = conflict;
   const removedIds = difference(
     draft.baseMediaIds,
     remote.media.map(({ id }) => id)
   );
-  const knownIds = [...draft.baseMediaIds, ...draft.attachments.map(({ id }) => id)];
-  const addedMedia = remote.media.filter(media => !knownIds.includes(media.id));
   const keptAttachments = draft.attachments
     .filter(({ id }) => !removedIds.includes(id))
     .map(attachment => {
       const media = remote.media.find(({ id }) => id === attachment.id);
       return media ? rebaseAttachment(attachment, media, resolveCaption) : attachment;
     });
-  return [...keptAttachments, ...addedMedia.map(toAttachment)];
+  return [...keptAttachments, ...listAddedAttachments(conflict)];
 }
 
 /** The fields that at most one of the two versions has changed, with that version's value. */

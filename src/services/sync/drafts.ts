@@ -26,8 +26,18 @@ export function buildRecordRequest(
   };
 }
 
-function getResultingVersion(item: QueueItem): number {
-  return (item.draft.baseVersion ?? 0) + 1;
+type DraftBase = Pick<Draft, 'baseVersion' | 'baseMediaIds'>;
+
+function getBase({ baseVersion, baseMediaIds }: Draft): DraftBase {
+  return { baseVersion, baseMediaIds };
+}
+
+/** The base of an edit that follows `item`. */
+function getResultingBase({ draft }: QueueItem): DraftBase {
+  return {
+    baseVersion: (draft.baseVersion ?? 0) + 1,
+    baseMediaIds: draft.attachments.map(({ id }) => id),
+  };
 }
 
 /** True when the server is known not to have applied the item. */
@@ -38,7 +48,7 @@ export function isUnapplied(item: Pick<QueueItem, 'state'>): boolean {
 /** Returns the newest local content of a record: its draft, or else its last queue item. */
 export function findEditableDraft(context: SyncContext, recordId: string): Draft | undefined {
   const lastItem = listRecordItems(context, recordId).pop();
-  const queuedDraft = lastItem && { ...lastItem.draft, baseVersion: getResultingVersion(lastItem) };
+  const queuedDraft = lastItem && { ...lastItem.draft, ...getResultingBase(lastItem) };
   return context.drafts.findItem(recordId) ?? queuedDraft;
 }
 
@@ -75,19 +85,19 @@ export async function submitDraft(
   const [replacedItem, ...laterItems] = recordItems.filter(isUnapplied);
   const precedingItem = recordItems.filter(item => !isUnapplied(item)).pop();
 
-  let { baseVersion } = draft;
-  if (replacedItem) baseVersion = replacedItem.draft.baseVersion;
-  else if (precedingItem) baseVersion = getResultingVersion(precedingItem);
+  let base = getBase(draft);
+  if (replacedItem) base = getBase(replacedItem.draft);
+  else if (precedingItem) base = getResultingBase(precedingItem);
 
   const lastSequence = Math.max(0, ...context.queue.listItems().map(item => item.sequence));
   // Reusing the replaced item's key makes the replacement one atomic write.
   await context.queue.saveItem({
-    ...buildRequest(baseVersion),
+    ...buildRequest(base.baseVersion),
     formatVersion: 1,
     id: replacedItem?.id ?? randomUUID(),
     sequence: replacedItem?.sequence ?? lastSequence + 1,
     orderingKey,
-    draft: { ...draft, baseVersion },
+    draft: { ...draft, ...base },
     uploadedMediaIds: recordItems.flatMap(item => item.uploadedMediaIds),
     state: 'queued',
   });
@@ -103,7 +113,7 @@ export async function cancelSubmission(context: SyncContext, recordId: string): 
   if (items.length === 0 || !draft) return;
   // Started together, so that the queue cannot send an item between the two writes.
   await Promise.all([
-    saveDraft(context, { ...draft, baseVersion: items[0].draft.baseVersion }),
+    saveDraft(context, { ...draft, ...getBase(items[0].draft) }),
     removeQueueItems(context, items),
   ]);
 }

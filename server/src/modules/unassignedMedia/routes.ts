@@ -5,7 +5,7 @@ import {
   unassignedMediaCreateSchema,
 } from '@kvist/contract/media';
 
-import { createUnassignedMediaBatch, deleteUnassignedMedia, listUnassignedMedia } from './service';
+import { createBatchOfUnusedMedia, deleteUnassignedMedia, listUnassignedMedia } from './service';
 import { PERMISSIONS } from '../../access/permissions';
 import { applyCreateStatus, registerRoute, type ApiRouter } from '../../http/router';
 
@@ -32,7 +32,7 @@ export function registerUnassignedMediaRoutes(router: ApiRouter): void {
       schemas: { body: unassignedMediaCreateSchema, response: idParamsSchema },
     },
     async (context, { body, response }) =>
-      applyCreateStatus(response, await createUnassignedMediaBatch(context, body))
+      applyCreateStatus(response, await createBatchOfUnusedMedia(context, body))
   );
 
   registerRoute(

@@ -35,6 +35,24 @@ export function createUnassignedMediaBatch(
   });
 }
 
+/** A device's retried batch can arrive after a record that uses its photos. Those are left out. */
+export function createBatchOfUnusedMedia(
+  context: RequestContext,
+  input: UnassignedMediaCreate
+): Promise<CreateResult<{ id: string }>> {
+  return runInTransaction(context, async transaction => {
+    const result = await createUnassignedMediaBatch(transaction, input);
+    await queryRows(
+      transaction.db,
+      `delete from attachments where record_id = :id and exists (
+         select from attachments other
+         where other.media_id = attachments.media_id and other.record_id <> :id)`,
+      { id: input.id }
+    );
+    return result;
+  });
+}
+
 export function listUnassignedMedia(
   context: RequestContext,
   groupId: string,
