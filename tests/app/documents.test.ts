@@ -57,7 +57,7 @@ test('deletes an opened document on sign-out', async () => {
 
 test('does not open a document of a post that has been deleted', async () => {
   const { fixture, post } = await renderDocumentPost('Schema.pdf', PDF_CONTENT);
-  await screen.findByLabelText(/Write a comment/);
+  await expectText('Nobody has commented yet.');
   await fixture.teacher.delete(`/blog-posts/${post.id}`);
 
   await pressControl(/Schema.pdf/);

@@ -5,7 +5,7 @@ import { getBody } from '../support/actors';
 import { insertAssessment, insertMatrix } from '../support/factories/assessments';
 import { insertAssignment, insertSubmittedSubmission } from '../support/factories/assignments';
 import { insertComment } from '../support/factories/blog';
-import { deliverPushes, registerDevice } from '../support/factories/notifications';
+import { getPushToken, registerDevice } from '../support/factories/notifications';
 import { createFixture } from '../support/server/fixture';
 import { server } from '../support/server/testServer';
 
@@ -21,12 +21,11 @@ beforeEach(async () => {
 });
 
 async function listNotifiedKeys(title) {
-  const notifiedKeys = [];
-  for (const key of ACTOR_KEYS) {
-    const pushes = await deliverPushes(server, fixture[key]);
-    notifiedKeys.push(...pushes.filter(push => push.title === title).map(() => key));
-  }
-  return notifiedKeys;
+  await server.runJobs();
+  return ACTOR_KEYS.flatMap(key => {
+    const pushes = server.pushSender.listPushes(getPushToken(fixture[key]));
+    return pushes.filter(push => push.title === title).map(() => key);
+  });
 }
 
 async function insertSubmission() {
@@ -91,15 +90,15 @@ test('sends one reminder, to those who are missing', async () => {
 
 // Daylight saving starts on 28 March. The deadline is 23:30 that day, and the extension 00:30 the next.
 test.each([
-  ['2038-03-27T14:00:00Z', OTHER_FAMILY],
-  ['2038-03-28T14:00:00Z', FAMILY],
+  ['2094-03-27T14:00:00Z', OTHER_FAMILY],
+  ['2094-03-28T14:00:00Z', FAMILY],
 ])(
   'at %s, notifies those whose own deadline is tomorrow in Stockholm',
   async (instant, expectedKeys) => {
-    const { id } = await insertAssignment(fixture, { dueAt: '2038-03-28T21:30:00Z' });
+    const { id } = await insertAssignment(fixture, { dueAt: '2094-03-28T21:30:00Z' });
     await getBody(
       fixture.schoolTeacher.patch(`/assignments/${id}/students/${fixture.student.id}`, {
-        dueAt: '2038-03-28T22:30:00Z',
+        dueAt: '2094-03-28T22:30:00Z',
       })
     );
     server.clock.setTime(instant);

@@ -102,10 +102,10 @@ describe('a submission retried after a lost response', () => {
 
 describe('a deadline at 16:00 in Stockholm on the day of a daylight saving change', () => {
   test.each([
-    ['2038-03-28', '2038-03-28T13:59:00Z', false],
-    ['2038-03-28', '2038-03-28T14:01:00Z', true],
-    ['2038-10-31', '2038-10-31T14:59:00Z', false],
-    ['2038-10-31', '2038-10-31T15:01:00Z', true],
+    ['2094-03-28', '2094-03-28T13:59:00Z', false],
+    ['2094-03-28', '2094-03-28T14:01:00Z', true],
+    ['2094-10-31', '2094-10-31T14:59:00Z', false],
+    ['2094-10-31', '2094-10-31T15:01:00Z', true],
   ])('on %s gives a submission at %s late %s', async (date, instant, expectedLate) => {
     const draft = await insertDraft({ dueAt: toSchoolInstant(date, '16:00'), allowLate: true });
     server.clock.setTime(instant);

@@ -92,7 +92,7 @@ test("a student's 18th birthday ends the guardian's access to every record", asy
     Object.keys(records)
   );
 
-  await fixture.changeRoster({ student: { birthDate: `${new Date().getFullYear() - 18}-01-01` } });
+  await fixture.changeRoster({ student: { birthDate: '2005-01-01' } });
 
   expect(await listReadableCollections(fixture.studentGuardian, records)).toEqual([]);
 });

@@ -1,13 +1,15 @@
 import { difference, mapValues, pick } from 'es-toolkit';
 import fc from 'fast-check';
 
+import { getDateInDays } from '../dates';
+
 const MAX_SCHEMA_DEPTH = 7;
 const MAX_OPTIONAL_KEY_COUNT = 3;
 
 const BOUNDARY_VALUES_BY_FORMAT = {
-  date: ['2027-01-15', '2027-03-28', '2099-01-01', '0000-01-01', '0001-01-01', '9999-12-31'],
+  date: [getDateInDays(7), '2027-03-28', '2099-01-01', '0000-01-01', '0001-01-01', '9999-12-31'],
   'date-time': [
-    '2027-01-15T08:00:00Z',
+    `${getDateInDays(7)}T08:00:00Z`,
     '2099-01-01T00:00:00+01:00',
     '0000-01-01T00:00:00Z',
     '0001-01-01T00:00:00+14:00',
