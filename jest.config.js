@@ -32,9 +32,16 @@ function createProject(platform, testDirectories) {
     testMatch: testDirectories.map(directory => `<rootDir>/${directory}/**/*.test.{ts,tsx}`),
     setupFilesAfterEnv: ['<rootDir>/tests/support/app/setup.ts'],
     transform: {
-      '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform } },
+      ],
     },
-    transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+      // React's renderer is already compiled, and is the largest file of all.
+      '/react-native/Libraries/Renderer/implementations/',
+    ],
     moduleNameMapper: {
       '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
       '^lucide-react-native/icons/': '<rootDir>/tests/support/app/mocks/Glyph.ts',
@@ -47,6 +54,7 @@ function createProject(platform, testDirectories) {
 module.exports = {
   globalSetup: '<rootDir>/tests/support/app/globalSetup.ts',
   globalTeardown: '<rootDir>/tests/support/app/globalTeardown.ts',
+  testSequencer: '<rootDir>/tests/support/app/PlatformSequencer.cjs',
   testTimeout: 180_000,
   maxWorkers: 2,
   workerIdleMemoryLimit: '2500MB',

@@ -1,4 +1,13 @@
+import { sortBy } from 'es-toolkit';
 import { defineConfig } from 'vitest/config';
+import { BaseSequencer } from 'vitest/node';
+
+/** The default order is by size, which starts the small but long-running access matrix last. */
+class AlphabeticalSequencer extends BaseSequencer {
+  async sort(files) {
+    return sortBy(files, ['moduleId']);
+  }
+}
 
 export default defineConfig({
   test: {
@@ -8,6 +17,7 @@ export default defineConfig({
     isolate: false,
     // A worker can hold 25 connections, and PostgreSQL allows 100 by default.
     maxWorkers: 3,
+    sequence: { sequencer: AlphabeticalSequencer },
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -4,6 +4,8 @@ import { createRequire } from 'node:module';
 import { text } from 'node:stream/consumers';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+// Babel allocates many short-lived objects, which V8's default young generation collects too often.
+const NODE_ARGS = ['--max-semi-space-size=128'];
 
 /** Starts the Expo CLI without its network calls. `publicUrl` becomes the app's API address. */
 export function spawnExpo(args: string[], publicUrl: string, stdio: StdioOptions): ChildProcess {
@@ -14,7 +16,7 @@ export function spawnExpo(args: string[], publicUrl: string, stdio: StdioOptions
     EXPO_NO_TELEMETRY: '1',
     EXPO_UNSTABLE_HEADLESS: '1',
   };
-  return spawn(process.execPath, [EXPO_CLI_PATH, ...args], { env, stdio });
+  return spawn(process.execPath, [...NODE_ARGS, EXPO_CLI_PATH, ...args], { env, stdio });
 }
 
 /** Runs an Expo command to completion and returns its standard output. */

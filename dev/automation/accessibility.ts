@@ -7,6 +7,8 @@ export async function listAccessibilityViolations(page: Page): Promise<string[]>
     document.getAnimations().every(animation => animation.playState !== 'running')
   );
   const { violations } = await new AxeBuilder({ page })
+    // The default mode opens a second page, which only cross-origin frames need.
+    .setLegacyMode()
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     // axe never finishes in a frame that cannot run scripts. Those frames hold users' documents.
     .exclude('iframe[sandbox]')

@@ -8,6 +8,9 @@ configure({ asyncUtilTimeout: 60_000 });
 // React captures a stack trace for every element, which is slow at Jest's limit of 100 frames.
 Error.stackTraceLimit = 10;
 
+// React reads the time for every component, and the preset's mock would record each call.
+performance.now = Date.now;
+
 // A response that arrives after a test has ended starts a cache timer, which would keep Jest alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
