@@ -32,11 +32,11 @@ test('decodes a scanned page in JPEG 2000', async ({ page }) => {
   expect(pixel).toEqual([0, 128, 128, 255]);
 });
 
-test('zooms a PDF by pinch', async ({ page, context }) => {
+test('zooms a PDF by pinch', async ({ page }) => {
   await openDocument(page, 'dev/documents/welcome.pdf');
   const canvas = page.locator('.document-page:first-child canvas');
   const { x, y, width } = await canvas.boundingBox();
-  const devTools = await context.newCDPSession(page);
+  const devTools = await page.context().newCDPSession(page);
   const dispatchTouchEvent = (type, distance) =>
     devTools.send('Input.dispatchTouchEvent', {
       type,
