@@ -73,6 +73,8 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  // A feature's test file loads its parts inside describe(), which scopes their hooks.
+  { files: ['tests/app/*.test.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['App.tsx', 'index.ts', 'src/**', 'contract/**'],
     ignores: ['**/*.dom.{ts,tsx}'],

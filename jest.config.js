@@ -23,13 +23,14 @@ const INJECTED_GLOBALS = [
   'Symbol',
 ];
 
-function createProject(platform, testDirectories) {
+function createProject(platform, testPatterns) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     sandboxInjectedGlobals: INJECTED_GLOBALS,
     roots: ['<rootDir>/tests'],
-    testMatch: testDirectories.map(directory => `<rootDir>/${directory}/**/*.test.{ts,tsx}`),
+    testMatch: testPatterns.map(pattern => `<rootDir>/tests/app/${pattern}.test.{ts,tsx}`),
+    clearMocks: true,
     setupFilesAfterEnv: ['<rootDir>/tests/support/app/setup.ts'],
     transform: {
       '\\.[jt]sx?$': [
@@ -54,12 +55,9 @@ function createProject(platform, testDirectories) {
 module.exports = {
   globalSetup: '<rootDir>/tests/support/app/globalSetup.ts',
   globalTeardown: '<rootDir>/tests/support/app/globalTeardown.ts',
-  testSequencer: '<rootDir>/tests/support/app/PlatformSequencer.cjs',
+  testSequencer: '<rootDir>/tests/support/app/AlphabeticalSequencer.cjs',
   testTimeout: 180_000,
   maxWorkers: 2,
   workerIdleMemoryLimit: '2500MB',
-  projects: [
-    createProject('ios', ['tests/app']),
-    createProject('android', ['tests/app/acceptance', 'tests/app/device']),
-  ],
+  projects: [createProject('ios', ['**/*']), createProject('android', ['acceptance', 'device/*'])],
 };

@@ -1,3 +1,5 @@
+import { globalAgent } from 'node:http';
+
 import { mapValues } from 'es-toolkit';
 import supertest from 'supertest';
 
@@ -6,13 +8,17 @@ export const TEST_PASSWORD = 'correct horse battery';
 /** An account with `get`, `post`, `put`, `patch` and `delete`, which return supertest requests. */
 export function createActor(serverUrl, account, headers = {}) {
   function createRequest(method, path) {
-    return supertest(serverUrl)
-      [method](path)
-      .set({
-        Authorization: `Bearer ${account.token}`,
-        'X-School-Id': account.schoolId,
-        ...headers,
-      });
+    return (
+      supertest(serverUrl)
+        [method](path)
+        // Unlike supertest's default, Node's agent reuses connections.
+        .agent(globalAgent)
+        .set({
+          Authorization: `Bearer ${account.token}`,
+          'X-School-Id': account.schoolId,
+          ...headers,
+        })
+    );
   }
   return {
     ...account,

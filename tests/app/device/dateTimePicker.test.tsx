@@ -16,8 +16,6 @@ function createPicker(onChange = jest.fn()) {
 }
 
 describeOnAndroid("Android's date dialog", () => {
-  beforeEach(() => jest.clearAllMocks());
-
   test('is not reopened when its parent renders again', () => {
     render(createPicker());
 

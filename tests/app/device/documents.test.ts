@@ -24,7 +24,6 @@ async function writeDownload(_url, file) {
 }
 
 beforeEach(async () => {
-  jest.clearAllMocks();
   jest.spyOn(File, 'downloadFileAsync').mockImplementation(writeDownload);
   await expoDocuments.clearCache();
 });

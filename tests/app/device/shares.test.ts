@@ -14,8 +14,6 @@ jest.mock('expo-sharing', () => ({
 
 const LINK_PAYLOAD = { shareType: 'url', value: 'https://example.se/', mimeType: 'text/html' };
 
-beforeEach(() => jest.clearAllMocks());
-
 async function readShare() {
   const handler = jest.fn();
   await expoShares.consumeShare(handler);

@@ -5,11 +5,9 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 60_000 });
 
-// React captures a stack trace for every element, which is slow at Jest's limit of 100 frames.
-Error.stackTraceLimit = 10;
-
-// React reads the time for every component, and the preset's mock would record each call.
-performance.now = Date.now;
+// React captures a stack trace for up to 10,000 elements a second, which is slow. With this clock
+// stopped, it captures only the first 10,000.
+performance.now = () => 0;
 
 // A response that arrives after a test has ended starts a cache timer, which would keep Jest alive.
 timeoutManager.setTimeoutProvider({
@@ -23,6 +21,8 @@ timeoutManager.setTimeoutProvider({
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./mocks/Modal'));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));

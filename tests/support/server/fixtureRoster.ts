@@ -13,6 +13,8 @@ const GROUPS = {
   otherClass: { school: 'school', name: '4A', department: null },
 };
 
+export const UNIT_KEYS = Object.keys({ ...SCHOOLS, ...GROUPS });
+
 /** The people of every test, by the key under which the fixture exposes them. */
 export const FIXTURE_PEOPLE = {
   teacher: { name: 'Sara Lind', role: 'preschoolTeacher', group: 'group' },

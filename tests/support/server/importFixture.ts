@@ -1,14 +1,15 @@
 import { randomBytes } from 'node:crypto';
 
 import { hashSha256 } from '@kvist/server/hashing';
-import { hashPassword } from '@kvist/server/modules/auth/passwords';
 import { importRoster } from '@kvist/server/modules/roster/importRoster';
+import { hash } from '@node-rs/argon2';
 import { keyBy, mapValues, once, pickBy } from 'es-toolkit';
 
 import { TEST_PASSWORD } from '../actors';
-import { FIXTURE_PEOPLE, toRosterEntries } from './fixtureRoster';
+import { FIXTURE_PEOPLE, toRosterEntries, UNIT_KEYS } from './fixtureRoster';
 
-const getPasswordHash = once(() => hashPassword(TEST_PASSWORD));
+// A hash holds its own cost parameters, so these make every sign-in of a test fast.
+const getPasswordHash = once(() => hash(TEST_PASSWORD, { memoryCost: 8, timeCost: 1 }));
 
 /**
  * Imports FIXTURE_PEOPLE as schools of their own, and returns their ids and tokens as plain data.
@@ -25,17 +26,18 @@ export async function importFixture(
     (fields, key) => fields && { ...FIXTURE_PEOPLE[key], ...fields }
   );
   const people = pickBy({ ...FIXTURE_PEOPLE, ...changedPeople }, Boolean);
-  await importRoster(
-    server,
-    { entries: toRosterEntries(prefix, people), issues: [] },
-    { allowRemovals: true }
-  );
+  const entries = toRosterEntries(prefix, people);
+  await importRoster(server, { entries, issues: [] }, { allowRemovals: true });
 
-  const selectRows = table => db(table).whereLike('rosterId', `${prefix}%`);
-  const loadByKey = async table =>
-    keyBy(await selectRows(table), row => row.rosterId.slice(prefix.length));
-  const [users, groups, schools] = await Promise.all(['users', 'groups', 'schools'].map(loadByKey));
-  await selectRows('users').update({ passwordHash: await getPasswordHash() });
+  const rosterIds = [...Object.keys(people), ...UNIT_KEYS].map(key => prefix + key);
+  const selectRows = table => db(table).whereIn('rosterId', rosterIds);
+  const keyRows = rows => keyBy(rows, row => row.rosterId.slice(prefix.length));
+  const schools = keyRows(await selectRows('schools'));
+  const groups = keyRows(await selectRows('groups'));
+  const passwordHash = await getPasswordHash();
+  const users = keyRows(
+    await selectRows('users').update({ passwordHash }, ['id', 'rosterId', 'username'])
+  );
 
   function getSchoolId({ school, group, guardianOf }) {
     const [groupKey] = [group].flat();

@@ -1,0 +1,12 @@
+describe('check 1', () => void require('./acceptance/01-rememberMe'));
+describe('check 2', () => void require('./acceptance/02-emptyAssignments'));
+describe('check 3', () => void require('./acceptance/03-submitPhoto'));
+describe('check 4', () => void require('./acceptance/04-pastDue'));
+describe('check 5', () => void require('./acceptance/05-approveSubmission'));
+describe('check 6', () => void require('./acceptance/06-offlinePost'));
+describe('check 7', () => void require('./acceptance/07-switchChild'));
+describe('check 8', () => void require('./acceptance/08-cameraDenied'));
+describe('check 9', () => void require('./acceptance/09-printPdf'));
+describe('check 10', () => void require('./acceptance/10-sharePdf'));
+describe('check 11', () => void require('./acceptance/11-heldTalk'));
+describe('check 12', () => void require('./acceptance/12-tabletMessages'));
