@@ -42,14 +42,15 @@ export function useAttachmentImport(editor: DraftEditorBase): AttachmentImport {
   const { showError } = useFeedback();
   const importDriveFile = useImportDriveFile();
   const [failures, setFailures] = useState<ImportFailure[]>([]);
-  const [isPicking, setIsPicking] = useState(false);
+  const [pickCount, setPickCount] = useState(0);
   const waitingTasks = useRef<ImportTask[]>([]);
-  const lastPick = useRef(Promise.resolve());
+  const allPicks = useRef<Promise<unknown>>(Promise.resolve());
+  const pickResolvers = useRef<((files: PickedFile[]) => void)[]>([]);
   const lastImport = useRef(Promise.resolve());
   const { store, fieldFlushers } = editor;
 
   useEffect(() => {
-    const waitForImports = (): Promise<void> => lastPick.current.then(() => lastImport.current);
+    const waitForImports = (): Promise<void> => allPicks.current.then(() => lastImport.current);
     fieldFlushers.add(waitForImports);
     return () => void fieldFlushers.delete(waitForImports);
   }, [fieldFlushers]);
@@ -94,13 +95,20 @@ export function useAttachmentImport(editor: DraftEditorBase): AttachmentImport {
 
   return {
     failures,
-    isPicking,
+    isPicking: pickCount > 0,
     importFiles,
-    importPickerResult(result, source) {
-      setIsPicking(true);
-      const pick = result.then(files => importFiles(files, source), reportPickerError);
-      lastPick.current = pick.finally(() => setIsPicking(false));
-      return lastPick.current;
+    async importPickerResult(result, source) {
+      const cancellation = new Promise<PickedFile[]>(resolve =>
+        pickResolvers.current.push(resolve)
+      );
+      const pick = Promise.race([result, cancellation]).then(
+        files => importFiles(files, source),
+        reportPickerError
+      );
+      allPicks.current = Promise.all([allPicks.current, pick]);
+      setPickCount(count => count + 1);
+      await pick;
+      setPickCount(count => count - 1);
     },
     importDriveFiles: (driveProvider, files) =>
       enqueueTasks(
@@ -112,6 +120,7 @@ export function useAttachmentImport(editor: DraftEditorBase): AttachmentImport {
       ),
     cancelRemaining() {
       waitingTasks.current = [];
+      for (const resolvePick of pickResolvers.current.splice(0)) resolvePick([]);
     },
     retryFailures() {
       setFailures([]);

@@ -1,6 +1,6 @@
 import type { Media } from '@kvist/contract/media';
 import { isEqual } from 'es-toolkit/predicate';
-import { use, useEffect, useEffectEvent, useState } from 'react';
+import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { createStore, useStore, type StoreApi } from 'zustand';
@@ -105,6 +105,7 @@ export function useDraftEditor<Values extends FieldValues>({
       })),
     };
   });
+  const isMounted = useRef(false);
   const form = useSchemaForm(schema, content.values);
 
   function createDraft(values: Values): Draft<Values> {
@@ -142,7 +143,7 @@ export function useDraftEditor<Values extends FieldValues>({
 
   async function persistDraft(): Promise<void> {
     if (!store.getState().isOpen) return;
-    if (preferencesStore.getState().openDraftId !== recordId) {
+    if (isMounted.current && preferencesStore.getState().openDraftId !== recordId) {
       preferencesStore.setState({ openDraftId: recordId });
     }
     try {
@@ -159,6 +160,7 @@ export function useDraftEditor<Values extends FieldValues>({
     if (isUnchanged()) void deleteDraft(sync, recordId);
   });
   useEffect(() => {
+    isMounted.current = true;
     // A stored draft keeps a queued item's files alive if the item is sent during the edit.
     if (content.attachments.some(attachment => attachment.localFile)) void handleChange();
     const unsubscribe = form.subscribe({
@@ -166,6 +168,7 @@ export function useDraftEditor<Values extends FieldValues>({
       callback: () => handleChange(),
     });
     return () => {
+      isMounted.current = false;
       unsubscribe();
       handleUnmount();
     };

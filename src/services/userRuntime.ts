@@ -1,5 +1,6 @@
 import type { Session } from '@kvist/contract/auth';
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { sortBy } from 'es-toolkit/array';
 import type { StoreApi } from 'zustand';
 
 import { createCollectionStore } from '../store/collectionStore';
@@ -46,6 +47,8 @@ export async function createUserRuntime(app: AppRuntime, session: Session): Prom
     createCollectionStore<Draft>(services.storage, getUserKeyPrefix(userId, 'draft')),
     createCollectionStore<QueueItem>(services.storage, getUserKeyPrefix(userId, 'queue')),
   ]);
+  // Storage lists its keys in no order.
+  drafts.store.setState({ items: sortBy(drafts.listItems(), ['updatedAt']) });
   const sync = { api, files: services.files, drafts, queue };
   await deleteSubmittedDrafts(sync);
 

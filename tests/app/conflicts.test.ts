@@ -1,3 +1,4 @@
+import { findConflictItem } from '../../src/services/sync/conflicts';
 import { listSettingTexts, mergeSettings, pickSettings } from '../../src/utils/conflictSettings';
 
 const criterion = { id: 'first', text: 'Läsa', levels: ['E', 'C', 'A'] };
@@ -29,4 +30,15 @@ test('lists the texts of reminders and criteria for the comparison', () => {
     'Matsäck',
     'Läsa: E · C · A',
   ]);
+});
+
+test('does not count the photo of a refused edit among those that the server had', () => {
+  const items = [
+    { sequence: 1, state: 'rejected', draft: { id: 'post', baseMediaIds: [] } },
+    { sequence: 2, state: 'queued', draft: { id: 'post', baseMediaIds: ['photo'] } },
+  ];
+
+  const item = findConflictItem({ queue: { listItems: () => items } }, 'post');
+
+  expect(item).toMatchObject({ sequence: 2, draft: { baseMediaIds: [] } });
 });

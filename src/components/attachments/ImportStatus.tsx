@@ -33,14 +33,15 @@ export function ImportStatus({ picker }: { picker: AttachmentPicker }): ReactEle
 
   return (
     <>
-      {picker.isPicking && (
-        <Notice tone="primary" icon={Hourglass} message={t('attachments.picking')} />
-      )}
-      {preparingCount > 0 && (
+      {(picker.isPicking || preparingCount > 0) && (
         <Notice
           tone="primary"
           icon={Hourglass}
-          message={t('attachments.preparing', { count: preparingCount })}
+          message={
+            preparingCount > 0
+              ? t('attachments.preparing', { count: preparingCount })
+              : t('attachments.picking')
+          }
         >
           <Button
             variant="outline"

@@ -64,7 +64,8 @@ export function EditorScreen({
         confirmLabel: t('common.close'),
         isDestructive: true,
       }));
-    if (canClose) navigation.goBack();
+    // Close can be tapped again while the first tap waits for a file.
+    if (canClose && navigation.isFocused()) navigation.goBack();
   }
   useAndroidBack(closeEditor);
 

@@ -20,15 +20,15 @@ import { usePhotoPermissionCheck } from '../../hooks/photoPermissions';
 import { useUserRuntime } from '../../hooks/runtime';
 import { useScope, RequestScopeContext } from '../../hooks/scope';
 import {
+  findConflictItem,
   getConflictSettings,
   getConflictTexts,
   keepLocalVersion,
   keepRemoteVersion,
-  listAddedAttachments,
+  listUnconfirmedAttachments,
   mergeVersions,
   remoteRecordSchema,
 } from '../../services/sync/conflicts';
-import { listRecordItems } from '../../services/sync/syncContext';
 import type { ScreenProps } from '../../types/navigation';
 import type { Draft, QueueItem } from '../../types/sync';
 
@@ -38,7 +38,7 @@ function ConflictChoice({ item }: { item: QueueItem }): ReactElement {
   const { sync, queueRunner } = useUserRuntime();
   const { showSuccess } = useFeedback();
   const { openEditor } = useDraftActions(item.draft);
-  const { isStaff, groups } = useScope();
+  const { school, role, groups } = useScope();
   const { confirmUntaggedPhotos } = usePhotoPermissionCheck();
   const isTablet = useIsTablet();
   const query = useApiQuery({ path: item.path, schema: remoteRecordSchema, isCached: false });
@@ -61,17 +61,19 @@ function ConflictChoice({ item }: { item: QueueItem }): ReactElement {
     await openEditor();
   }
 
-  /** The colleague's photos stay attached, and publishing them needs the question too. */
+  /** The question needs the draft's own school and role. From any other, its editor asks. */
+  async function confirmPhotos(): Promise<boolean> {
+    const { scope } = item.draft;
+    const attachments = listUnconfirmedAttachments(conflict);
+    if (scope.role !== 'preschoolTeacher' || attachments.length === 0) return true;
+    if (scope.schoolId !== school.id || scope.role !== role) return false;
+    const includesDepartment = item.body.audience === 'department';
+    return confirmUntaggedPhotos(attachments, { groups, includesDepartment });
+  }
+
   async function chooseLocalVersion(): Promise<void> {
-    const { status = conflict.remote.status, audience } = item.body;
-    const isConfirmed =
-      !isStaff ||
-      status === 'draft' ||
-      (await confirmUntaggedPhotos(listAddedAttachments(conflict), {
-        groups,
-        includesDepartment: audience === 'department',
-      }));
-    await (isConfirmed ? chooseVersion(keepLocalVersion) : mergeAndEdit());
+    if (await confirmPhotos()) await chooseVersion(keepLocalVersion);
+    else await mergeAndEdit();
   }
 
   return (
@@ -124,7 +126,7 @@ function NewerDraftPrompt({ draft }: { draft: Draft }): ReactElement {
 export function ConflictScreen({ route }: ScreenProps<'Conflict'>): ReactElement {
   const { t } = useTranslation();
   const { sync } = useUserRuntime();
-  const [item] = useState(() => listRecordItems(sync, route.params.recordId).pop());
+  const [item] = useState(() => findConflictItem(sync, route.params.recordId));
   const [storedDraft] = useState(() => sync.drafts.findItem(route.params.recordId));
   const hasNewerDraft = storedDraft !== undefined && !storedDraft.isUnchosenVersion;
   return (

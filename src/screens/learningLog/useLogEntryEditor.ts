@@ -88,6 +88,8 @@ export function useLogEntryEditor({
   });
 
   function getAudience({ ownerUserIds }: LogEntryValues): PhotoAudienceGroups {
+    // A draft can have copies in other groups, whose children its photos then show.
+    if (entry?.status === 'draft') return { groups };
     return {
       groups: groups.filter(group => group.children?.some(({ id }) => ownerUserIds.includes(id))),
     };

@@ -4,7 +4,7 @@ import { pick, pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 
-import { removeQueueItems, saveDraft } from './drafts';
+import { isUnapplied, removeQueueItems, saveDraft } from './drafts';
 import { listRecordItems, type SyncContext } from './syncContext';
 import type { Attachment } from '../../types/attachments';
 import type { Draft, QueueItem } from '../../types/sync';
@@ -32,6 +32,15 @@ export interface Conflict {
   /** The record's newest queue item. */
   item: QueueItem;
   remote: z.infer<typeof remoteRecordSchema>;
+}
+
+/** The record's newest item, based on the attachments that the server had before the refused one. */
+export function findConflictItem(context: SyncContext, recordId: string): QueueItem | undefined {
+  const items = listRecordItems(context, recordId);
+  const item = items.at(-1);
+  if (!item) return undefined;
+  const { baseMediaIds } = (items.find(isUnapplied) ?? item).draft;
+  return { ...item, draft: { ...item.draft, baseMediaIds } };
 }
 
 export function getConflictTexts({
@@ -76,9 +85,19 @@ function rebaseAttachment(
   return { ...local, media, caption, taggedChildIds };
 }
 
-export function listAddedAttachments({ item: { draft }, remote }: Conflict): Attachment[] {
+function listAddedAttachments({ item: { draft }, remote }: Conflict): Attachment[] {
   const knownIds = [...draft.baseMediaIds, ...draft.attachments.map(({ id }) => id)];
   return remote.media.filter(media => !knownIds.includes(media.id)).map(toAttachment);
+}
+
+/** The attachments that the local version would publish without its author having been asked. */
+export function listUnconfirmedAttachments(conflict: Conflict): Attachment[] {
+  const { body, draft } = conflict.item;
+  if ((body.status ?? conflict.remote.status) === 'draft') return [];
+  // A request without a status was saved as a draft, which the colleague has since published.
+  const wasSavedAsDraft = !body.status && conflict.remote.status === 'published';
+  const ownAttachments = draft.attachments.filter(({ id }) => !draft.baseMediaIds.includes(id));
+  return [...listAddedAttachments(conflict), ...(wasSavedAsDraft ? ownAttachments : [])];
 }
 
 /** The local attachments without those that the colleague removed, then those that they added. */

@@ -233,21 +233,40 @@ test("keeps a colleague's tag when an edit of a queued post is sent later", asyn
   expect(media[0].taggedChildIds).toEqual([otherChild.id]);
 });
 
-test('asks about a colleague\'s untagged photo before "Use mine" publishes it', async () => {
-  const fixture = await createFixture();
-  const { id } = await insertBlogPost(fixture, { title: 'Utflykt', status: 'draft' });
-  const device = await renderSignedInApp(fixture.teacher);
-  await openTab('Blog');
-  await editPost();
-  await fillField('Text', 'Saras text');
-  const mediaIds = [(await insertPhoto(fixture.colleague)).id];
-  await getBody(fixture.colleague.patch(`/blog-posts/${id}`, { version: 1, mediaIds }));
-  await pressControl('Publish');
-  await pressControl('Compare the versions');
-  device.dialogs.confirm.mockResolvedValue(false);
+describe('"Use mine" for a shared draft', () => {
+  let fixture, device, path;
 
-  await pressControl('Use mine');
+  beforeEach(async () => {
+    fixture = await createFixture();
+    path = `/blog-posts/${(await insertBlogPost(fixture, { title: 'Utflykt', status: 'draft' })).id}`;
+    device = await renderSignedInApp(fixture.teacher);
+    device.dialogs.confirm.mockResolvedValue(false);
+    await openTab('Blog');
+    await editPost();
+    await fillField('Text', 'Saras text');
+  });
 
-  expect(await screen.findByLabelText('Edit photo 1')).toBeVisible();
-  await waitForPosts(fixture.guardian, 0);
+  test("asks before it publishes a colleague's untagged photo", async () => {
+    const mediaIds = [(await insertPhoto(fixture.colleague)).id];
+    await getBody(fixture.colleague.patch(path, { version: 1, mediaIds }));
+    await pressControl('Publish');
+    await pressControl('Compare the versions');
+
+    await pressControl('Use mine');
+
+    expect(await screen.findByLabelText('Edit photo 1')).toBeVisible();
+    await waitForPosts(fixture.guardian, 0);
+  });
+
+  test('asks before it adds an untagged photo to what a colleague has published', async () => {
+    await addGalleryPhotos();
+    await getBody(fixture.colleague.patch(path, { version: 1, status: 'published' }));
+    await pressControl('Save draft');
+    await pressControl('Compare the versions');
+
+    await pressControl('Use mine');
+
+    expect(await screen.findByLabelText('Edit photo 1')).toBeVisible();
+    await waitForItems(fixture.guardian, '/blog-posts', [{ media: [] }]);
+  });
 });

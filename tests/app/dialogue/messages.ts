@@ -189,22 +189,44 @@ test('puts a queued message in the composer on Edit, ahead of another draft', as
   expect(await screen.findByDisplayValue('Ett')).toBeVisible();
 });
 
-test('waits with sending until the gallery has delivered its photos', async () => {
-  const { teacher, thread, device } = await renderGuardianThread();
-  let deliverPhotos;
-  device.pickers.pickPhotos.mockReturnValue(new Promise(resolve => (deliverPhotos = resolve)));
-  await fillField('Write a message', 'Se bilden');
-  await pressControl('Attach');
-  await pressControl('Choose from the gallery');
-  await expectText('Loading your selection…');
-  await pressControl('Send');
+describe('Send while the gallery is still loading', () => {
+  let fixture, deliverPhotos;
 
-  deliverPhotos([await device.createPickedFile()]);
+  function waitForSentMedia(media) {
+    const path = `/messages?threadId=${fixture.thread.id}`;
+    return waitForItems(fixture.teacher, path, [{ body: 'Se bilden', media }, { body: 'Hej' }]);
+  }
 
-  await waitForItems(teacher, `/messages?threadId=${thread.id}`, [
-    { body: 'Se bilden', media: [{ kind: 'image' }] },
-    { body: 'Hej' },
-  ]);
+  beforeEach(async () => {
+    fixture = await renderGuardianThread();
+    const { pickers, createPickedFile } = fixture.device;
+    const files = [await createPickedFile()];
+    pickers.pickPhotos.mockReturnValue(
+      new Promise(resolve => (deliverPhotos = () => resolve(files)))
+    );
+    await fillField('Write a message', 'Se bilden');
+    await pressControl('Attach');
+    await pressControl('Choose from the gallery');
+    await expectText('Loading your selection…');
+  });
+
+  test('waits for the photos, even after a later picker has returned', async () => {
+    await pressControl('Attach');
+    await pressControl('Choose a file');
+    await pressControl('Send');
+
+    deliverPhotos();
+
+    await waitForSentMedia([{ kind: 'image' }]);
+  });
+
+  test('does not wait once the loading is cancelled', async () => {
+    await pressControl('Cancel');
+
+    await pressControl('Send');
+
+    await waitForSentMedia([]);
+  });
 });
 
 test('lets the sender withdraw a message', async () => {
