@@ -1,5 +1,3 @@
-import { availableParallelism } from 'node:os';
-
 import { sortBy } from 'es-toolkit';
 import { defineConfig } from 'vitest/config';
 import { BaseSequencer } from 'vitest/node';
@@ -18,8 +16,7 @@ export default defineConfig({
     // One server and database per worker, shared by that worker's test files.
     isolate: false,
     // A worker can hold 25 connections, and PostgreSQL allows 100 by default.
-    maxWorkers: Math.min(3, availableParallelism()),
-    execArgv: ['--max-semi-space-size=64'],
+    maxWorkers: 3,
     sequence: { sequencer: AlphabeticalSequencer },
     testTimeout: 60_000,
     hookTimeout: 60_000,

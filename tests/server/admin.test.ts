@@ -10,7 +10,8 @@ function clearSignIns(...accounts) {
 }
 
 test("counts the school's people and dates the last import", async () => {
-  const { admin, guardian, child } = await createFixture();
+  const { admin, guardian, child, changeRoster } = await createFixture();
+  await changeRoster({});
   await clearSignIns(guardian, child);
 
   expect(await getBody(admin.get('/roster'))).toEqual({

@@ -8,6 +8,7 @@ import {
   fillField,
   openTab,
   pressControl,
+  renderAppAndSignIn,
   renderSignedInApp,
   waitUntilTextIsGone,
 } from '../../support/app/renderApp';
@@ -76,7 +77,7 @@ test.each([
 test('signs out a lost device from Settings', async () => {
   const lostDevice = fixture.guardian.withHeaders({ 'X-Device-Name': 'Google Pixel 8' });
   await lostDevice.get('/me');
-  await renderSignedInApp(fixture.guardian);
+  await renderAppAndSignIn(fixture.guardian);
   await pressControl('Settings');
 
   await pressControl('Sign out Google Pixel 8');

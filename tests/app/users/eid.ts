@@ -7,7 +7,7 @@ import {
   fillField,
   pressControl,
   renderApp,
-  renderSignedInApp,
+  renderAppAndSignIn,
   restartApp,
   setSwitch,
   signOut,
@@ -140,7 +140,7 @@ describe('a person on the roster', () => {
 
   test("does not inherit Remember me from another person's saved password", async () => {
     const { student } = await createFixture();
-    const device = await renderSignedInApp(student, { rememberMe: true });
+    const device = await renderAppAndSignIn(student, { rememberMe: true });
     restartApp(device);
     await pressControl('Sign in with e-ID');
     await findHomeTab();

@@ -10,7 +10,7 @@ import {
   openTab,
   pressControl,
   renderApp,
-  renderSignedInApp,
+  renderAppAndSignIn,
   restartApp,
   setSwitch,
   signIn,
@@ -47,7 +47,7 @@ test('offers Retry when the server is unreachable', async () => {
 });
 
 test('stores nothing in the keystore without Remember me', async () => {
-  const device = await renderSignedInApp((await createFixture()).teacher);
+  const device = await renderAppAndSignIn((await createFixture()).teacher);
 
   expect(device.keystore.values.size).toBe(0);
 });
@@ -79,7 +79,7 @@ test('opens the role chosen in the school picker', async () => {
 test('opens a cached post and its photo after a restart without a network', async () => {
   const fixture = await createFixture();
   await insertPhotoPost(fixture, [], { title: 'Skogsdag' });
-  const device = await renderSignedInApp(fixture.guardian, { rememberMe: true });
+  const device = await renderAppAndSignIn(fixture.guardian, { rememberMe: true });
   await waitFor(() => expect(getStoredText(device.storage)).toContain('Skogsdag'));
 
   device.setOnline(false);
@@ -93,7 +93,7 @@ test('opens a cached post and its photo after a restart without a network', asyn
 test('clears cached records and images on sign-out', async () => {
   const fixture = await createFixture();
   await insertBlogPost(fixture, { title: 'Skogsdag' });
-  const device = await renderSignedInApp(fixture.guardian);
+  const device = await renderAppAndSignIn(fixture.guardian);
   await screen.findByText('Skogsdag');
 
   await signOut();
@@ -103,7 +103,7 @@ test('clears cached records and images on sign-out', async () => {
 });
 
 test('forgets the saved credentials when asked to at sign-out', async () => {
-  await renderSignedInApp((await createFixture()).teacher, { rememberMe: true });
+  await renderAppAndSignIn((await createFixture()).teacher, { rememberMe: true });
 
   await pressControl('Settings');
   await pressControl('Sign out');
@@ -115,7 +115,7 @@ test('forgets the saved credentials when asked to at sign-out', async () => {
 
 test("keeps a queued post from the next user, and sends it at its author's next sign-in", async () => {
   const { teacher, colleague } = await createFixture();
-  const device = await renderSignedInApp(teacher);
+  const device = await renderAppAndSignIn(teacher);
   await queuePostOffline(device);
   await signOut();
   device.setOnline(true);
@@ -131,7 +131,7 @@ test("keeps a queued post from the next user, and sends it at its author's next 
 
 test('sends a post that met a revoked token after the next sign-in', async () => {
   const { teacher } = await createFixture();
-  const device = await renderSignedInApp(teacher);
+  const device = await renderAppAndSignIn(teacher);
   await queuePostOffline(device);
   await getBody(
     teacher.put('/me/password', { currentPassword: TEST_PASSWORD, newPassword: TEST_PASSWORD })
@@ -145,7 +145,7 @@ test('sends a post that met a revoked token after the next sign-in', async () =>
 });
 
 test('switches the language in Settings', async () => {
-  await renderSignedInApp((await createFixture()).teacher);
+  await renderAppAndSignIn((await createFixture()).teacher);
 
   await pressControl('Settings');
   await pressControl(/Language/);
@@ -170,7 +170,7 @@ describe('shared tablet', () => {
 
   beforeEach(async () => {
     fixture = await createFixture();
-    device = await renderSignedInApp(fixture.teacher, { rememberMe: true });
+    device = await renderAppAndSignIn(fixture.teacher, { rememberMe: true });
     await pressControl('Settings');
     await setSwitch('Shared tablet', true);
     await enterPin('12341234');

@@ -43,34 +43,34 @@ test('covers every route', async () => {
 });
 
 describe.each(CASES)('$route', ({ route, allowed, prepare }) => {
-  let fixture;
+  const isRead = route.startsWith('GET');
+  let fixture, request;
 
   beforeAll(async () => {
     fixture = await createFixture();
+    request = await prepare(fixture);
   });
 
   test(`allows only ${allowed.join(', ')}`, async () => {
-    const deniedRequest = await prepare(fixture);
-
     const outcomes = {};
     for (const key of ACTOR_KEYS.filter(actorKey => !allowed.includes(actorKey))) {
-      outcomes[key] = await getOutcome(deniedRequest, fixture[key]);
+      outcomes[key] = await getOutcome(request, fixture[key]);
     }
-    for (const key of allowed)
-      outcomes[key] = await getOutcome(await prepare(fixture), fixture[key]);
+    for (const key of allowed) {
+      // A write that succeeds can use up its data.
+      outcomes[key] = await getOutcome(isRead ? request : await prepare(fixture), fixture[key]);
+    }
 
     expect(outcomes).toEqual(
       Object.fromEntries(ACTOR_KEYS.map(key => [key, allowed.includes(key) ? 'allowed' : 'denied']))
     );
   });
 
-  if (route.startsWith('GET')) {
+  if (isRead) {
     test('stays within its query budget', async () => {
-      const { send } = await prepare(fixture);
-
       const queryCounts = [];
       for (const key of allowed)
-        queryCounts.push((await countQueries(() => send(fixture[key]))).queryCount);
+        queryCounts.push((await countQueries(() => request.send(fixture[key]))).queryCount);
 
       expect(Math.max(...queryCounts)).toBeLessThanOrEqual(route === 'GET /feed' ? 10 : 6);
     });

@@ -2,7 +2,10 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { Dimensions } from 'react-native';
 
 import { App } from '../../../App';
-import { TEST_PASSWORD } from '../actors';
+import { writeSavedSignIn } from '../../../src/services/auth/keystoreEntries';
+import { saveCachedProfile } from '../../../src/services/cache/userCache';
+import { createSettingsStore } from '../../../src/store/settingsStore';
+import { getBody, TEST_PASSWORD } from '../actors';
 import { serverUrl } from './appServer';
 import { createFakeDevice } from './fakeDevice';
 
@@ -62,11 +65,28 @@ export async function signIn(account) {
   await screen.findAllByRole('tab');
 }
 
-export async function renderSignedInApp(account, { rememberMe = false, ...options } = {}) {
+export async function renderAppAndSignIn(account, { rememberMe = false, ...options } = {}) {
   const device = renderApp(options);
   if (rememberMe) await setSwitch('Remember me', true);
   await signIn(account);
   return device;
+}
+
+/** Resumes the account's own session, once: a restart shows the sign-in form. */
+async function renderResumedSession(account, { device = createFakeDevice(), ...options }) {
+  await saveCachedProfile(device, await getBody(account.get('/me')));
+  (await createSettingsStore(device.storage)).setState({ lastUserId: account.id });
+  await writeSavedSignIn(device.keystore, { userId: account.id, token: account.token });
+  renderApp({ device, ...options });
+  await screen.findAllByRole('tab');
+  await writeSavedSignIn(device.keystore, null);
+  return device;
+}
+
+/** Skips the sign-in form, which is slow, unless it has a password to remember. */
+export function renderSignedInApp(account, options = {}) {
+  if (options.rememberMe) return renderAppAndSignIn(account, options);
+  return renderResumedSession(account, options);
 }
 
 export async function signOut() {

@@ -3,9 +3,10 @@ import { randomBytes } from 'node:crypto';
 import { hashSha256 } from '@kvist/server/hashing';
 import { importRoster } from '@kvist/server/modules/roster/importRoster';
 import { hash } from '@node-rs/argon2';
-import { keyBy, mapValues, once, pickBy } from 'es-toolkit';
+import { isEmptyObject, keyBy, mapValues, once, pickBy } from 'es-toolkit';
 
 import { TEST_PASSWORD } from '../actors';
+import { insertDefaultRoster } from './defaultRoster';
 import { FIXTURE_PEOPLE, toRosterEntries, UNIT_KEYS } from './fixtureRoster';
 
 // A hash holds its own cost parameters, so these make every sign-in of a test fast.
@@ -15,11 +16,8 @@ const getPasswordHash = once(() => hash(TEST_PASSWORD, { memoryCost: 8, timeCost
  * Imports FIXTURE_PEOPLE as schools of their own, and returns their ids and tokens as plain data.
  * `changes` maps a key to changed fields, to a new person, or to null to leave the person out.
  */
-export async function importFixture(
-  server,
-  changes = {},
-  prefix = `${randomBytes(6).toString('hex')}.`
-) {
+export async function importFixture(server, changes = {}, existingPrefix?) {
+  const prefix = existingPrefix ?? `${randomBytes(6).toString('hex')}.`;
   const { db, clock } = server;
   const changedPeople = mapValues(
     changes,
@@ -27,7 +25,8 @@ export async function importFixture(
   );
   const people = pickBy({ ...FIXTURE_PEOPLE, ...changedPeople }, Boolean);
   const entries = toRosterEntries(prefix, people);
-  await importRoster(server, { entries, issues: [] }, { allowRemovals: true });
+  if (!existingPrefix && isEmptyObject(changes)) await insertDefaultRoster(server, prefix);
+  else await importRoster(server, { entries, issues: [] }, { allowRemovals: true });
 
   const rosterIds = [...Object.keys(people), ...UNIT_KEYS].map(key => prefix + key);
   const selectRows = table => db(table).whereIn('rosterId', rosterIds);

@@ -2,7 +2,7 @@ import { mapValues } from 'es-toolkit';
 import type { Knex } from 'knex';
 
 import { writeChanges } from './changes';
-import { planImport, type Roster } from './planImport';
+import { getChangesByTable, planImport, type Roster, type RosterTable } from './planImport';
 import { findIdCollisions, requireFewRemovals } from './safeguards';
 import type { TableChanges } from './types';
 import type { CliContext } from '../../context';
@@ -18,7 +18,6 @@ export interface ImportOptions {
   allowRemovals?: boolean;
 }
 
-type RosterTable = 'schools' | 'groups' | 'users' | 'memberships' | 'guardian_links';
 export type ImportSummary = Record<RosterTable, Record<keyof TableChanges<object>, number>>;
 
 /** Ended links count too: a comment written earlier still reveals the family. */
@@ -51,13 +50,7 @@ export function importRoster(
     throwIfIssues(await findIdCollisions(db, plan));
     if (!allowRemovals) requireFewRemovals(plan);
 
-    const changesByTable: Record<RosterTable, TableChanges<object>> = {
-      schools: plan.units.schools,
-      groups: plan.units.groups,
-      users: plan.people.users,
-      memberships: plan.memberships.changes,
-      guardian_links: plan.guardianLinks.changes,
-    };
+    const changesByTable = getChangesByTable(plan);
     if (!dryRun) {
       for (const [table, changes] of Object.entries(changesByTable)) {
         await writeChanges(db, table, changes);

@@ -6,7 +6,7 @@ import {
 import { planMemberships, type MembershipPlan, type RosterMembership } from './planMemberships';
 import { planPeople, type PeoplePlan } from './planPeople';
 import { planUnits, type UnitPlan } from './planUnits';
-import type { RosterEntry } from './types';
+import type { RosterEntry, TableChanges } from './types';
 import { isChildRole, validateEntries } from './validateEntries';
 import type { CliContext } from '../../context';
 import { throwIfIssues, type ImportIssue } from '../spreadsheets/importErrors';
@@ -65,5 +65,18 @@ export async function planImport(context: CliContext, roster: Roster): Promise<I
     rosterGuardianLinks,
     memberships: await planMemberships(context, schoolIds, rosterMemberships),
     guardianLinks: await planGuardianLinks(context, { schoolIds, childIds }, rosterGuardianLinks),
+  };
+}
+
+export type RosterTable = 'schools' | 'groups' | 'users' | 'memberships' | 'guardian_links';
+
+/** In the order in which the foreign keys let them be written. */
+export function getChangesByTable(plan: ImportPlan): Record<RosterTable, TableChanges<object>> {
+  return {
+    schools: plan.units.schools,
+    groups: plan.units.groups,
+    users: plan.people.users,
+    memberships: plan.memberships.changes,
+    guardian_links: plan.guardianLinks.changes,
   };
 }
