@@ -35,6 +35,17 @@ export const TOURS: Record<string, Tour> = {
     await capture('thread-editor-staff');
   },
 
+  async waitForGallery(page, capture) {
+    await signIn(page, 'sara.lind');
+    await openTab(page, 'Meddelanden');
+    await tapControl(page, /Hämtning i dag/);
+    await tapControl(page, 'Bifoga');
+    const fileChooser = page.waitForEvent('filechooser');
+    await tapControl(page, /galleri/);
+    await fileChooser;
+    await capture('thread-loading-selection');
+  },
+
   async contactStaff(page, capture) {
     await signIn(page, 'maria.berg', 'Ängen');
     await capture('home-important-broadcast');
