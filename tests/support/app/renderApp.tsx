@@ -74,7 +74,7 @@ export async function renderAppAndSignIn(account, { rememberMe = false, ...optio
 
 /** Resumes the account's own session, once: a restart shows the sign-in form. */
 async function renderResumedSession(account, { device = createFakeDevice(), ...options }) {
-  await saveCachedProfile(device, await getBody(account.get('/me')));
+  await saveCachedProfile(device, await getBody(account.patch('/me', { locale: 'en' })));
   (await createSettingsStore(device.storage)).setState({ lastUserId: account.id });
   await writeSavedSignIn(device.keystore, { userId: account.id, token: account.token });
   renderApp({ device, ...options });

@@ -2,12 +2,19 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { once } from 'es-toolkit/function';
 
 configure({ asyncUtilTimeout: 60_000 });
 
 // React captures a stack trace for up to 10,000 elements a second, which is slow. With this clock
 // stopped, it captures only the first 10,000.
 performance.now = () => 0;
+
+// Each export of React Native is a getter that calls require() on every use, which is slow in Jest.
+const reactNative = jest.requireActual('react-native');
+for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  if (get) Object.defineProperty(reactNative, name, { get: once(get) });
+}
 
 // A response that arrives after a test has ended starts a cache timer, which would keep Jest alive.
 timeoutManager.setTimeoutProvider({
