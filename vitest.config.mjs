@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { sortBy } from 'es-toolkit';
 import { defineConfig } from 'vitest/config';
 import { BaseSequencer } from 'vitest/node';
@@ -16,7 +18,7 @@ export default defineConfig({
     // One server and database per worker, shared by that worker's test files.
     isolate: false,
     // A worker can hold 25 connections, and PostgreSQL allows 100 by default.
-    maxWorkers: 3,
+    maxWorkers: Math.min(3, availableParallelism()),
     sequence: { sequencer: AlphabeticalSequencer },
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -58,6 +58,7 @@ export async function getDemoGroupId({ db }: Dependencies, name: string): Promis
 
 const rasterizeIllustration = memoize((name: string) =>
   sharp(fileURLToPath(new URL(`../illustrations/${name}.svg`, import.meta.url)))
+    .resize({ width: 1200 })
     .jpeg({ quality: 92 })
     .toBuffer()
 );

@@ -1,3 +1,4 @@
+import { zipObject } from 'es-toolkit';
 import supertest from 'supertest';
 import { beforeAll, describe, expect, test } from 'vitest';
 
@@ -52,10 +53,12 @@ describe.each(CASES)('$route', ({ route, allowed, prepare }) => {
   });
 
   test(`allows only ${allowed.join(', ')}`, async () => {
-    const outcomes = {};
-    for (const key of ACTOR_KEYS.filter(actorKey => !allowed.includes(actorKey))) {
-      outcomes[key] = await getOutcome(request, fixture[key]);
-    }
+    const deniedKeys = ACTOR_KEYS.filter(key => !allowed.includes(key));
+
+    const outcomes = zipObject(
+      deniedKeys,
+      await Promise.all(deniedKeys.map(key => getOutcome(request, fixture[key])))
+    );
     for (const key of allowed) {
       // A write that succeeds can use up its data.
       outcomes[key] = await getOutcome(isRead ? request : await prepare(fixture), fixture[key]);
