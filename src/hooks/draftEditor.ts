@@ -33,6 +33,8 @@ interface DraftEditorState {
   preparingCount: number;
   /** The error of the latest picked file that could not be added. */
   importError?: unknown;
+  /** How often the user has cancelled the files that were being added. */
+  cancellationCount: number;
   saveStatus: 'unchanged' | 'saved' | 'failed';
   /** False once the draft has been submitted or discarded. */
   isOpen: boolean;
@@ -93,6 +95,7 @@ export function useDraftEditor<Values extends FieldValues>({
       baseVersion: initial.record?.version ?? null,
       baseRecord: initial.record,
       baseMediaIds: media.map(({ id }) => id),
+      mayBePublished: false,
     };
     return {
       content: initialContent,
@@ -100,6 +103,7 @@ export function useDraftEditor<Values extends FieldValues>({
       store: createStore<DraftEditorState>(() => ({
         attachments: initialContent.attachments,
         preparingCount: 0,
+        cancellationCount: 0,
         saveStatus: storedDraft ? 'saved' : 'unchanged',
         isOpen: true,
       })),
@@ -114,6 +118,7 @@ export function useDraftEditor<Values extends FieldValues>({
       baseVersion: content.baseVersion,
       baseRecord: content.baseRecord,
       baseMediaIds: content.baseMediaIds,
+      mayBePublished: content.mayBePublished,
       id: recordId,
       kind,
       scope,
@@ -206,7 +211,10 @@ export function useDraftEditor<Values extends FieldValues>({
     confirmSubmit,
     ...draftOverrides
   }: EditorSubmitOptions<Values>): Promise<boolean> {
+    const { cancellationCount } = store.getState();
     if (!(await flushFields())) return false;
+    // The user submitted the draft with the files that they have since cancelled.
+    if (store.getState().cancellationCount > cancellationCount) return false;
     const values = await validateValues();
     if (!values) return false;
     const draft = { ...createDraft(values), ...draftOverrides };

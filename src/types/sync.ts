@@ -30,6 +30,8 @@ export interface Draft<Values = Record<string, unknown>> {
   isDequeuedForEdit?: boolean;
   /** True for the version that the user did not choose in a conflict, until it is edited. */
   isUnchosenVersion?: boolean;
+  /** True once a request that publishes the record has been queued. */
+  mayBePublished?: boolean;
   /** Identifies the draft on the Drafts screen. */
   summary: string;
   values: Values;

@@ -13,7 +13,7 @@ import { UNASSIGNED_MEDIA_PATH } from '../../hooks/media';
 import { useStaffChildren } from '../../hooks/people';
 import { usePhotoPermissionCheck, type PhotoAudienceGroups } from '../../hooks/photoPermissions';
 import { useScope } from '../../hooks/scope';
-import { buildRecordRequest } from '../../services/sync/drafts';
+import { buildRecordRequest, getRequestStatus } from '../../services/sync/drafts';
 import type { ScreenParams } from '../../types/navigation';
 import type { Draft, SyncRequest } from '../../types/sync';
 import { omitPublishedUntagged, toAttachmentDetails } from '../../utils/attachments';
@@ -72,18 +72,15 @@ export function useBlogPostEditor(
     };
   }
 
-  function buildRequest(
-    { id, values, attachments, baseVersion }: Draft<BlogPostForm>,
-    status: PublicationStatus
-  ): SyncRequest {
+  function buildRequest(draft: Draft<BlogPostForm>, status: PublicationStatus): SyncRequest {
+    const { id, values, attachments, baseVersion } = draft;
     const fields = {
       ...values,
       ...toAttachmentDetails(attachments),
       id,
       mediaIds: attachments.map(attachment => attachment.id),
       ...getKnownRestrictions(getAudience(values)),
-      // An edit never asks for status draft: a colleague may have published the post meanwhile.
-      status: baseVersion !== null && status === 'draft' ? undefined : status,
+      status: getRequestStatus(draft, status),
     };
     return buildRecordRequest(BLOG_POSTS_PATH, fields, baseVersion);
   }

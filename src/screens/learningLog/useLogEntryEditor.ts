@@ -12,7 +12,7 @@ import { useFeedback } from '../../hooks/feedback';
 import { LOG_ENTRIES_PATH } from '../../hooks/logEntries';
 import { usePhotoPermissionCheck, type PhotoAudienceGroups } from '../../hooks/photoPermissions';
 import { useScope } from '../../hooks/scope';
-import { buildRecordRequest } from '../../services/sync/drafts';
+import { buildRecordRequest, getRequestStatus } from '../../services/sync/drafts';
 import type { ScreenParams } from '../../types/navigation';
 import type { Draft, SyncRequest } from '../../types/sync';
 import { toAttachmentDetails } from '../../utils/attachments';
@@ -95,19 +95,15 @@ export function useLogEntryEditor({
     };
   }
 
-  function buildRequest(
-    { id, values, attachments, baseVersion }: Draft<LogEntryValues>,
-    status: PublicationStatus
-  ): SyncRequest {
+  function buildRequest(draft: Draft<LogEntryValues>, status: PublicationStatus): SyncRequest {
+    const { id, values, attachments, baseVersion } = draft;
     const { editScope, ownerUserIds, perChildNotes, ...content } = values;
-    const isNew = baseVersion === null;
     const fields = {
       ...content,
       ...toAttachmentDetails(attachments),
       id,
       mediaIds: attachments.map(attachment => attachment.id),
-      // An edit never asks for status draft: a colleague may have published the entry meanwhile.
-      status: !isNew && status === 'draft' ? undefined : status,
+      status: getRequestStatus(draft, status),
       ...(editScope === 'batch' ? { ownerUserIds } : { ownerUserId: ownerUserIds[0] }),
       ...(isStaff && {
         perChildNotes,
@@ -116,7 +112,8 @@ export function useLogEntryEditor({
         ...getKnownRestrictions(getAudience(values)),
       }),
     };
-    const path = isNew && editScope === 'batch' ? `${LOG_ENTRIES_PATH}/batch` : LOG_ENTRIES_PATH;
+    const isNewBatch = baseVersion === null && editScope === 'batch';
+    const path = isNewBatch ? `${LOG_ENTRIES_PATH}/batch` : LOG_ENTRIES_PATH;
     return buildRecordRequest(path, fields, baseVersion);
   }
 

@@ -12,7 +12,7 @@ import { useExitEditor } from '../../hooks/editorExit';
 import { usePhotoPermissionCheck, type PhotoAudienceGroups } from '../../hooks/photoPermissions';
 import { PLANS_PATH } from '../../hooks/plans';
 import { useScope } from '../../hooks/scope';
-import { buildRecordRequest } from '../../services/sync/drafts';
+import { buildRecordRequest, getRequestStatus } from '../../services/sync/drafts';
 import type { ScreenParams } from '../../types/navigation';
 import { isImage, omitPublishedUntagged, toAttachmentDetails } from '../../utils/attachments';
 
@@ -93,13 +93,13 @@ export function usePlanEditor(props: PlanEditorProps): PlanEditorActions {
 
   async function submitPlan(status: PublicationStatus): Promise<void> {
     const isQueued = await editor.submit({
-      buildRequest({ id, values, attachments, baseVersion }) {
+      buildRequest(draft) {
+        const { id, values, attachments, baseVersion } = draft;
         const fields = {
           ...values,
           ...toAttachmentDetails(attachments),
           id,
-          // An edit never asks for status draft: a colleague may have published the plan meanwhile.
-          status: baseVersion !== null && status === 'draft' ? undefined : status,
+          status: getRequestStatus(draft, status),
           mediaIds: attachments.map(attachment => attachment.id),
           ...getKnownRestrictions(getAudience(values)),
         };

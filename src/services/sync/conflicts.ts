@@ -96,8 +96,7 @@ export function listUnconfirmedAttachments(conflict: Conflict): Attachment[] {
   if ((body.status ?? conflict.remote.status) === 'draft') return [];
   // A request without a status was saved as a draft, which the colleague has since published.
   const wasSavedAsDraft = !body.status && conflict.remote.status === 'published';
-  const ownAttachments = draft.attachments.filter(({ id }) => !draft.baseMediaIds.includes(id));
-  return [...listAddedAttachments(conflict), ...(wasSavedAsDraft ? ownAttachments : [])];
+  return [...listAddedAttachments(conflict), ...(wasSavedAsDraft ? draft.attachments : [])];
 }
 
 /** The local attachments without those that the colleague removed, then those that they added. */

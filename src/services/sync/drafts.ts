@@ -1,3 +1,4 @@
+import type { PublicationStatus } from '@kvist/contract/common';
 import { randomUUID } from 'expo-crypto';
 
 import { deleteUnusedFiles } from './localFiles';
@@ -24,6 +25,17 @@ export function buildRecordRequest(
     path: `${collectionPath}/${id}`,
     body: { ...fields, version: baseVersion },
   };
+}
+
+/**
+ * An edit omits status draft, so that a colleague's publication is a conflict that can be resolved.
+ * After the author's own publication it keeps it, so that the server refuses the unfinished edit.
+ */
+export function getRequestStatus(
+  { baseVersion, mayBePublished }: Draft<unknown>,
+  status: PublicationStatus
+): PublicationStatus | undefined {
+  return status === 'draft' && baseVersion !== null && !mayBePublished ? undefined : status;
 }
 
 type DraftBase = Pick<Draft, 'baseVersion' | 'baseMediaIds'>;
@@ -89,15 +101,17 @@ export async function submitDraft(
   if (replacedItem) base = getBase(replacedItem.draft);
   else if (precedingItem) base = getResultingBase(precedingItem);
 
+  const request = buildRequest(base.baseVersion);
+  const mayBePublished = draft.mayBePublished || request.body.status === 'published';
   const lastSequence = Math.max(0, ...context.queue.listItems().map(item => item.sequence));
   // Reusing the replaced item's key makes the replacement one atomic write.
   await context.queue.saveItem({
-    ...buildRequest(base.baseVersion),
+    ...request,
     formatVersion: 1,
     id: replacedItem?.id ?? randomUUID(),
     sequence: replacedItem?.sequence ?? lastSequence + 1,
     orderingKey,
-    draft: { ...draft, ...base },
+    draft: { ...draft, ...base, mayBePublished },
     uploadedMediaIds: recordItems.flatMap(item => item.uploadedMediaIds),
     state: 'queued',
   });

@@ -1,10 +1,12 @@
 import { createRichText, extractPlainText } from '@kvist/contract/richText';
 import { screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 
 import { getBody } from '../../support/actors';
 import { createFixture } from '../../support/app/appServer';
 import { waitForItems } from '../../support/app/assignmentActions';
 import { addGalleryPhotos, startPost, waitForPosts } from '../../support/app/blogActions';
+import { interceptResponses } from '../../support/app/interceptResponses';
 import {
   expectText,
   fillField,
@@ -269,4 +271,47 @@ describe('"Use mine" for a shared draft', () => {
     expect(await screen.findByLabelText('Edit photo 1')).toBeVisible();
     await waitForItems(fixture.guardian, '/blog-posts', [{ media: [] }]);
   });
+});
+
+test('asks about the photos before "Use mine" widens what a colleague has published', async () => {
+  const fixture = await createFixture();
+  const mediaIds = [(await insertPhoto(fixture.teacher)).id];
+  const { id } = await insertBlogPost(fixture, { title: 'Utflykt', status: 'draft', mediaIds });
+  const device = await renderSignedInApp(fixture.teacher);
+  device.dialogs.confirm.mockResolvedValue(false);
+  await openTab('Blog');
+  await editPost();
+  await pressControl(/Shown to/);
+  await pressControl(/department/i, 'radio');
+  await getBody(fixture.colleague.patch(`/blog-posts/${id}`, { version: 1, status: 'published' }));
+  await pressControl('Save draft');
+  await pressControl('Compare the versions');
+
+  await pressControl('Use mine');
+
+  expect(await screen.findByLabelText('Edit photo 1')).toBeVisible();
+  await waitForItems(fixture.teacher, '/blog-posts', [{ audience: 'group' }]);
+});
+
+test('refuses Save draft for a post that was published without an acknowledgement', async () => {
+  const { teacher, guardian } = await createFixture();
+  const dropConnection = jest.fn().mockImplementationOnce(config => {
+    device.setOnline(false);
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  });
+  interceptResponses(
+    config => config.method === 'post' && config.url === '/blog-posts' && dropConnection(config)
+  );
+  const device = await renderSignedInApp(teacher);
+  await startPost('Utflykt');
+  await pressControl('Publish');
+  await waitFor(() => expect(dropConnection).toHaveBeenCalled());
+  await editPost();
+  await addGalleryPhotos();
+  await pressControl('Save draft');
+
+  device.setOnline(true);
+
+  await expectText(/already published/);
+  await waitForItems(guardian, '/blog-posts', [{ media: [] }]);
 });
