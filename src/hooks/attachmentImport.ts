@@ -6,10 +6,10 @@ import { useEffect, useRef, useState } from 'react';
 import type { DraftEditorBase } from './draftEditor';
 import { useImportDriveFile } from './drives';
 import { useFeedback } from './feedback';
-import { useServices } from './runtime';
+import { useServices, useUserRuntime } from './runtime';
 import type { PickedFile } from '../services/device/files';
-import { createLocalAttachment } from '../services/sync/localFiles';
-import type { Attachment } from '../types/attachments';
+import { createLocalAttachment, deleteUnusedFiles } from '../services/sync/localFiles';
+import type { Attachment, ImportTarget } from '../types/attachments';
 import { toAttachment } from '../utils/attachments';
 import { AppError, getErrorCode } from '../utils/errors';
 
@@ -39,6 +39,7 @@ export interface AttachmentImport {
 
 export function useAttachmentImport(editor: DraftEditorBase): AttachmentImport {
   const services = useServices();
+  const { importTargets, sync } = useUserRuntime();
   const { showError } = useFeedback();
   const importDriveFile = useImportDriveFile();
   const [failures, setFailures] = useState<ImportFailure[]>([]);
@@ -47,13 +48,40 @@ export function useAttachmentImport(editor: DraftEditorBase): AttachmentImport {
   const allPicks = useRef<Promise<unknown>>(Promise.resolve());
   const pickResolvers = useRef<((files: PickedFile[]) => void)[]>([]);
   const lastImport = useRef(Promise.resolve());
-  const { store, fieldFlushers } = editor;
+  const [importTarget] = useState<ImportTarget>(editor);
+  const { recordId, store, fieldFlushers } = editor;
 
   useEffect(() => {
-    const waitForImports = (): Promise<void> => allPicks.current.then(() => lastImport.current);
+    /** Includes the picks and imports that start during the wait. */
+    async function waitForImports(): Promise<void> {
+      const [picks, imports] = [allPicks.current, lastImport.current];
+      await Promise.all([picks, imports]);
+      if (picks !== allPicks.current || imports !== lastImport.current) await waitForImports();
+    }
+
+    async function removeImportTarget(): Promise<void> {
+      await waitForImports();
+      if (importTargets.get(recordId) === importTarget) importTargets.delete(recordId);
+    }
+
     fieldFlushers.add(waitForImports);
-    return () => void fieldFlushers.delete(waitForImports);
-  }, [fieldFlushers]);
+    importTargets.set(recordId, importTarget);
+    return () => {
+      fieldFlushers.delete(waitForImports);
+      void removeImportTarget();
+    };
+  }, [fieldFlushers, importTargets, importTarget, recordId]);
+
+  /** An import can outlast its editor, and another editor may have opened the draft since. */
+  async function addAttachment(attachment: Attachment): Promise<void> {
+    const target = importTargets.get(recordId);
+    if (target?.store.getState().isOpen) {
+      target.updateAttachments(attachments => [...attachments, attachment]);
+      return;
+    }
+    showError(new AppError('draft_closed', `The draft for recordId (${recordId}) is closed`));
+    await deleteUnusedFiles(sync, [attachment]);
+  }
 
   async function importNextFile(): Promise<void> {
     const task = waitingTasks.current.shift();
@@ -62,8 +90,7 @@ export function useAttachmentImport(editor: DraftEditorBase): AttachmentImport {
       if (store.getState().attachments.length >= MAX_ATTACHMENT_COUNT) {
         throw new AppError('too_many_attachments', `Exceeds ${MAX_ATTACHMENT_COUNT} attachments`);
       }
-      const attachment = await task.createAttachment();
-      editor.updateAttachments(attachments => [...attachments, attachment]);
+      await addAttachment(await task.createAttachment());
     } catch (error) {
       setFailures(previous => [...previous, { ...task, errorCode: getErrorCode(error) }]);
       store.setState({ importError: error });
@@ -119,6 +146,7 @@ export function useAttachmentImport(editor: DraftEditorBase): AttachmentImport {
         }))
       ),
     cancelRemaining() {
+      store.setState(({ cancellationCount }) => ({ cancellationCount: cancellationCount + 1 }));
       waitingTasks.current = [];
       for (const resolvePick of pickResolvers.current.splice(0)) resolvePick([]);
     },

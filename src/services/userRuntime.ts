@@ -8,6 +8,7 @@ import { createEditorOwnerStore, type EditorOwners } from '../store/editorOwnerS
 import { createPreferencesStore, type PreferencesState } from '../store/preferencesStore';
 import { createSearchStore, type SearchState } from '../store/searchStore';
 import { getUserKeyPrefix } from '../store/storageKeys';
+import type { ImportTarget } from '../types/attachments';
 import type { Draft, QueueItem } from '../types/sync';
 import { createApiClient, type ApiClient } from './api/client';
 import type { AppRuntime } from './appRuntime';
@@ -24,6 +25,8 @@ export interface UserRuntime {
   cache: UserQueryCache;
   preferencesStore: StoreApi<PreferencesState>;
   editorOwnerStore: StoreApi<EditorOwners>;
+  /** By record id. */
+  importTargets: Map<string, ImportTarget>;
   searchStore: StoreApi<SearchState>;
   sync: SyncContext;
   queueRunner: QueueRunner;
@@ -81,6 +84,7 @@ export async function createUserRuntime(app: AppRuntime, session: Session): Prom
     cache,
     preferencesStore,
     editorOwnerStore: createEditorOwnerStore(),
+    importTargets: new Map(),
     searchStore: createSearchStore(),
     sync,
     queueRunner,

@@ -70,6 +70,7 @@ export const attachments = defineTranslations({
     errors: {
       camera_failed: 'Kameran svarar inte. Försök igen, eller välj från galleriet.',
       too_many_attachments: 'Det går att ha högst 20 bilder och filer.',
+      draft_closed: 'En bild eller fil hann inte läggas till. Bifoga den igen.',
       file_too_large: 'Filen är större än 25 MB.',
       image_too_large: 'Bilden är större än 100 megapixlar.',
       unreadable_file: 'Filen är skadad och går inte att läsa.',
@@ -145,6 +146,7 @@ export const attachments = defineTranslations({
     errors: {
       camera_failed: 'The camera is not responding. Try again, or choose from the gallery.',
       too_many_attachments: 'You can have at most 20 photos and files.',
+      draft_closed: 'A photo or file was not added in time. Attach it again.',
       file_too_large: 'The file is larger than 25 MB.',
       image_too_large: 'The photo is larger than 100 megapixels.',
       unreadable_file: 'The file is damaged and cannot be read.',

@@ -13,6 +13,7 @@ import {
   restartApp,
   setSwitch,
   signIn,
+  waitUntilTextIsGone,
 } from '../../support/app/renderApp';
 import {
   getUnreadCount,
@@ -189,6 +190,14 @@ test('puts a queued message in the composer on Edit, ahead of another draft', as
   expect(await screen.findByDisplayValue('Ett')).toBeVisible();
 });
 
+/** Returns a function that makes the picker deliver one photo. */
+async function delayPicker({ pickers, createPickedFile }, pickerName) {
+  const files = [await createPickedFile()];
+  let resolvePick;
+  pickers[pickerName].mockReturnValue(new Promise(resolve => (resolvePick = resolve)));
+  return () => resolvePick(files);
+}
+
 describe('Send while the gallery is still loading', () => {
   let fixture, deliverPhotos;
 
@@ -199,11 +208,7 @@ describe('Send while the gallery is still loading', () => {
 
   beforeEach(async () => {
     fixture = await renderGuardianThread();
-    const { pickers, createPickedFile } = fixture.device;
-    const files = [await createPickedFile()];
-    pickers.pickPhotos.mockReturnValue(
-      new Promise(resolve => (deliverPhotos = () => resolve(files)))
-    );
+    deliverPhotos = await delayPicker(fixture.device, 'pickPhotos');
     await fillField('Write a message', 'Se bilden');
     await pressControl('Attach');
     await pressControl('Choose from the gallery');
@@ -226,6 +231,53 @@ describe('Send while the gallery is still loading', () => {
     await pressControl('Send');
 
     await waitForSentMedia([]);
+  });
+
+  test('sends nothing when the loading is cancelled during the wait', async () => {
+    await pressControl('Send');
+
+    await pressControl('Cancel');
+    await waitUntilTextIsGone('Loading your selection…');
+
+    expect(screen.getByDisplayValue('Se bilden')).toBeVisible();
+  });
+
+  test('also waits for a file that is picked during the wait', async () => {
+    const deliverFiles = await delayPicker(fixture.device, 'pickDocuments');
+    await pressControl('Send');
+    await pressControl('Attach');
+    await pressControl('Choose a file');
+    deliverPhotos();
+    await screen.findByLabelText('Edit photo 1');
+
+    deliverFiles();
+
+    await waitForSentMedia([{ kind: 'image' }, { kind: 'image' }]);
+  });
+
+  describe('after the thread was left and reopened', () => {
+    beforeEach(async () => {
+      await pressControl('Back');
+      await openThread(fixture.thread.subject);
+    });
+
+    test('includes the photos that have arrived', async () => {
+      deliverPhotos();
+      await screen.findByLabelText('Edit photo 1');
+
+      await pressControl('Send');
+
+      await waitForSentMedia([{ kind: 'image' }]);
+    });
+
+    test('reports the photos that arrive too late', async () => {
+      await pressControl('Send');
+      await waitForSentMedia([]);
+
+      deliverPhotos();
+
+      await expectText('A photo or file was not added in time. Attach it again.');
+    });
   });
 });
 
