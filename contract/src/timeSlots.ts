@@ -38,8 +38,8 @@ export type TimeSlotBatch = z.infer<typeof timeSlotBatchSchema>;
 
 /** Lists the start of each whole time slot that fits between `start` and `end`. */
 export function listTimeSlotStarts(start: Date, end: Date, durationMinutes: number): string[] {
-  const slotCount = Math.max(0, Math.floor(differenceInMinutes(end, start) / durationMinutes));
-  return Array.from({ length: slotCount }, (_, index) =>
+  const timeSlotCount = Math.max(0, Math.floor(differenceInMinutes(end, start) / durationMinutes));
+  return Array.from({ length: timeSlotCount }, (_, index) =>
     addMinutes(start, index * durationMinutes).toISOString()
   );
 }

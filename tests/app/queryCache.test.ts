@@ -47,7 +47,7 @@ test('resolves an invalidation with fresh data when a second one overlaps it', a
   const queryFn = jest
     .fn()
     .mockReturnValueOnce(new Promise(noop))
-    .mockImplementation(() => delay(10).then(() => ['Ny']));
+    .mockImplementation(() => delay(0).then(() => ['Ny']));
   const options = { queryKey: LIST_KEY, queryFn, initialData: ['Gammal'] };
   const unsubscribe = new QueryObserver(cache.queryClient, options).subscribe(noop);
   const firstInvalidation = cache.invalidatePaths();

@@ -39,19 +39,19 @@ test('20 simultaneous bookings of one time slot give one success', async () => {
 });
 
 describe('with one booked and one free time slot', () => {
-  let fixture, teacher, guardian, coGuardian, talk, otherTalk, bookedSlot, freeSlot;
+  let fixture, teacher, guardian, coGuardian, talk, otherTalk, bookedTimeSlot, freeTimeSlot;
 
   beforeEach(async () => {
     fixture = await createFixture();
     ({ teacher, guardian, coGuardian } = fixture);
     talk = await insertTalk(teacher, fixture.child);
     otherTalk = await insertTalk(teacher, fixture.otherChild);
-    [bookedSlot, freeSlot] = await insertTimeSlots(fixture, ['15:00', '15:30']);
-    await getBody(putBooking(guardian, talk, bookedSlot));
+    [bookedTimeSlot, freeTimeSlot] = await insertTimeSlots(fixture, ['15:00', '15:30']);
+    await getBody(putBooking(guardian, talk, bookedTimeSlot));
   });
 
   const listFreeIds = () => listIds(fixture.otherGuardian.get('/time-slots'));
-  const deleteBooking = actor => actor.delete(`/time-slots/${bookedSlot.id}/booking`);
+  const deleteBooking = actor => actor.delete(`/time-slots/${bookedTimeSlot.id}/booking`);
 
   async function countPushesFrom(sendRequest, actors) {
     await server.runJobs();
@@ -65,7 +65,7 @@ describe('with one booked and one free time slot', () => {
   test('schedules the talk without changing its version', async () => {
     expect(await getTalk(guardian, talk)).toMatchObject({
       status: 'scheduled',
-      scheduledAt: bookedSlot.startsAt,
+      scheduledAt: bookedTimeSlot.startsAt,
       version: 1,
     });
   });
@@ -75,7 +75,7 @@ describe('with one booked and one free time slot', () => {
   });
 
   test('lets the other guardian book a separate time', async () => {
-    await putBooking(coGuardian, talk, freeSlot);
+    await putBooking(coGuardian, talk, freeTimeSlot);
 
     expect((await getTalk(teacher, talk)).appointments).toMatchObject([
       { guardianName: 'Maria Berg' },
@@ -84,44 +84,44 @@ describe('with one booked and one free time slot', () => {
   });
 
   test('accepts a repeated booking', async () => {
-    expect((await putBooking(guardian, talk, bookedSlot)).status).toBe(200);
+    expect((await putBooking(guardian, talk, bookedTimeSlot)).status).toBe(200);
   });
 
   test('frees the earlier time slot when the guardian books another', async () => {
-    await putBooking(guardian, talk, freeSlot);
+    await putBooking(guardian, talk, freeTimeSlot);
 
-    expect(await listFreeIds()).toEqual([bookedSlot.id]);
+    expect(await listFreeIds()).toEqual([bookedTimeSlot.id]);
   });
 
   test('keeps the earlier booking when the new time slot is taken', async () => {
-    await putBooking(fixture.otherGuardian, otherTalk, freeSlot);
+    await putBooking(fixture.otherGuardian, otherTalk, freeTimeSlot);
 
-    await putBooking(guardian, talk, freeSlot);
+    await putBooking(guardian, talk, freeTimeSlot);
 
-    expect((await getTalk(guardian, talk)).scheduledAt).toBe(bookedSlot.startsAt);
+    expect((await getTalk(guardian, talk)).scheduledAt).toBe(bookedTimeSlot.startsAt);
   });
 
   test('frees the time slot of a cancelled booking', async () => {
     await deleteBooking(guardian);
 
-    expect(await listFreeIds()).toEqual([bookedSlot.id, freeSlot.id]);
+    expect(await listFreeIds()).toEqual([bookedTimeSlot.id, freeTimeSlot.id]);
   });
 
   test('refuses a time slot that has started', async () => {
-    server.clock.setTime(freeSlot.startsAt);
+    server.clock.setTime(freeTimeSlot.startsAt);
 
-    expect((await putBooking(guardian, talk, freeSlot)).body.code).toBe('time_slot_taken');
+    expect((await putBooking(guardian, talk, freeTimeSlot)).body.code).toBe('time_slot_taken');
   });
 
   test('locks bookings at held', async () => {
     await holdTalk(teacher, talk);
 
-    expect((await putBooking(guardian, talk, freeSlot)).body.code).toBe('talk_held');
+    expect((await putBooking(guardian, talk, freeTimeSlot)).body.code).toBe('talk_held');
     expect((await deleteBooking(guardian)).body.code).toBe('talk_held');
   });
 
   test('refuses to delete a booked time slot', async () => {
-    expect((await teacher.delete(`/time-slots/${bookedSlot.id}`)).body.code).toBe(
+    expect((await teacher.delete(`/time-slots/${bookedTimeSlot.id}`)).body.code).toBe(
       'time_slot_booked'
     );
   });
@@ -130,7 +130,7 @@ describe('with one booked and one free time slot', () => {
     const batch = buildTimeSlotBatch(fixture.groupIds.group, ['10:00', '15:45']);
 
     expect((await teacher.post('/time-slots/batch', batch)).body.code).toBe('time_slot_overlap');
-    expect(await listFreeIds()).toEqual([freeSlot.id]);
+    expect(await listFreeIds()).toEqual([freeTimeSlot.id]);
   });
 
   test("refuses to set a time during another child's booking", async () => {
@@ -156,17 +156,17 @@ describe('with one booked and one free time slot', () => {
   });
 
   test("writes only the caller's own booking to the calendar file", async () => {
-    await putBooking(coGuardian, talk, freeSlot);
+    await putBooking(coGuardian, talk, freeTimeSlot);
 
     const { text } = await guardian.get(`/development-talks/${talk.id}/calendar`);
 
     expect(text.match(/DTSTART:\w+/g)).toEqual([
-      `DTSTART:${bookedSlot.startsAt.replace(/[-:]|\.000/g, '')}`,
+      `DTSTART:${bookedTimeSlot.startsAt.replace(/[-:]|\.000/g, '')}`,
     ]);
   });
 
   test('notifies the teacher of a booking, but not the other guardian', async () => {
-    const sendRequest = () => putBooking(guardian, talk, freeSlot);
+    const sendRequest = () => putBooking(guardian, talk, freeTimeSlot);
 
     expect(await countPushesFrom(sendRequest, [teacher, coGuardian])).toEqual([1, 0]);
   });

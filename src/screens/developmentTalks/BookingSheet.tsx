@@ -19,11 +19,11 @@ export function BookingSheet({ talk, onClose }: BookingSheetProps): ReactElement
   const query = useTimeSlotsQuery({ childId: talk.studentId });
   const mutation = useBookTimeSlotMutation(talk.id);
   const [selectedId, setSelectedId] = useState<string>();
-  const selectedSlot = query.data?.find(timeSlot => timeSlot.id === selectedId);
+  const selectedTimeSlot = query.data?.find(timeSlot => timeSlot.id === selectedId);
 
-  function bookSelectedSlot(): void {
-    if (selectedSlot)
-      mutation.mutate(selectedSlot.id, { onSuccess: onClose, onError: () => query.refetch() });
+  function bookSelectedTimeSlot(): void {
+    if (selectedTimeSlot)
+      mutation.mutate(selectedTimeSlot.id, { onSuccess: onClose, onError: () => query.refetch() });
   }
 
   return (
@@ -36,8 +36,8 @@ export function BookingSheet({ talk, onClose }: BookingSheetProps): ReactElement
         <SubmitFooter
           label={t('timeSlots.confirmBooking')}
           mutation={mutation}
-          isDisabled={!selectedSlot}
-          onSubmit={bookSelectedSlot}
+          isDisabled={!selectedTimeSlot}
+          onSubmit={bookSelectedTimeSlot}
         />
       }
     >

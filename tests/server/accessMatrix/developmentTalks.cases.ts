@@ -28,12 +28,12 @@ async function getUnusedTime({ teacher }) {
   return `${10 + (await listIds(teacher.get('/time-slots'))).length}:00`;
 }
 
-async function insertFreeSlot(fixture) {
+async function insertFreeTimeSlot(fixture) {
   return (await insertTimeSlots(fixture, [await getUnusedTime(fixture)]))[0];
 }
 
-async function insertBookedSlot(fixture) {
-  const timeSlot = await insertFreeSlot(fixture);
+async function insertBookedTimeSlot(fixture) {
+  const timeSlot = await insertFreeTimeSlot(fixture);
   await getBody(putBooking(fixture.guardian, await insertScheduledTalk(fixture), timeSlot));
   return timeSlot;
 }
@@ -87,10 +87,15 @@ export const CASES = [
   createAnswerCase(CHILD_GUARDIANS, insertScheduledTalk),
   createAnswerCase(SCHOOL_FAMILY, insertSchoolTalk),
 
-  createCase('get', '/time-slots', GROUP_ADULTS, insertFreeSlot),
-  createCase('get', '/time-slots', GROUP_STAFF, insertBookedSlot),
-  createCase('delete', '/time-slots/{id}', GROUP_STAFF, insertFreeSlot),
-  createCase('delete', '/time-slots/{id}/booking', [...GROUP_STAFF, 'guardian'], insertBookedSlot),
+  createCase('get', '/time-slots', GROUP_ADULTS, insertFreeTimeSlot),
+  createCase('get', '/time-slots', GROUP_STAFF, insertBookedTimeSlot),
+  createCase('delete', '/time-slots/{id}', GROUP_STAFF, insertFreeTimeSlot),
+  createCase(
+    'delete',
+    '/time-slots/{id}/booking',
+    [...GROUP_STAFF, 'guardian'],
+    insertBookedTimeSlot
+  ),
   createPostCase('/time-slots/batch', async fixture =>
     buildTimeSlotBatch(fixture.groupIds.group, [await getUnusedTime(fixture)])
   ),
@@ -98,7 +103,10 @@ export const CASES = [
     route: 'PUT /development-talks/{id}/booking',
     allowed: CHILD_GUARDIANS,
     async prepare(fixture) {
-      const [talk, timeSlot] = [await insertScheduledTalk(fixture), await insertFreeSlot(fixture)];
+      const [talk, timeSlot] = [
+        await insertScheduledTalk(fixture),
+        await insertFreeTimeSlot(fixture),
+      ];
       return { send: actor => putBooking(actor, talk, timeSlot) };
     },
   },
