@@ -9,7 +9,7 @@ import { useFeedback } from './feedback';
 import { useServices, useUserRuntime } from './runtime';
 import type { PickedFile } from '../services/device/files';
 import { createLocalAttachment, deleteUnusedFiles } from '../services/sync/localFiles';
-import type { Attachment, ImportTarget } from '../types/attachments';
+import type { Attachment } from '../types/attachments';
 import { toAttachment } from '../utils/attachments';
 import { AppError, getErrorCode } from '../utils/errors';
 
@@ -48,7 +48,7 @@ export function useAttachmentImport(editor: DraftEditorBase): AttachmentImport {
   const allPicks = useRef<Promise<unknown>>(Promise.resolve());
   const pickResolvers = useRef<((files: PickedFile[]) => void)[]>([]);
   const lastImport = useRef(Promise.resolve());
-  const [importTarget] = useState<ImportTarget>(editor);
+  const [mountedEditor] = useState(editor);
   const { recordId, store, fieldFlushers } = editor;
 
   useEffect(() => {
@@ -59,24 +59,18 @@ export function useAttachmentImport(editor: DraftEditorBase): AttachmentImport {
       if (picks !== allPicks.current || imports !== lastImport.current) await waitForImports();
     }
 
-    async function removeImportTarget(): Promise<void> {
-      await waitForImports();
-      if (importTargets.get(recordId) === importTarget) importTargets.delete(recordId);
-    }
-
     fieldFlushers.add(waitForImports);
-    importTargets.set(recordId, importTarget);
+    const releaseTarget = importTargets.registerEditor(recordId, mountedEditor);
     return () => {
       fieldFlushers.delete(waitForImports);
-      void removeImportTarget();
+      void waitForImports().then(releaseTarget);
     };
-  }, [fieldFlushers, importTargets, importTarget, recordId]);
+  }, [fieldFlushers, importTargets, mountedEditor, recordId]);
 
-  /** An import can outlast its editor, and another editor may have opened the draft since. */
   async function addAttachment(attachment: Attachment): Promise<void> {
-    const target = importTargets.get(recordId);
-    if (target?.store.getState().isOpen) {
-      target.updateAttachments(attachments => [...attachments, attachment]);
+    const latestEditor = importTargets.findLatestEditor(recordId);
+    if (latestEditor?.store.getState().isOpen) {
+      latestEditor.updateAttachments(attachments => [...attachments, attachment]);
       return;
     }
     showError(new AppError('draft_closed', `The draft for recordId (${recordId}) is closed`));

@@ -8,13 +8,13 @@ import { createEditorOwnerStore, type EditorOwners } from '../store/editorOwnerS
 import { createPreferencesStore, type PreferencesState } from '../store/preferencesStore';
 import { createSearchStore, type SearchState } from '../store/searchStore';
 import { getUserKeyPrefix } from '../store/storageKeys';
-import type { ImportTarget } from '../types/attachments';
 import type { Draft, QueueItem } from '../types/sync';
 import { createApiClient, type ApiClient } from './api/client';
 import type { AppRuntime } from './appRuntime';
 import { signOut } from './auth/signOut';
 import { createUserQueryCache, type UserQueryCache } from './cache/queryCache';
 import { deleteSubmittedDrafts } from './sync/drafts';
+import { createImportTargets, type ImportTargets } from './sync/importTargets';
 import { createQueueRunner, type QueueRunner } from './sync/queueRunner';
 import type { SyncContext } from './sync/syncContext';
 
@@ -25,8 +25,7 @@ export interface UserRuntime {
   cache: UserQueryCache;
   preferencesStore: StoreApi<PreferencesState>;
   editorOwnerStore: StoreApi<EditorOwners>;
-  /** By record id. */
-  importTargets: Map<string, ImportTarget>;
+  importTargets: ImportTargets;
   searchStore: StoreApi<SearchState>;
   sync: SyncContext;
   queueRunner: QueueRunner;
@@ -84,7 +83,7 @@ export async function createUserRuntime(app: AppRuntime, session: Session): Prom
     cache,
     preferencesStore,
     editorOwnerStore: createEditorOwnerStore(),
-    importTargets: new Map(),
+    importTargets: createImportTargets(),
     searchStore: createSearchStore(),
     sync,
     queueRunner,

@@ -23,9 +23,3 @@ export interface Attachment {
   localFile?: LocalFile;
   media?: Media;
 }
-
-/** The editor that receives a draft's imported files. */
-export interface ImportTarget {
-  store: { getState(): { isOpen: boolean } };
-  updateAttachments(update: (attachments: Attachment[]) => Attachment[]): void;
-}

@@ -72,7 +72,9 @@ function ConflictChoice({ item }: { item: QueueItem }): ReactElement {
   }
 
   async function chooseLocalVersion(): Promise<void> {
-    if (await confirmPhotos()) await chooseVersion(keepLocalVersion);
+    // The server refuses to turn a published record into a draft.
+    const wouldUnpublish = item.body.status === 'draft' && conflict.remote.status === 'published';
+    if (!wouldUnpublish && (await confirmPhotos())) await chooseVersion(keepLocalVersion);
     else await mergeAndEdit();
   }
 

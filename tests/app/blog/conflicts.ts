@@ -260,6 +260,20 @@ describe('"Use mine" for a shared draft', () => {
     await waitForPosts(fixture.guardian, 0);
   });
 
+  test('keeps the text of a withdrawn publication when a colleague has published', async () => {
+    device.setOnline(false);
+    await pressControl('Publish');
+    await editPost();
+    await pressControl('Save draft');
+    await getBody(fixture.colleague.patch(path, { version: 1, status: 'published' }));
+    device.setOnline(true);
+    await pressControl('Compare the versions');
+
+    await pressControl('Use mine');
+
+    expect(await screen.findByLabelText('Text')).toHaveDisplayValue(/Saras text/);
+  });
+
   test('asks before it adds an untagged photo to what a colleague has published', async () => {
     await addGalleryPhotos();
     await getBody(fixture.colleague.patch(path, { version: 1, status: 'published' }));

@@ -270,6 +270,16 @@ describe('Send while the gallery is still loading', () => {
       await waitForSentMedia([{ kind: 'image' }]);
     });
 
+    test('keeps the photos that arrive after it was left again', async () => {
+      await pressControl('Back');
+
+      deliverPhotos();
+
+      const { storage } = fixture.device;
+      const draftKey = (await storage.listKeys('')).find(key => key.includes('draft'));
+      await waitFor(async () => expect(await storage.getItem(draftKey)).toContain('localFile'));
+    });
+
     test('reports the photos that arrive too late', async () => {
       await pressControl('Send');
       await waitForSentMedia([]);
