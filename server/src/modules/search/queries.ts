@@ -36,8 +36,9 @@ interface DocumentQuery extends PageQuery {
 }
 
 const RECENT_PAGE_COUNT = 4;
-const SAMPLE_SIZE = 10;
-const MIN_SAMPLE_MATCH_COUNT = 3;
+// Large enough that one conversation's short messages do not make a common word look rare.
+const SAMPLE_SIZE = 30;
+const MIN_SAMPLE_MATCH_COUNT = 5;
 
 function getRecentMatchesSql(documentCount: number | string): string {
   // "is true" rules out the GIN index on scope_ids, which would read the caller's whole history.
