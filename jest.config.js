@@ -28,6 +28,7 @@ function createProject(platform, testPatterns) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     sandboxInjectedGlobals: INJECTED_GLOBALS,
+    rootDir: __dirname,
     roots: ['<rootDir>/tests'],
     testMatch: testPatterns.map(pattern => `<rootDir>/tests/app/${pattern}.test.{ts,tsx}`),
     clearMocks: true,
@@ -53,6 +54,7 @@ function createProject(platform, testPatterns) {
 }
 
 module.exports = {
+  rootDir: __dirname,
   globalSetup: '<rootDir>/tests/support/app/globalSetup.ts',
   globalTeardown: '<rootDir>/tests/support/app/globalTeardown.ts',
   testSequencer: '<rootDir>/tests/support/app/AlphabeticalSequencer.cjs',

@@ -3,6 +3,9 @@ import { defineConfig } from '@playwright/test';
 import { getLaunchOptions, VIEWPORTS } from './dev/automation/browser';
 import { PREVIEW_URL } from './dev/previewAddresses';
 
+/** Together these cover every role that signs in. `npm run test:extended` runs the others on a tablet. */
+export const MAIN_JOURNEYS = ['admin.test.ts', 'assignments.test.ts', 'blog.test.ts'];
+
 export default defineConfig({
   testDir: 'tests/e2e',
   outputDir: '.output/e2e',
@@ -24,8 +27,7 @@ export default defineConfig({
       use: { viewport: VIEWPORTS.tablet },
       // The sizes share one demo database, so a journey must not run in both at once.
       dependencies: ['phone'],
-      // These test the WebViews' content and a downloaded file, which have one layout.
-      testIgnore: ['documents.test.ts', 'richText.test.ts', 'logDownload.test.ts'],
+      testMatch: MAIN_JOURNEYS,
     },
   ],
   webServer: {

@@ -4,13 +4,16 @@ import fc from 'fast-check';
 import supertest from 'supertest';
 import { afterAll, beforeAll, expect, inject, test } from 'vitest';
 
-import { getDemoUserId } from '../../dev/demo/demoContext';
-import { seedDemoOnce } from '../../dev/demo/seedDemo';
-import { createActor, getBody } from '../support/actors';
-import { PDF_CONTENT } from '../support/factories/media';
-import { createTestServer } from '../support/server/createTestServer';
-import { createIdPool } from '../support/server/idPool';
-import { createObjectArbitrary, createSchemaArbitrary } from '../support/server/schemaArbitraries';
+import { getDemoUserId } from '../../../dev/demo/demoContext';
+import { seedDemoOnce } from '../../../dev/demo/seedDemo';
+import { createActor, getBody } from '../../support/actors';
+import { PDF_CONTENT } from '../../support/factories/media';
+import { createTestServer } from '../../support/server/createTestServer';
+import { createIdPool } from '../../support/server/idPool';
+import {
+  createObjectArbitrary,
+  createSchemaArbitrary,
+} from '../../support/server/schemaArbitraries';
 
 const SEED = Number(process.env.INPUT_SEED ?? 1);
 const REQUESTS_PER_ROUTE = Number(process.env.INPUT_REQUEST_COUNT ?? 20);

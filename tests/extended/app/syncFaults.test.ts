@@ -2,13 +2,17 @@ import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
 
-import { buildRecordRequest, findEditableDraft, submitDraft } from '../../src/services/sync/drafts';
-import { createLocalAttachment } from '../../src/services/sync/localFiles';
-import { getBody } from '../support/actors';
-import { createFixture } from '../support/app/appServer';
-import { createFakeDevice } from '../support/app/fakeDevice';
-import { REQUEST_FAULTS, runSyncProcess } from '../support/app/faultySync';
-import { buildBlogPost } from '../support/factories/blog';
+import {
+  buildRecordRequest,
+  findEditableDraft,
+  submitDraft,
+} from '../../../src/services/sync/drafts';
+import { createLocalAttachment } from '../../../src/services/sync/localFiles';
+import { getBody } from '../../support/actors';
+import { createFixture } from '../../support/app/appServer';
+import { createFakeDevice } from '../../support/app/fakeDevice';
+import { REQUEST_FAULTS, runSyncProcess } from '../../support/app/faultySync';
+import { buildBlogPost } from '../../support/factories/blog';
 
 const MAX_PROCESS_COUNT = 15;
 

@@ -6,12 +6,12 @@ import { createDatabase } from '@kvist/server/db/connection';
 import supertest from 'supertest';
 import { afterAll, beforeAll, expect, inject, test } from 'vitest';
 
-import { createDatabaseIfMissing, getDatabaseUrl } from '../../dev/database';
-import { DEMO_PASSWORD } from '../../dev/demo/logins';
-import { seedDemoOnce } from '../../dev/demo/seedDemo';
-import { createActor, getBody } from '../support/actors';
-import { readMediaBytes, startApiProcess } from '../support/server/apiProcess';
-import { createTestServer } from '../support/server/createTestServer';
+import { createDatabaseIfMissing, getDatabaseUrl } from '../../../dev/database';
+import { DEMO_PASSWORD } from '../../../dev/demo/logins';
+import { seedDemoOnce } from '../../../dev/demo/seedDemo';
+import { createActor, getBody } from '../../support/actors';
+import { readMediaBytes, startApiProcess } from '../../support/server/apiProcess';
+import { createTestServer } from '../../support/server/createTestServer';
 
 const runProgram = promisify(execFile);
 

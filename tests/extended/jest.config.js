@@ -1,0 +1,8 @@
+const baseConfig = require('../../jest.config');
+
+const [iosProject] = baseConfig.projects;
+
+module.exports = {
+  ...baseConfig,
+  projects: [{ ...iosProject, testMatch: ['<rootDir>/tests/extended/app/*.test.ts'] }],
+};
